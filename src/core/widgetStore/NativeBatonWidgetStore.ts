@@ -1,0 +1,9 @@
+import type {TurboModule} from 'react-native';
+import {TurboModuleRegistry} from 'react-native';
+
+export interface Spec extends TurboModule {
+  writeSnapshot(snapshotJson: string): Promise<void>;
+  clearSnapshot(): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('BatonWidgetStore');
