@@ -1,0 +1,2 @@
+export type {AppDependencies} from './AppDependencies';
+export {DependenciesProvider, useDependencies} from './DependenciesContext';

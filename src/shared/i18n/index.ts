@@ -1,0 +1,2 @@
+export {createI18n, getDeviceLanguage} from './createI18n';
+export {LANGUAGES, NAMESPACES, type Language} from './resources';
