@@ -1,0 +1,85 @@
+import {Text, View} from 'react-native';
+
+import {
+  CONTROL_SIZES,
+  FONT_FAMILIES,
+  RADII,
+  SPACING_SCALE,
+} from '@shared/constants';
+import type {ChannelName, Tone} from '@shared/constants';
+import {createStylesHook, useTheme} from '@shared/theme';
+
+import {getAvatarTint, getInitials} from './avatarAppearance';
+import {ChannelBadge} from './ChannelBadge';
+import {MaterialIcon} from './MaterialIcon';
+
+const FONT_SIZE_RATIO = 0.36;
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  channel?: ChannelName;
+  /** Overrides the tint derived from `name`. */
+  tone?: Tone;
+}
+
+export function Avatar({
+  name,
+  size = CONTROL_SIZES.avatar,
+  channel,
+  tone,
+}: AvatarProps) {
+  const styles = useStyles();
+  const theme = useTheme();
+  const {foreground, background} = tone
+    ? theme.tones[tone]
+    : getAvatarTint(theme, name);
+  const initials = getInitials(name);
+  return (
+    <View
+      style={[
+        styles.avatar,
+        {width: size, height: size, backgroundColor: background},
+      ]}>
+      {initials ? (
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          style={[
+            styles.initials,
+            {color: foreground, fontSize: Math.round(size * FONT_SIZE_RATIO)},
+          ]}>
+          {initials}
+        </Text>
+      ) : (
+        <MaterialIcon
+          name="account-outline"
+          size={size / 2}
+          style={{color: foreground}}
+        />
+      )}
+      {channel && (
+        <View style={styles.badge}>
+          <ChannelBadge channel={channel} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  initials: {fontFamily: FONT_FAMILIES.semibold},
+  badge: {
+    position: 'absolute',
+    right: -SPACING_SCALE.xs,
+    bottom: -SPACING_SCALE.xs,
+    padding: SPACING_SCALE.xxs,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,70 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {RADII, SPACING_SCALE} from '@shared/constants';
+import type {Tone} from '@shared/constants';
+import {useTheme} from '@shared/theme';
+
+import {MaterialIcon} from './MaterialIcon';
+import type {MaterialIconName} from './MaterialIcon';
+import {ThemedText} from './ThemedText';
+
+interface EmptyPlaceholderProps {
+  icon: MaterialIconName;
+  title: string;
+  /** One line that names the next action. */
+  message?: string;
+  tone?: Tone;
+  /** An action under the message. */
+  children?: ReactNode;
+}
+
+export function EmptyPlaceholder({
+  icon,
+  title,
+  message,
+  tone = 'info',
+  children,
+}: EmptyPlaceholderProps) {
+  const {tones} = useTheme();
+  return (
+    <View style={styles.placeholder}>
+      <View
+        style={[styles.iconCircle, {backgroundColor: tones[tone].background}]}>
+        <MaterialIcon name={icon} size={44} tone={tone} />
+      </View>
+      <ThemedText
+        role="heading"
+        variant="header"
+        weight="semibold"
+        align="center">
+        {title}
+      </ThemedText>
+      {message !== undefined && (
+        <ThemedText color="textSecondary" align="center">
+          {message}
+        </ThemedText>
+      )}
+      {children ? <View style={styles.action}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING_SCALE.sm,
+    padding: SPACING_SCALE.xxxl,
+  },
+  iconCircle: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING_SCALE.sm,
+    borderRadius: RADII.pill,
+  },
+  action: {minWidth: 160, marginTop: SPACING_SCALE.md},
+});

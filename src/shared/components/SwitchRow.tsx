@@ -1,0 +1,39 @@
+import {Switch} from 'react-native';
+
+import {useTheme} from '@shared/theme';
+
+import {ListRow} from './ListRow';
+import type {ListRowProps} from './ListRow';
+
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'iconTone'
+> {
+  value: boolean;
+  disabled?: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+export function SwitchRow({
+  value,
+  disabled,
+  onValueChange,
+  ...rowProps
+}: SwitchRowProps) {
+  const {colors} = useTheme();
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={disabled}
+          trackColor={{false: colors.borderStrong, true: colors.switchOn}}
+          thumbColor={colors.onPrimary}
+          onValueChange={onValueChange}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,2 @@
+export {createStylesHook} from './createStylesHook';
+export {ThemeProvider, useReducedMotion, useTheme} from './ThemeProvider';
