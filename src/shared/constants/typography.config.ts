@@ -29,3 +29,14 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Upper bound of the system font scale for text in a container of fixed size. */
 export const FIXED_CONTAINER_MAX_FONT_SCALE = 1.3;
+
+/**
+ * Text of a TextInput. It has no `lineHeight`, which shifts single-line text off center on iOS,
+ * and no outline, because the enclosing field shows focus.
+ */
+export const INPUT_TEXT_STYLE = {
+  fontFamily: TYPOGRAPHY.body.fontFamily,
+  fontSize: TYPOGRAPHY.body.fontSize,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} satisfies TextStyle;

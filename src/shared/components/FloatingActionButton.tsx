@@ -1,0 +1,44 @@
+import {StyleSheet} from 'react-native';
+
+import {CONTROL_SIZES, ELEVATIONS, SPACING_SCALE} from '@shared/constants';
+
+import {IconButton} from './IconButton';
+import type {MaterialIconName} from './MaterialIcon';
+
+/** Bottom padding that lets scrolled content clear the button. */
+export const FLOATING_BUTTON_CLEARANCE =
+  CONTROL_SIZES.floatingButton + 2 * SPACING_SCALE.lg;
+
+interface FloatingActionButtonProps {
+  label: string;
+  icon?: MaterialIconName;
+  onPress: () => void;
+}
+
+export function FloatingActionButton({
+  label,
+  icon = 'plus',
+  onPress,
+}: FloatingActionButtonProps) {
+  return (
+    <IconButton
+      variant="filled"
+      icon={icon}
+      iconSize={28}
+      label={label}
+      style={styles.button}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: SPACING_SCALE.lg,
+    bottom: SPACING_SCALE.lg,
+    width: CONTROL_SIZES.floatingButton,
+    height: CONTROL_SIZES.floatingButton,
+    ...ELEVATIONS.floatingButton,
+  },
+});

@@ -1,0 +1,73 @@
+import {useEffect, useState} from 'react';
+import {Animated, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ELEVATIONS, MOTION, RADII, SPACING_SCALE} from '@shared/constants';
+import {createStylesHook, useReducedMotion} from '@shared/theme';
+
+import {MaterialIcon} from './MaterialIcon';
+import {ThemedText} from './ThemedText';
+
+export interface ToastProps {
+  message: string;
+  kind: 'success' | 'error';
+}
+
+/** Placed at the top, where no keyboard, footer or tab bar covers it. */
+export function Toast({message, kind}: ToastProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const isError = kind === 'error';
+
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: MOTION.transitionDurationMs,
+      useNativeDriver: true,
+    }).start();
+  }, [opacity]);
+
+  return (
+    <View style={[styles.container, {top: insets.top + SPACING_SCALE.xs}]}>
+      <Animated.View style={[styles.toast, isError && styles.error, {opacity}]}>
+        <MaterialIcon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          size={20}
+          color={isError ? 'onPrimary' : 'switchOn'}
+        />
+        <ThemedText
+          role="status"
+          weight="medium"
+          color="onPrimary"
+          style={styles.message}>
+          {message}
+        </ThemedText>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) => ({
+  container: {
+    position: 'absolute',
+    left: SPACING_SCALE.lg,
+    right: SPACING_SCALE.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING_SCALE.sm,
+    paddingHorizontal: SPACING_SCALE.lg,
+    paddingVertical: SPACING_SCALE.md,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.banner,
+    ...ELEVATIONS.overlay,
+  },
+  error: {backgroundColor: colors.destructive},
+  message: {flexShrink: 1},
+}));
