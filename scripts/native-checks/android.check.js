@@ -53,7 +53,9 @@ test('every class in the Android manifest has a source file', () => {
   const sourcePaths = findCaptures(
     [`${MAIN}/AndroidManifest.xml`],
     /android:name="\.([\w.]+)"/g,
-  ).map(name => `${MAIN}/java/com/baton/console/${name.replaceAll('.', '/')}.kt`);
+  ).map(
+    name => `${MAIN}/java/com/baton/console/${name.replaceAll('.', '/')}.kt`,
+  );
 
   assert.deepEqual(findMissing(sourcePaths, listFiles(`${MAIN}/java`)), []);
 });

@@ -52,7 +52,10 @@ for (const [moduleName, className] of Object.entries(
 
     assert.deepEqual(
       findCaptures(kotlinPaths, /override fun (\w+)/g),
-      findCaptures([`${javaDirectory}/${specName}.java`], /abstract \w+ (\w+)\(/g),
+      findCaptures(
+        [`${javaDirectory}/${specName}.java`],
+        /abstract \w+ (\w+)\(/g,
+      ),
     );
   });
 }
