@@ -1,0 +1,65 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+
+from baton.businesses.models import Business
+from baton.core.database import Base, Entity
+from baton.core.i18n import Language
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+class UserRole(StrEnum):
+    OWNER = "owner"
+    STAFF = "staff"
+
+
+class User(Entity):
+    __tablename__ = "users"
+
+    # Null before the user joins a business and after removal from it.
+    business_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("businesses.id", ondelete="SET NULL"), index=True
+    )
+    name: Mapped[str]
+    email: Mapped[str] = mapped_column(unique=True)
+    # Null until the user accepts the invitation.
+    password_hash: Mapped[str | None]
+    role: Mapped[UserRole] = mapped_column(default=UserRole.STAFF)
+    language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
+    last_seen_at: Mapped[datetime | None]
+
+    business: Mapped[Business | None] = relationship()
+
+    @validates("email")
+    def validate_email(self, _key: str, email: str) -> str:
+        return normalize_email(email)
+
+
+class UserSession(Entity):
+    """One sign-in. Its access and refresh tokens are valid only while this row exists."""
+
+    __tablename__ = "user_sessions"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship()
+
+
+class SocketConnection(Base):
+    """An open socket, recorded so that any process can close it."""
+
+    __tablename__ = "socket_connections"
+
+    socket_id: Mapped[str] = mapped_column(primary_key=True)
+    user_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="CASCADE"), index=True
+    )
+
+    user_session: Mapped[UserSession] = relationship()

@@ -1,0 +1,55 @@
+from uuid import UUID
+
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from baton.businesses.models import Business
+from baton.channels.models import Channel
+from baton.core.database import BusinessEntity
+
+
+class Client(BusinessEntity):
+    __tablename__ = "clients"
+    __table_args__ = (
+        UniqueConstraint("business_id", "phone"),
+        Index(None, "business_id", "created_at", postgresql_where=text("is_lead")),
+        Index(
+            None,
+            "search_name",
+            postgresql_using="gin",
+            postgresql_ops={"search_name": "gin_trgm_ops"},
+        ),
+        Index(None, "phone", postgresql_using="gin", postgresql_ops={"phone": "gin_trgm_ops"}),
+    )
+
+    name: Mapped[str]
+    search_name: Mapped[str] = mapped_column(
+        Computed("normalize_search_text(name)", persisted=True)
+    )
+    phone: Mapped[str | None]
+    note: Mapped[str | None]
+    is_lead: Mapped[bool] = mapped_column(default=False)
+    # The first contact: the ad's campaign, else the channel. Null for a client created by staff.
+    source: Mapped[str | None]
+    source_channel: Mapped[Channel | None]
+    ad_id: Mapped[str | None]
+
+    business: Mapped[Business] = relationship()
+    identities: Mapped[list["ClientIdentity"]] = relationship(
+        back_populates="client", order_by="ClientIdentity.created_at", passive_deletes="all"
+    )
+
+
+class ClientIdentity(BusinessEntity):
+    """The id under which a channel knows a client. Replies are addressed to it."""
+
+    __tablename__ = "client_identities"
+    __table_args__ = (UniqueConstraint("business_id", "channel", "external_id"),)
+
+    client_id: Mapped[UUID] = mapped_column(
+        ForeignKey("clients.id", ondelete="CASCADE"), index=True
+    )
+    channel: Mapped[Channel]
+    external_id: Mapped[str]
+
+    client: Mapped[Client] = relationship(back_populates="identities")

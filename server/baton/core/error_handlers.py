@@ -1,0 +1,53 @@
+"""Gives our errors and the framework's errors one response body."""
+
+from apiflask import APIFlask, HTTPError
+from apiflask.types import ResponseReturnValueType
+from flask import request
+from flask.json.provider import DefaultJSONProvider
+from flask.typing import ResponseReturnValue
+
+from baton.core.errors import ApiError
+from baton.core.schemas import ErrorBody
+
+ERROR_CODES_BY_STATUS = {
+    400: "bad_request",
+    401: "unauthorized",
+    403: "forbidden",
+    404: "not_found",
+    405: "method_not_allowed",
+    413: "payload_too_large",
+    422: "validation_error",
+    429: "too_many_requests",
+    500: "internal_error",
+}
+
+
+class JsonProvider(DefaultJSONProvider):
+    sort_keys = False
+
+    def loads(self, s: str | bytes, **kwargs: object) -> object:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            # Flask answers a ValueError with 400.
+            raise ValueError("JSON nesting exceeds the recursion limit") from error
+
+
+def handle_api_error(error: ApiError) -> ResponseReturnValue:
+    body = ErrorBody(code=error.code, message=error.message, details=error.details)
+    return body.model_dump(), error.status_code
+
+
+def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
+    message = str(error.message)
+    if error.status_code == 413:
+        message = f"request body exceeds the limit of {request.max_content_length} bytes"
+    code = ERROR_CODES_BY_STATUS.get(error.status_code, "http_error")
+    body = ErrorBody(code=code, message=message, details=error.detail)
+    return body.model_dump(), error.status_code, error.headers
+
+
+def register_error_handlers(app: APIFlask) -> None:
+    app.json = JsonProvider(app)
+    app.error_processor(handle_http_error)
+    app.register_error_handler(ApiError, handle_api_error)

@@ -1,0 +1,46 @@
+"""The Celery application, and enqueueing of tasks after the commit."""
+
+from datetime import timedelta
+from functools import partial
+from typing import cast
+from uuid import UUID
+
+from celery import Celery, Task
+from flask import Flask, current_app
+
+from baton.core.transactions import commit_transaction, run_after_commit
+
+
+def create_celery_app(app: Flask, redis_url: str) -> Celery:
+    # Celery's Task is generic only in its type stubs.
+    class TransactionalTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: object, **kwargs: object) -> None:
+            with app.app_context():
+                self.run(*args, **kwargs)
+                commit_transaction()
+
+    celery_app: Celery = Celery("baton", broker=redis_url, task_cls=TransactionalTask)
+    celery_app.conf.update(
+        task_ignore_result=True,
+        task_default_queue="default",
+        task_routes={"media.*": {"queue": "media"}},
+        # A request must not wait for an unavailable broker: its pending rows are re-enqueued.
+        task_publish_retry=False,
+        broker_transport_options={"max_retries": 0},
+    )
+    celery_app.set_default()
+    return celery_app
+
+
+def get_celery_app(app: Flask) -> Celery:
+    return cast(Celery, app.extensions["celery"])
+
+
+def enqueue_task(task_name: str, row_id: UUID, *, delay: timedelta | None = None) -> None:
+    """Enqueue the task after the commit. It receives `row_id` as a string.
+
+    Tasks are addressed by name because task modules import the actions that enqueue them.
+    """
+    countdown = None if delay is None else delay.total_seconds()
+    send_task = get_celery_app(current_app).send_task
+    run_after_commit(partial(send_task, task_name, args=[str(row_id)], countdown=countdown))

@@ -1,0 +1,92 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from baton.accounts.models import User
+from baton.conversations.models import Conversation
+from baton.core.clock import get_current_time
+from baton.core.database import BusinessEntity
+from baton.media.models import Media
+
+
+class MessageSender(StrEnum):
+    CLIENT = "client"
+    AGENT = "agent"
+    STAFF = "staff"
+
+
+class MessageKind(StrEnum):
+    TEXT = "text"
+    AUDIO = "audio"
+    IMAGE = "image"
+    VIDEO = "video"
+    DOCUMENT = "document"
+    LOCATION = "location"
+    UNSUPPORTED = "unsupported"
+
+
+class DeliveryState(StrEnum):
+    PENDING = "pending"
+    SENT = "sent"
+    DELIVERED = "delivered"
+    FAILED = "failed"
+
+
+class FailureReason(StrEnum):
+    REPLY_WINDOW_CLOSED = "reply_window_closed"
+    RECIPIENT_UNREACHABLE = "recipient_unreachable"
+    CONTENT_REJECTED = "content_rejected"
+    MEDIA_REJECTED = "media_rejected"
+    CHANNEL_DISCONNECTED = "channel_disconnected"
+    ACCOUNT_RESTRICTED = "account_restricted"
+    CHANNEL_UNAVAILABLE = "channel_unavailable"
+    OUTCOME_UNKNOWN = "outcome_unknown"
+    TAKEN_OVER = "taken_over"
+
+
+class Message(BusinessEntity):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("conversation_id", "idempotency_key"),
+        UniqueConstraint("channel_message_id", "conversation_id"),
+        Index(None, "conversation_id", "sent_at", "sequence_number"),
+        Index(
+            "ix_messages_from_client",
+            "business_id",
+            "sent_at",
+            postgresql_include=["conversation_id"],
+            postgresql_where="sender = 'client'",
+        ),
+    )
+
+    conversation_id: Mapped[UUID] = mapped_column(
+        ForeignKey("conversations.id", ondelete="CASCADE")
+    )
+    # Orders messages with equal `sent_at`. WhatsApp timestamps have a resolution of one second.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    sender: Mapped[MessageSender]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[MessageKind]
+    text: Mapped[str | None]
+    media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"), index=True)
+    latitude: Mapped[float | None]
+    longitude: Mapped[float | None]
+    reaction: Mapped[str | None]
+    # A reminder or booking notice. It does not count as an answer to the client.
+    is_automated: Mapped[bool] = mapped_column(default=False)
+    sent_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    edited_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+
+    delivery_state: Mapped[DeliveryState]
+    failure_reason: Mapped[FailureReason | None]
+    idempotency_key: Mapped[str | None]
+    channel_message_id: Mapped[str | None]
+    dispatch_started_at: Mapped[datetime | None]
+
+    conversation: Mapped[Conversation] = relationship(foreign_keys=[conversation_id])
+    user: Mapped[User | None] = relationship()
+    media: Mapped[Media | None] = relationship()

@@ -1,0 +1,37 @@
+"""The blueprints, models and tasks that the feature packages contribute to the app."""
+
+from datetime import timedelta
+
+from baton.accounts.routes import blueprint as accounts_blueprint
+from baton.health.routes import blueprint as health_blueprint
+
+# Served under /api/v1.
+API_BLUEPRINTS = [
+    accounts_blueprint,
+]
+
+ROOT_BLUEPRINTS = [
+    health_blueprint,
+]
+
+MODEL_MODULES = [
+    "baton.accounts.models",
+    "baton.ads.models",
+    "baton.bookings.models",
+    "baton.businesses.models",
+    "baton.calendar.models",
+    "baton.channels.models",
+    "baton.clients.models",
+    "baton.conversations.models",
+    "baton.media.models",
+    "baton.messages.models",
+    "baton.professionals.models",
+]
+
+TASK_MODULES = [
+    "baton.accounts.tasks",
+]
+
+PERIODIC_TASK_INTERVALS = {
+    "accounts.delete_expired_sessions": timedelta(hours=1),
+}

@@ -1,0 +1,133 @@
+"""Fixtures: the app on a migrated PostgreSQL database, emptied after each test."""
+
+import flask_migrate
+import pytest
+import time_machine
+from hypothesis import HealthCheck, settings
+from socketio import Manager
+from sqlalchemy import text
+
+from baton.accounts.models import UserRole
+from baton.app import create_app
+from baton.core.database import Base, db
+from baton.core.rate_limits import rate_limiter
+from baton.core.tasks import get_celery_app
+from baton.core.transactions import roll_back_transaction
+from baton.gateways import Gateways
+from dev.databases import create_missing_database, drop_database
+from dev.settings import build_development_settings
+from tests.support import api_client
+from tests.support.clock import NOW
+from tests.support.factories import BusinessFactory, ProfessionalFactory, UserFactory
+from tests.support.task_queue import InMemoryTaskQueue
+
+settings.register_profile(
+    "seeded",
+    derandomize=True,
+    deadline=None,
+    max_examples=50,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+settings.load_profile("seeded")
+
+
+def build_test_gateways(socket_manager):
+    return Gateways(
+        socket_manager=socket_manager,
+    )
+
+
+def delete_all_rows():
+    # One statement defers foreign key checks to its end, and is much faster than TRUNCATE.
+    deletes = [f"delete_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables]
+    db.session.execute(text(f"WITH {', '.join(deletes)} SELECT"))
+    db.session.commit()
+
+
+@pytest.fixture(scope="session")
+def app():
+    test_settings = build_development_settings("test")
+    drop_database(test_settings.database_url)
+    create_missing_database(test_settings.database_url)
+    app = create_app(test_settings, build_test_gateways(Manager()))
+    app.test_client_class = api_client.IsolatedClient
+    get_celery_app(app).loader.import_default_modules()
+    with app.app_context():
+        flask_migrate.upgrade()
+    return app
+
+
+@pytest.fixture(autouse=True)
+def app_context(app):
+    with app.app_context():
+        yield
+        roll_back_transaction()
+        delete_all_rows()
+        rate_limiter.reset()
+
+
+@pytest.fixture(autouse=True)
+def gateways(app):
+    """New fakes for each test."""
+    app.extensions["gateways"] = build_test_gateways(app.extensions["gateways"].socket_manager)
+    return app.extensions["gateways"]
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """The frozen clock. Advance it with `clock.shift(timedelta)` or `clock.move_to(instant)`."""
+    with time_machine.travel(NOW, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture(autouse=True)
+def task_queue(app, monkeypatch):
+    celery_app = get_celery_app(app)
+    queue = InMemoryTaskQueue(celery_app)
+    monkeypatch.setattr(celery_app, "send_task", queue.send_task)
+    return queue
+
+
+@pytest.fixture
+def business():
+    return BusinessFactory()
+
+
+@pytest.fixture
+def professional(business):
+    return ProfessionalFactory(business=business)
+
+
+@pytest.fixture
+def staff(business):
+    return UserFactory(business=business)
+
+
+@pytest.fixture
+def owner(business):
+    return UserFactory(business=business, name="Ana Lima", role=UserRole.OWNER)
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def staff_client(staff):
+    return api_client.create_user_client(staff)
+
+
+@pytest.fixture
+def owner_client(owner):
+    return api_client.create_user_client(owner)
+
+
+@pytest.fixture
+def agent_client(business):
+    return api_client.create_agent_client(business)
+
+
+@pytest.fixture
+def staff_socket(staff):
+    return api_client.create_subscribed_socket(staff)

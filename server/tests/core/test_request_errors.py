@@ -1,0 +1,36 @@
+import pytest
+
+LOGIN_PATH = "/api/v1/auth/login"
+
+
+def test_unknown_route_has_error_body(anonymous_client):
+    response = anonymous_client.get("/api/v1/unknown")
+
+    assert response.json == {"code": "not_found", "message": "Not Found", "details": {}}
+
+
+def test_validation_error_names_field(anonymous_client):
+    response = anonymous_client.post(LOGIN_PATH, json={"email": "ana@clinic.example"})
+
+    assert response.status_code == 422
+    assert response.json["details"] == {"json": {"password": ["Field required"]}}
+
+
+@pytest.mark.parametrize("email", ["a\x00b", "a\ud800b"], ids=["nul", "lone_surrogate"])
+def test_unstorable_text_is_rejected(anonymous_client, email):
+    response = anonymous_client.post(LOGIN_PATH, json={"email": email, "password": "password"})
+
+    assert response.status_code == 422
+
+
+def test_deeply_nested_json_is_rejected(anonymous_client):
+    response = anonymous_client.post(LOGIN_PATH, data="[" * 100_000)
+
+    assert response.status_code == 400
+
+
+def test_oversized_body_error_names_limit(anonymous_client):
+    response = anonymous_client.post(LOGIN_PATH, data=" " * (256 * 1024 + 1))
+
+    assert response.status_code == 413
+    assert "262144 bytes" in response.json["message"]
