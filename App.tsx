@@ -1,45 +1,33 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import {useEffect, useState} from 'react';
+import {persistStore} from 'redux-persist';
+import {PersistGate} from 'redux-persist/integration/react';
+import {subscribeToDeviceState} from '@core/connectivity/subscribeToDeviceState';
+import type {AppDependencies} from '@core/dependencies';
+import {restoreSession} from '@features/auth';
+import {RootNavigator} from '@navigation/RootNavigator';
+import {AppProviders} from './src/AppProviders';
+import {createAppStore} from './src/store';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  dependencies: AppDependencies;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
+export function App({dependencies}: AppProps) {
+  const [store] = useState(() => createAppStore(dependencies));
+  const [persistor] = useState(() => persistStore(store));
+
+  useEffect(
+    () => subscribeToDeviceState(store.dispatch, dependencies.apiUrl),
+    [store, dependencies],
+  );
 
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <AppProviders dependencies={dependencies} store={store}>
+      <PersistGate
+        persistor={persistor}
+        onBeforeLift={() => store.dispatch(restoreSession())}>
+        <RootNavigator />
+      </PersistGate>
+    </AppProviders>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

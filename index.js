@@ -1,9 +1,14 @@
-/**
- * @format
- */
+// i18next needs Intl.PluralRules, which Hermes does not implement.
+import 'intl-pluralrules';
+import {AppRegistry} from 'react-native';
+import {createNativeDependencies} from '@core/dependencies/createNativeDependencies';
+import {App} from './App';
+import {name as appName} from './app.json';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+const dependencies = createNativeDependencies();
 
-AppRegistry.registerComponent(appName, () => App);
+function Root() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -7,10 +7,12 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/src/__tests__/support/mockNativeModules.ts',
   ],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/resetClock.ts'],
   // These packages ship ES modules.
   transformIgnorePatterns: [
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify/flash-list|@reduxjs/toolkit|immer|react-redux)/)',
   ],
+  // Friday 8 January 2027, 10:42 in the fixture business's timezone.
   fakeTimers: {enableGlobally: true, now: Date.parse('2027-01-08T13:42:00Z')},
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 60_000,

@@ -1,0 +1,21 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {AppDependencies} from '@core/dependencies';
+import {SocketRealtimeClient} from '@core/realtime/SocketRealtimeClient';
+import {version} from '../../package.json';
+import {CssGradient} from './CssGradient';
+import {HtmlDatePicker} from './HtmlDatePicker';
+import {LocalStorageTokenStore} from './LocalStorageTokenStore';
+
+export function createPreviewDependencies(apiUrl: string): AppDependencies {
+  const realtimeClient = new SocketRealtimeClient(apiUrl);
+
+  return {
+    apiUrl,
+    appVersion: version,
+    tokenStore: new LocalStorageTokenStore(),
+    storage: createAsyncStorage('baton'),
+    realtimeClient,
+    Gradient: CssGradient,
+    DatePicker: HtmlDatePicker,
+  };
+}

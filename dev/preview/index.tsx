@@ -1,0 +1,18 @@
+/** The entry point of the browser preview. */
+
+import {AppRegistry} from 'react-native';
+import {App} from '../../App';
+import {name as appName} from '../../app.json';
+import {createPreviewDependencies} from './createPreviewDependencies';
+
+/** Defined by preview.html. */
+declare const API_URL: string;
+
+const dependencies = createPreviewDependencies(API_URL);
+
+function Root() {
+  return <App dependencies={dependencies} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.runApplication(appName, {rootTag: document.getElementById('root')});

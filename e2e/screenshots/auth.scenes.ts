@@ -1,0 +1,24 @@
+import {accounts, expect, test} from '../support/sceneFixtures';
+
+test('sign in', async ({page, strings, capture}) => {
+  const {signIn, validation, errors} = strings.auth;
+  const submitButton = page.getByRole('button', {
+    name: signIn.submit,
+    exact: true,
+  });
+
+  await page.goto('/today');
+  await expect(submitButton).toBeVisible();
+  await capture('sign-in');
+
+  await submitButton.click();
+  await expect(page.getByText(validation.emailRequired)).toBeVisible();
+  await capture('sign-in-field-errors');
+
+  const {email, password} = accounts.withoutBusiness;
+  await page.getByLabel(signIn.email, {exact: true}).fill(email);
+  await page.getByLabel(signIn.password, {exact: true}).fill(password);
+  await submitButton.click();
+  await expect(page.getByText(errors.business_not_set_up)).toBeVisible();
+  await capture('sign-in-not-set-up');
+});

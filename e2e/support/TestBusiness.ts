@@ -1,0 +1,87 @@
+import {createHmac} from 'node:crypto';
+import {expect, type APIRequestContext} from '@playwright/test';
+import type {
+  Channel,
+  Conversation,
+  Credentials,
+  TokenPair,
+} from '@core/api/generatedApi';
+import {ApiClient} from './ApiClient';
+import {API_URL} from './environment';
+import {buildWhatsAppWebhook, type WhatsAppMessage} from './whatsAppWebhook';
+
+export const BUSINESS_TIMEZONE = 'America/Sao_Paulo';
+
+export type AgentMode = 'manual' | 'scripted';
+
+/** The response of `POST /dev/businesses`, which openapi.json does not describe. */
+interface DevBusiness {
+  businessId: string;
+  owner: Credentials;
+  staff: Credentials;
+  agentApiKey: string;
+  metaAppSecret: string;
+  channelAccountIds: Record<Channel, string>;
+}
+
+export async function createUserApi(
+  request: APIRequestContext,
+  {email, password}: Credentials,
+): Promise<ApiClient> {
+  const {accessToken} = await new ApiClient(request).post<TokenPair>(
+    '/auth/login',
+    {email, password},
+  );
+  return new ApiClient(request, accessToken);
+}
+
+export async function createTestBusiness(
+  request: APIRequestContext,
+  agentMode: AgentMode,
+) {
+  const response = await request.post(`${API_URL}/dev/businesses`, {
+    data: {timezone: BUSINESS_TIMEZONE, country: 'BR', agentMode},
+    failOnStatusCode: true,
+  });
+  const business: DevBusiness = await response.json();
+  const ownerApi = await createUserApi(request, business.owner);
+  const agentApi = new ApiClient(request, business.agentApiKey);
+
+  async function postWebhook(payload: object): Promise<void> {
+    const body = JSON.stringify(payload);
+    const signature = createHmac('sha256', business.metaAppSecret)
+      .update(body)
+      .digest('hex');
+    await request.post(`${API_URL}/webhooks/meta`, {
+      data: body,
+      headers: {
+        'Content-Type': 'application/json',
+        'X-Hub-Signature-256': `sha256=${signature}`,
+      },
+      failOnStatusCode: true,
+    });
+  }
+
+  async function searchConversations(search: string): Promise<Conversation[]> {
+    const page = await ownerApi.get<{items: Conversation[]}>(
+      `/conversations?${new URLSearchParams({search})}`,
+    );
+    return page.items;
+  }
+
+  /** Posts a signed webhook and returns the sender's conversation once it exists. */
+  async function receiveWhatsAppMessage(
+    message: WhatsAppMessage,
+  ): Promise<Conversation> {
+    await postWebhook(
+      buildWhatsAppWebhook(business.channelAccountIds.whatsapp, message),
+    );
+    await expect.poll(() => searchConversations(message.phone)).not.toEqual([]);
+    const [conversation] = await searchConversations(message.phone);
+    return conversation;
+  }
+
+  return {...business, ownerApi, agentApi, postWebhook, receiveWhatsAppMessage};
+}
+
+export type TestBusiness = Awaited<ReturnType<typeof createTestBusiness>>;

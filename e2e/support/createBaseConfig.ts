@@ -1,0 +1,64 @@
+import path from 'node:path';
+import type {PlaywrightTestConfig} from '@playwright/test';
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  METRO_PORT,
+  PREVIEW_URL,
+  PROJECT_DIRECTORY,
+} from './environment';
+
+interface BaseConfigOptions {
+  seedDemoData: boolean;
+}
+
+/** The timeouts allow for a cold Metro cache on a machine with two cores. */
+export function createBaseConfig({seedDemoData}: BaseConfigOptions) {
+  const seedFlag = seedDemoData ? '--seed' : '--no-seed';
+  const serverOptions = {
+    cwd: PROJECT_DIRECTORY,
+    env: {API_PORT, METRO_PORT, DEV_PROFILE: 'e2e'},
+    timeout: 600_000,
+    reuseExistingServer: !process.env.CI,
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 5_000},
+  } as const;
+
+  return {
+    outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    workers: 2,
+    timeout: 120_000,
+    expect: {timeout: 20_000},
+    reporter: 'list',
+    use: {
+      baseURL: PREVIEW_URL,
+      launchOptions: {executablePath: findChromium()},
+      viewport: {width: 390, height: 844},
+      deviceScaleFactor: 2,
+      isMobile: true,
+      hasTouch: true,
+      locale: 'en',
+      // Differs from the businesses' timezone, to expose any use of the device's.
+      timezoneId: 'Europe/Lisbon',
+      actionTimeout: 30_000,
+      screenshot: 'only-on-failure',
+    },
+    webServer: [
+      {
+        ...serverOptions,
+        name: 'server',
+        command: `npm run -s server:prepare -- --reset ${seedFlag} && npx concurrently --kill-others --raw "npm:serve:*"`,
+        url: `${API_URL}/health`,
+      },
+      {
+        ...serverOptions,
+        name: 'metro',
+        command: 'npm run -s start',
+        // Requesting the bundle builds it before the first test starts.
+        url: `${PREVIEW_URL}/dev/preview/index.bundle?platform=web`,
+      },
+    ],
+  } satisfies PlaywrightTestConfig;
+}

@@ -1,0 +1,20 @@
+import {View} from 'react-native';
+import type {AppDependencies} from '@core/dependencies';
+import {FakeDatePicker} from '../../../dev/fakes/FakeDatePicker';
+import {FakeRealtimeClient} from '../../../dev/fakes/FakeRealtimeClient';
+import {InMemoryStorage} from '../../../dev/fakes/InMemoryStorage';
+import {InMemoryTokenStore} from '../../../dev/fakes/InMemoryTokenStore';
+
+export function createTestDependencies() {
+  return {
+    apiUrl: 'https://baton.test',
+    appVersion: '1.0.0',
+    tokenStore: new InMemoryTokenStore(),
+    storage: new InMemoryStorage(),
+    realtimeClient: new FakeRealtimeClient(),
+    Gradient: View,
+    DatePicker: FakeDatePicker,
+  } satisfies AppDependencies;
+}
+
+export type TestDependencies = ReturnType<typeof createTestDependencies>;

@@ -1,0 +1,88 @@
+import {QueryStatus, type InfiniteData} from '@reduxjs/toolkit/query/react';
+import {createTransform, persistReducer} from 'redux-persist';
+import type {KeyValueStorage} from '../storage/KeyValueStorage';
+import {OFFLINE_CACHE} from './api.config';
+import {baseApi} from './baseApi';
+
+interface CacheEntry {
+  status: QueryStatus;
+  endpointName: string;
+  originalArgs?: {search?: string};
+  fulfilledTimeStamp?: number;
+  data?: unknown;
+  error?: unknown;
+}
+
+type CacheEntries = Record<string, CacheEntry>;
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown, unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function truncatePages(data: unknown): unknown {
+  if (!isInfiniteData(data)) {
+    return data;
+  }
+  return {
+    pages: data.pages.slice(0, OFFLINE_CACHE.maxPagesPerEntry),
+    pageParams: data.pageParams.slice(0, OFFLINE_CACHE.maxPagesPerEntry),
+  };
+}
+
+/** An entry whose refetch is pending or has failed still holds its last response. */
+function toFulfilledEntry(entry: CacheEntry): CacheEntry {
+  return {
+    ...entry,
+    status: QueryStatus.fulfilled,
+    data: truncatePages(entry.data),
+    error: undefined,
+  };
+}
+
+/** Returns the most recently fetched entries that fit `OFFLINE_CACHE`, without searches. */
+export function selectOfflineEntries(entries: CacheEntries): CacheEntries {
+  const newestFirst = Object.entries(entries)
+    .filter(([, entry]) => entry.data && !entry.originalArgs?.search)
+    .sort(
+      ([, a], [, b]) =>
+        (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
+    );
+
+  const selectedEntries: CacheEntries = {};
+  const entryCounts = new Map<string, number>();
+  let remainingCharacterCount = OFFLINE_CACHE.maxCharacterCount;
+  for (const [cacheKey, entry] of newestFirst) {
+    const entryCount = entryCounts.get(entry.endpointName) ?? 0;
+    if (entryCount === OFFLINE_CACHE.maxEntriesPerEndpoint) {
+      continue;
+    }
+    const fulfilledEntry = toFulfilledEntry(entry);
+    const characterCount = JSON.stringify(fulfilledEntry).length;
+    if (characterCount <= remainingCharacterCount) {
+      selectedEntries[cacheKey] = fulfilledEntry;
+      entryCounts.set(entry.endpointName, entryCount + 1);
+      remainingCharacterCount -= characterCount;
+    }
+  }
+  return selectedEntries;
+}
+
+/** The cache has its own storage key, so saving a draft does not rewrite it. */
+export function createPersistedApiReducer(storage: KeyValueStorage) {
+  return persistReducer<ReturnType<typeof baseApi.reducer>>(
+    {
+      key: baseApi.reducerPath,
+      storage,
+      version: OFFLINE_CACHE.version,
+      migrate: async (state, version) =>
+        state?._persist.version === version ? state : undefined,
+      whitelist: ['queries'],
+      transforms: [
+        createTransform(selectOfflineEntries, null, {whitelist: ['queries']}),
+      ],
+      throttle: OFFLINE_CACHE.writeIntervalMs,
+      timeout: 0,
+    },
+    baseApi.reducer,
+  );
+}

@@ -1,0 +1,6 @@
+export type {
+  RealtimeClient,
+  RealtimeEventName,
+  RealtimeEvents,
+} from './RealtimeClient';
+export {useRealtimeEvent} from './useRealtimeEvent';

@@ -1,0 +1,1 @@
+export const RECONNECT_BACKOFF = {initialDelayMs: 500, maxDelayMs: 15_000};

@@ -1,0 +1,2 @@
+export {endSession} from './endSession';
+export * from './sessionSlice';

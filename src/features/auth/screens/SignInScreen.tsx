@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {BatonLogo, ScreenContainer, ThemedText} from '@shared/components';
+import {SPACING_SCALE} from '@shared/constants';
+import {SignInForm} from '../components/SignInForm';
+
+export function SignInScreen() {
+  const {t} = useTranslation('auth');
+
+  return (
+    <ScreenContainer background="card">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <View style={styles.topSpacer} />
+        <BatonLogo />
+        <View style={styles.heading}>
+          <ThemedText role="heading" variant="hero">
+            {t('signIn.title')}
+          </ThemedText>
+          <ThemedText color="textSecondary">{t('signIn.subtitle')}</ThemedText>
+        </View>
+        <SignInForm />
+        <View style={styles.footer}>
+          <ThemedText variant="small" color="textSecondary" align="center">
+            {t('signIn.footer')}
+          </ThemedText>
+        </View>
+      </ScrollView>
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACING_SCALE.xxl,
+    paddingVertical: SPACING_SCALE.md,
+  },
+  // Collapses when the keyboard leaves no spare height.
+  topSpacer: {flexGrow: 1, maxHeight: 52},
+  heading: {
+    gap: SPACING_SCALE.xxs,
+    marginTop: SPACING_SCALE.xl,
+    marginBottom: SPACING_SCALE.xxl,
+  },
+  footer: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingTop: SPACING_SCALE.lg,
+  },
+});

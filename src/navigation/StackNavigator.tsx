@@ -1,0 +1,29 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {SignInScreen} from '@features/auth';
+import type {StackRouteParams} from '@shared/types';
+import {TabNavigator} from './TabNavigator';
+import {usePendingLink} from './usePendingLink';
+
+const Stack = createNativeStackNavigator<StackRouteParams>();
+
+interface StackNavigatorProps {
+  isSignedIn: boolean;
+}
+
+export function StackNavigator({isSignedIn}: StackNavigatorProps) {
+  usePendingLink(isSignedIn);
+
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {isSignedIn ? (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Group>
+      ) : (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

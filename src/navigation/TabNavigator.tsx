@@ -1,0 +1,21 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {TodayScreen} from '@features/today';
+import type {TabRouteParams} from '@shared/types';
+import {WaveTabBar} from './WaveTabBar';
+
+const Tab = createBottomTabNavigator<TabRouteParams>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <WaveTabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+    </Tab.Navigator>
+  );
+}

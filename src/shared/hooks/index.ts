@@ -1,0 +1,11 @@
+export {selectAccount, useBusiness, useCurrentUser} from './accountHooks';
+export {useAppDispatch, useAppSelector, useAppStore} from './storeHooks';
+export {useErrorMessage} from './useErrorMessage';
+export {useFormatters, type Formatters} from './useFormatters';
+export {useIsForeground} from './useIsForeground';
+export {useIsOffline} from './useIsOffline';
+export {useLanguage} from './useLanguage';
+export {REFETCH_OPTIONS, useLiveQueryOptions} from './useLiveQueryOptions';
+export {useNow} from './useNow';
+export {useOfflineStatus} from './useOfflineStatus';
+export {usePullToRefresh} from './usePullToRefresh';

@@ -1,0 +1,2 @@
+export type * from './navigation';
+export type * from './store';

@@ -1,0 +1,48 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabRouteParams = {
+  Today: undefined;
+  Conversations: undefined;
+  Calendar: undefined;
+  Results: undefined;
+};
+
+export type StackRouteParams = {
+  SignIn: undefined;
+  ForgotPassword: {email?: string} | undefined;
+  Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
+  Conversation: {conversationId: string};
+  Client: {clientId: string};
+  ClientSearch: undefined;
+  NewBooking: {
+    date?: string;
+    startTime?: string;
+    professionalId?: string;
+    clientId?: string;
+    conversationId?: string;
+  };
+  BookingDetail: {bookingId: string};
+  Analyst: undefined;
+  Settings: undefined;
+  SavedReplies: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRouteParams> =
+  NativeStackScreenProps<StackRouteParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabRouteParams> =
+  CompositeScreenProps<
+    BottomTabScreenProps<TabRouteParams, Name>,
+    StackScreenProps<'Tabs'>
+  >;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRouteParams {}
+  }
+}

@@ -1,0 +1,130 @@
+import {differenceInCalendarDays, format, parseISO} from 'date-fns';
+import {formatInTimeZone} from 'date-fns-tz';
+import {minutesInDay, minutesInHour} from 'date-fns/constants';
+import {enUS} from 'date-fns/locale/en-US';
+import {es} from 'date-fns/locale/es';
+import {ptBR} from 'date-fns/locale/pt-BR';
+import type {TFunction} from 'i18next';
+import type {Language} from '../i18n';
+import type {RESOURCES} from '../i18n/resources';
+
+/** An instant, or a `yyyy-MM-dd` date that is already in the business timezone. */
+export type DateInput = Date | number | string;
+export type DateStyle = keyof typeof RESOURCES.en.common.dateFormats;
+
+interface DateFormatterOptions {
+  timezone: string;
+  language: Language;
+  t: TFunction;
+}
+
+const DATE_LOCALES = {en: enUS, 'pt-BR': ptBR, es};
+const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const DAYS_IN_WEEK = 7;
+
+/** Returns the `yyyy-MM-dd` date of `value` in `timezone`. */
+export function getZonedDate(value: DateInput, timezone: string): string {
+  return typeof value === 'string' && LOCAL_DATE_PATTERN.test(value)
+    ? value
+    : formatInTimeZone(value, timezone, 'yyyy-MM-dd');
+}
+
+export function createDateFormatters({
+  timezone,
+  language,
+  t,
+}: DateFormatterOptions) {
+  function getLocalDate(value: DateInput = Date.now()): string {
+    return getZonedDate(value, timezone);
+  }
+
+  function getDayOffset(value: DateInput, now: DateInput): number {
+    return differenceInCalendarDays(
+      parseISO(getLocalDate(value)),
+      parseISO(getLocalDate(now)),
+    );
+  }
+
+  /** "09:30" */
+  function formatZonedTime(instant: DateInput): string {
+    return formatInTimeZone(instant, timezone, 'HH:mm');
+  }
+
+  /** "Mon 11 Jan". `dateFormats` in common.json lists the styles. */
+  function formatDate(value: DateInput, style: DateStyle = 'medium'): string {
+    const text = format(
+      parseISO(getLocalDate(value)),
+      t(`dateFormats.${style}`),
+      {locale: DATE_LOCALES[language]},
+    );
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+
+  /** "Mon 11 Jan, 09:30" */
+  function formatDateTime(instant: DateInput, style?: DateStyle): string {
+    return `${formatDate(instant, style)}, ${formatZonedTime(instant)}`;
+  }
+
+  /** "Yesterday", "Today", "Tomorrow", "Mon 11 Jan", or "11 Jan 2025" in another year. */
+  function formatRelativeDay(
+    value: DateInput,
+    now: DateInput = Date.now(),
+  ): string {
+    switch (getDayOffset(value, now)) {
+      case -1:
+        return t('days.yesterday');
+      case 0:
+        return t('days.today');
+      case 1:
+        return t('days.tomorrow');
+    }
+    const currentYear = getLocalDate(now).slice(0, 4);
+    const isCurrentYear = getLocalDate(value).startsWith(currentYear);
+    return formatDate(value, isCurrentYear ? 'medium' : 'full');
+  }
+
+  /** "09:30" today, then "Yesterday", "Mon" within a week, and "11/01/27". */
+  function formatListTimestamp(
+    instant: DateInput,
+    now: DateInput = Date.now(),
+  ): string {
+    const elapsedDays = -getDayOffset(instant, now);
+    if (elapsedDays <= 0) {
+      return formatZonedTime(instant);
+    }
+    if (elapsedDays === 1) {
+      return t('days.yesterday');
+    }
+    return formatDate(
+      instant,
+      elapsedDays < DAYS_IN_WEEK ? 'weekday' : 'numeric',
+    );
+  }
+
+  /** "45 min", "1 h 30 min", "2 d 3 h" */
+  function formatDuration(totalMinutes: number): string {
+    const days = Math.floor(totalMinutes / minutesInDay);
+    const hours = Math.floor((totalMinutes % minutesInDay) / minutesInHour);
+    const minutes = Math.floor(totalMinutes % minutesInHour);
+    if (days > 0) {
+      return t(hours ? 'duration.daysHours' : 'duration.days', {days, hours});
+    }
+    if (hours > 0) {
+      return t(minutes ? 'duration.hoursMinutes' : 'duration.hours', {
+        hours,
+        minutes,
+      });
+    }
+    return t('duration.minutes', {minutes});
+  }
+
+  return {
+    getLocalDate,
+    formatZonedTime,
+    formatDate,
+    formatDateTime,
+    formatRelativeDay,
+    formatListTimestamp,
+    formatDuration,
+  };
+}

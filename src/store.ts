@@ -1,0 +1,56 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+import {baseApi} from '@core/api/baseApi';
+import {createPersistedApiReducer} from '@core/api/offlineCache';
+import {connectivitySlice} from '@core/connectivity/connectivitySlice';
+import type {AppDependencies} from '@core/dependencies';
+import {sessionEnded, sessionSlice} from '@core/session';
+import type {KeyValueStorage} from '@core/storage/KeyValueStorage';
+
+function createRootReducer(storage: KeyValueStorage) {
+  return combineReducers({
+    api: createPersistedApiReducer(storage),
+    connectivity: connectivitySlice.reducer,
+    session: sessionSlice.reducer,
+  });
+}
+
+export function createAppStore(dependencies: AppDependencies) {
+  const {storage} = dependencies;
+  const persistConfig = {
+    key: 'root',
+    version: 1,
+    storage,
+    blacklist: ['api', 'connectivity'],
+    // After a read timeout, redux-persist would overwrite the stored state with an empty one.
+    timeout: 0,
+  };
+
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    actionCreator: sessionEnded,
+    effect: (_action, {dispatch}) => {
+      dispatch(baseApi.util.resetApiState());
+    },
+  });
+
+  return configureStore({
+    reducer: persistReducer(persistConfig, createRootReducer(storage)),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: dependencies},
+        // Both development checks traverse the whole API cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listener.middleware)
+        .concat(baseApi.middleware),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppStore = ReturnType<typeof createAppStore>;
