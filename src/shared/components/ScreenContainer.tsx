@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING_SCALE} from '@shared/constants';
 import {createStylesHook, useTheme} from '@shared/theme';
 
+import {OfflineBanner} from './OfflineBanner';
 
 interface ScreenContainerProps {
   /** A TabHeader or a StackHeader. */
@@ -45,6 +46,7 @@ export function ScreenContainer({
         style={[Boolean(header) && styles.header, {paddingTop: insets.top}]}>
         {header}
       </View>
+      <OfflineBanner />
       <View style={styles.fill}>{children}</View>
       <View
         style={[
