@@ -1,0 +1,56 @@
+import {getApps} from '@react-native-firebase/app';
+import {getCrashlytics, recordError} from '@react-native-firebase/crashlytics';
+import {startCrashlytics} from '@core/crashReporter/startCrashlytics';
+
+jest.mock('@react-native-firebase/app', () => ({
+  getApps: jest.fn(() => [{name: '[DEFAULT]'}]),
+}));
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  // Like the library, the mock installs a global handler.
+  getCrashlytics: jest.fn(() => {
+    ErrorUtils.setGlobalHandler(mockCrashlyticsHandler);
+    return mockCrashlytics;
+  }),
+  recordError: jest.fn(),
+}));
+
+const mockCrashlytics = {};
+const mockCrashlyticsHandler = jest.fn();
+
+afterEach(() => jest.clearAllMocks());
+
+it('does not initialize Crashlytics in a build without a Firebase app', () => {
+  jest.mocked(getApps).mockReturnValueOnce([]);
+
+  startCrashlytics();
+
+  expect(getCrashlytics).not.toHaveBeenCalled();
+});
+
+it('discards errors in a build without a Firebase app', () => {
+  jest.mocked(getApps).mockReturnValueOnce([]);
+
+  startCrashlytics().recordError(new Error('Failed'));
+
+  expect(recordError).not.toHaveBeenCalled();
+});
+
+it('redacts a handled error', () => {
+  startCrashlytics().recordError(new RangeError('Invalid +5531988124455'));
+
+  expect(recordError).toHaveBeenCalledWith(
+    mockCrashlytics,
+    new Error('RangeError'),
+  );
+});
+
+it('redacts an uncaught error before the Crashlytics handler receives it', () => {
+  startCrashlytics();
+
+  ErrorUtils.getGlobalHandler()(new RangeError('Invalid +5531988124455'), true);
+
+  expect(mockCrashlyticsHandler).toHaveBeenCalledWith(
+    new Error('RangeError'),
+    true,
+  );
+});
