@@ -6,18 +6,21 @@ jest.mock('@react-native-firebase/app', () => ({
   getApps: jest.fn(() => [{name: '[DEFAULT]'}]),
 }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
-  // Like the library, the mock installs a global handler.
-  getCrashlytics: jest.fn(() => {
-    ErrorUtils.setGlobalHandler(mockCrashlyticsHandler);
-    return mockCrashlytics;
-  }),
+  getCrashlytics: jest.fn(),
   recordError: jest.fn(),
 }));
 
-const mockCrashlytics = {};
-const mockCrashlyticsHandler = jest.fn();
+const crashlytics = {} as ReturnType<typeof getCrashlytics>;
+const crashlyticsHandler = jest.fn();
 
-afterEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  // Like the library, the mock installs a global handler.
+  jest.mocked(getCrashlytics).mockImplementation(() => {
+    ErrorUtils.setGlobalHandler(crashlyticsHandler);
+    return crashlytics;
+  });
+});
 
 it('does not initialize Crashlytics in a build without a Firebase app', () => {
   jest.mocked(getApps).mockReturnValueOnce([]);
@@ -39,7 +42,7 @@ it('redacts a handled error', () => {
   startCrashlytics().recordError(new RangeError('Invalid +5531988124455'));
 
   expect(recordError).toHaveBeenCalledWith(
-    mockCrashlytics,
+    crashlytics,
     new Error('RangeError'),
   );
 });
@@ -49,7 +52,7 @@ it('redacts an uncaught error before the Crashlytics handler receives it', () =>
 
   ErrorUtils.getGlobalHandler()(new RangeError('Invalid +5531988124455'), true);
 
-  expect(mockCrashlyticsHandler).toHaveBeenCalledWith(
+  expect(crashlyticsHandler).toHaveBeenCalledWith(
     new Error('RangeError'),
     true,
   );
