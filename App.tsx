@@ -4,6 +4,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {subscribeToDeviceState} from '@core/connectivity/subscribeToDeviceState';
 import type {AppDependencies} from '@core/dependencies';
 import {restoreSession} from '@features/auth';
+import {ErrorBoundary} from '@features/recovery';
 import {RootNavigator} from '@navigation/RootNavigator';
 import {AppProviders} from './src/AppProviders';
 import {createAppStore} from './src/store';
@@ -26,7 +27,9 @@ export function App({dependencies}: AppProps) {
       <PersistGate
         persistor={persistor}
         onBeforeLift={() => store.dispatch(restoreSession())}>
-        <RootNavigator />
+        <ErrorBoundary crashReporter={dependencies.crashReporter}>
+          <RootNavigator />
+        </ErrorBoundary>
       </PersistGate>
     </AppProviders>
   );

@@ -6,8 +6,12 @@ import {AppRegistry} from 'react-native';
 import {createNativeDependencies} from '@core/dependencies/createNativeDependencies';
 import {App} from '../App';
 import {name as appName} from '../app.json';
+import {ConsoleCrashReporter} from './fakes/ConsoleCrashReporter';
 
-const dependencies = createNativeDependencies();
+const dependencies = {
+  crashReporter: new ConsoleCrashReporter(),
+  ...createNativeDependencies(),
+};
 
 function Root() {
   return <App dependencies={dependencies} />;

@@ -2,6 +2,8 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {AppDependencies} from '@core/dependencies';
 import {SocketRealtimeClient} from '@core/realtime/SocketRealtimeClient';
 import {version} from '../../package.json';
+import {ConsoleCrashReporter} from '../fakes/ConsoleCrashReporter';
+import {InMemoryWidgetStore} from '../fakes/InMemoryWidgetStore';
 import {CssGradient} from './CssGradient';
 import {HtmlDatePicker} from './HtmlDatePicker';
 import {LocalStorageTokenStore} from './LocalStorageTokenStore';
@@ -15,6 +17,8 @@ export function createPreviewDependencies(apiUrl: string): AppDependencies {
     tokenStore: new LocalStorageTokenStore(),
     storage: createAsyncStorage('baton'),
     realtimeClient,
+    crashReporter: new ConsoleCrashReporter(),
+    widgetStore: new InMemoryWidgetStore(),
     Gradient: CssGradient,
     DatePicker: HtmlDatePicker,
   };

@@ -1,9 +1,11 @@
 import {View} from 'react-native';
 import type {AppDependencies} from '@core/dependencies';
+import {ConsoleCrashReporter} from '../../../dev/fakes/ConsoleCrashReporter';
 import {FakeDatePicker} from '../../../dev/fakes/FakeDatePicker';
 import {FakeRealtimeClient} from '../../../dev/fakes/FakeRealtimeClient';
 import {InMemoryStorage} from '../../../dev/fakes/InMemoryStorage';
 import {InMemoryTokenStore} from '../../../dev/fakes/InMemoryTokenStore';
+import {InMemoryWidgetStore} from '../../../dev/fakes/InMemoryWidgetStore';
 
 export function createTestDependencies() {
   return {
@@ -12,6 +14,8 @@ export function createTestDependencies() {
     tokenStore: new InMemoryTokenStore(),
     storage: new InMemoryStorage(),
     realtimeClient: new FakeRealtimeClient(),
+    crashReporter: new ConsoleCrashReporter(),
+    widgetStore: new InMemoryWidgetStore(),
     Gradient: View,
     DatePicker: FakeDatePicker,
   } satisfies AppDependencies;

@@ -1,9 +1,11 @@
 import type {ComponentType} from 'react';
+import type {CrashReporter} from '../crashReporter/CrashReporter';
 import type {DatePickerProps} from '../datePicker/DatePicker';
 import type {GradientProps} from '../gradient/Gradient';
 import type {RealtimeClient} from '../realtime/RealtimeClient';
 import type {KeyValueStorage} from '../storage/KeyValueStorage';
 import type {TokenStore} from '../tokens/TokenStore';
+import type {WidgetStore} from '../widgetStore/WidgetStore';
 
 /** Everything that an entry point chooses and passes to `App`. */
 export interface AppDependencies {
@@ -13,6 +15,8 @@ export interface AppDependencies {
   tokenStore: TokenStore;
   storage: KeyValueStorage;
   realtimeClient: RealtimeClient;
+  crashReporter: CrashReporter;
+  widgetStore: WidgetStore;
   Gradient: ComponentType<GradientProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

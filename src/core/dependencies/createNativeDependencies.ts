@@ -4,9 +4,14 @@ import {NativeDatePicker} from '../datePicker/NativeDatePicker';
 import {NativeGradient} from '../gradient/NativeGradient';
 import {SocketRealtimeClient} from '../realtime/SocketRealtimeClient';
 import {KeychainTokenStore} from '../tokens/KeychainTokenStore';
+import {TurboModuleWidgetStore} from '../widgetStore/TurboModuleWidgetStore';
 import type {AppDependencies} from './AppDependencies';
 
-export function createNativeDependencies(): AppDependencies {
+/** The adapters that the release and development entry points share. */
+export function createNativeDependencies(): Omit<
+  AppDependencies,
+  'crashReporter'
+> {
   const {apiUrl, appVersion} = readBuildConfig();
   const realtimeClient = new SocketRealtimeClient(apiUrl);
 
@@ -16,6 +21,7 @@ export function createNativeDependencies(): AppDependencies {
     tokenStore: new KeychainTokenStore(),
     storage: createAsyncStorage('baton'),
     realtimeClient,
+    widgetStore: new TurboModuleWidgetStore(),
     Gradient: NativeGradient,
     DatePicker: NativeDatePicker,
   };

@@ -1,4 +1,8 @@
-import {fireEventAsync, renderAsync, screen} from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {ErrorBoundary} from '@features/recovery';
 import {selectAccount, useAppSelector} from '@shared/hooks';
@@ -50,7 +54,9 @@ it('reports the error', async () => {
 it('renders the children without the cached data after a reload', async () => {
   await renderFailingScreen();
 
-  await fireEventAsync.press(screen.getByRole('button', {name: 'Reload Baton'}));
+  await fireEventAsync.press(
+    screen.getByRole('button', {name: 'Reload Baton'}),
+  );
 
   expect(screen.getByText('Recovered')).toBeVisible();
 });

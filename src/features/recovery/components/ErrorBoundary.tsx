@@ -12,7 +12,10 @@ interface ErrorBoundaryState {
 }
 
 /** Reports a rendering error and shows `RecoveryScreen` instead of `children`. */
-export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<
+  ErrorBoundaryProps,
+  ErrorBoundaryState
+> {
   state = {hasError: false};
 
   static getDerivedStateFromError(): ErrorBoundaryState {
@@ -25,7 +28,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 
   render() {
     if (this.state.hasError) {
-      return <RecoveryScreen onReload={() => this.setState({hasError: false})} />;
+      return (
+        <RecoveryScreen onReload={() => this.setState({hasError: false})} />
+      );
     }
     return this.props.children;
   }

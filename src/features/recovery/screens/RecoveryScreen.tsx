@@ -30,7 +30,11 @@ export function RecoveryScreen({onReload}: RecoveryScreenProps) {
           tone="danger"
           title={t('recovery.title')}
           message={t('recovery.message')}>
-          <PillButton label={t('recovery.reload')} icon="refresh" onPress={handleReload} />
+          <PillButton
+            label={t('recovery.reload')}
+            icon="refresh"
+            onPress={handleReload}
+          />
         </EmptyPlaceholder>
       </ScreenScrollView>
     </ScreenContainer>
