@@ -1,6 +1,7 @@
 export * from './Avatar';
 export * from './avatarAppearance';
 export * from './BatonLogo';
+export * from './BookingStatusTag';
 export * from './BottomSheet';
 export * from './Card';
 export * from './ChannelBadge';

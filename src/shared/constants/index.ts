@@ -1,3 +1,4 @@
+export * from './bookingStatus.config';
 export * from './channels.config';
 export * from './layout.config';
 export * from './palette.config';
