@@ -1,0 +1,128 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {Button, Platform} from 'react-native';
+
+import {
+  ConfirmationDialog,
+  OptionSheet,
+  TOAST_DURATIONS_MS,
+  useToast,
+} from '@shared/components';
+
+import {advanceTime, renderWithProviders} from '../../support';
+
+const OPTIONS = [
+  {value: 'light', label: 'Light'},
+  {value: 'dark', label: 'Dark'},
+];
+
+function AppearanceSheet({onSelect = jest.fn(), onHidden = jest.fn()}) {
+  const [isVisible, setIsVisible] = useState(true);
+  return (
+    <OptionSheet
+      isVisible={isVisible}
+      title="Appearance"
+      options={OPTIONS}
+      selectedValue="light"
+      onSelect={onSelect}
+      onClose={() => setIsVisible(false)}
+      onHidden={onHidden}
+    />
+  );
+}
+
+function SaveButton() {
+  const showToast = useToast();
+  return <Button title="Save" onPress={() => showToast('Saved')} />;
+}
+
+describe('OptionSheet', () => {
+  it('checks the selected option', async () => {
+    await renderWithProviders(<AppearanceSheet />);
+
+    expect(screen.getByRole('radio', {name: 'Light'})).toBeChecked();
+  });
+
+  it('reports the pressed option and closes', async () => {
+    const onSelect = jest.fn();
+    await renderWithProviders(<AppearanceSheet onSelect={onSelect} />);
+
+    fireEvent.press(screen.getByRole('radio', {name: 'Dark'}));
+
+    expect(onSelect).toHaveBeenCalledWith('dark');
+    expect(screen.queryByText('Appearance')).toBeNull();
+  });
+
+  it("closes on Android's back button", async () => {
+    await renderWithProviders(<AppearanceSheet />);
+
+    fireEvent(screen.getByText('Appearance'), 'requestClose');
+
+    expect(screen.queryByText('Appearance')).toBeNull();
+  });
+
+  it.each(['ios', 'android'] as const)(
+    'calls onHidden once after closing on %s',
+    async os => {
+      const onHidden = jest.fn();
+      await renderWithProviders(<AppearanceSheet onHidden={onHidden} />);
+      const platform = jest.replaceProperty(Platform, 'OS', os);
+
+      fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+      platform.restore();
+
+      expect(onHidden).toHaveBeenCalledTimes(1);
+    },
+  );
+});
+
+describe('ConfirmationDialog', () => {
+  async function renderDialog() {
+    const handlers = {onConfirm: jest.fn(), onCancel: jest.fn()};
+    await renderWithProviders(
+      <ConfirmationDialog
+        isVisible
+        title="Sign out?"
+        confirmLabel="Sign out"
+        {...handlers}
+      />,
+    );
+    return handlers;
+  }
+
+  it('confirms', async () => {
+    const {onConfirm} = await renderDialog();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Sign out'}));
+
+    expect(onConfirm).toHaveBeenCalledTimes(1);
+  });
+
+  it("cancels on Android's back button", async () => {
+    const {onConfirm, onCancel} = await renderDialog();
+
+    fireEvent(screen.getByText('Sign out?'), 'requestClose');
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+    expect(onConfirm).not.toHaveBeenCalled();
+  });
+});
+
+describe('toast', () => {
+  it('shows the message', async () => {
+    await renderWithProviders(<SaveButton />);
+
+    fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+
+    expect(screen.getByRole('status')).toHaveTextContent('Saved');
+  });
+
+  it('disappears after its duration', async () => {
+    await renderWithProviders(<SaveButton />);
+    fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+
+    await advanceTime(TOAST_DURATIONS_MS.success);
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
+});
