@@ -73,7 +73,7 @@ export function SelectField<Value extends string>({
             style={pickerStyles}
             pickerProps={{accessibilityLabel: fieldProps.label}}
             touchableWrapperProps={{
-              role: 'combobox',
+              accessibilityRole: 'combobox',
               accessibilityLabel: fieldProps.label,
               accessibilityValue: {text},
             }}
