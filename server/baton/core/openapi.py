@@ -25,6 +25,8 @@ def merge_nested_schemas(document: OpenApiDocument | str) -> OpenApiDocument:
     schemas: dict[str, object] = {}
     for name, schema in merged_document["components"]["schemas"].items():
         schema.pop("$defs", None)
+        # The client generator would name the type after the title.
+        schema.pop("title", None)
         if schemas.setdefault(shorten_schema_name(name), schema) != schema:
             raise ValueError(f"two different schemas are named {shorten_schema_name(name)}")
     merged_document["components"]["schemas"] = dict(sorted(schemas.items()))

@@ -1,7 +1,7 @@
-import {View} from 'react-native';
 import type {AppDependencies} from '@core/dependencies';
 import {ConsoleCrashReporter} from '../../../dev/fakes/ConsoleCrashReporter';
 import {FakeDatePicker} from '../../../dev/fakes/FakeDatePicker';
+import {FakeGradient} from '../../../dev/fakes/FakeGradient';
 import {FakeRealtimeClient} from '../../../dev/fakes/FakeRealtimeClient';
 import {InMemoryStorage} from '../../../dev/fakes/InMemoryStorage';
 import {InMemoryTokenStore} from '../../../dev/fakes/InMemoryTokenStore';
@@ -16,7 +16,7 @@ export function createTestDependencies() {
     realtimeClient: new FakeRealtimeClient(),
     crashReporter: new ConsoleCrashReporter(),
     widgetStore: new InMemoryWidgetStore(),
-    Gradient: View,
+    Gradient: FakeGradient,
     DatePicker: FakeDatePicker,
   } satisfies AppDependencies;
 }

@@ -25,7 +25,7 @@ const injectedRtkApi = api.injectEndpoints({
 });
 export {injectedRtkApi as generatedApi};
 export type GetAccountApiResponse =
-  /** status 200 Successful response */ AccountSchema;
+  /** status 200 Successful response */ Account;
 export type GetAccountApiArg = void;
 export type SignInApiResponse = /** status 200 Successful response */ TokenPair;
 export type SignInApiArg = {
@@ -38,7 +38,7 @@ export type RefreshSessionApiResponse =
 export type RefreshSessionApiArg = void;
 export type UserRole = 'owner' | 'staff';
 export type Language = 'en' | 'pt-BR' | 'es';
-export type UserSchema = {
+export type User = {
   id: string;
   businessId: string;
   name: string;
@@ -48,7 +48,7 @@ export type UserSchema = {
   lastSeenAt: string | null;
 };
 export type Channel = 'whatsapp' | 'instagram' | 'messenger';
-export type BusinessSchema = {
+export type Business = {
   id: string;
   name: string;
   timezone: string;
@@ -60,11 +60,11 @@ export type BusinessSchema = {
   remindersEnabled: boolean;
   agentPaused: boolean;
 };
-export type AccountSchema = {
-  user: UserSchema;
-  business: BusinessSchema;
+export type Account = {
+  user: User;
+  business: Business;
 };
-export type ErrorBody = {
+export type HttpError = {
   code: string;
   message: string;
   details: {

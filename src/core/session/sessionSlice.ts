@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type SessionEndReason = 'signedOut' | 'expired' | 'notSetUp';
 
-interface SessionState {
+export interface SessionState {
   isSignedIn: boolean;
   /** The user whose data is on the device. It outlives an expired session. */
   userId: string | null;

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {getErrorCode} from '@core/api/apiError';
 import {selectSessionEndReason} from '@core/session';
 import {InlineNotice} from '@shared/components';
 import {useAppSelector, useErrorMessage} from '@shared/hooks';
@@ -12,11 +13,11 @@ export function SignInNotice({requestError}: SignInNoticeProps) {
   const {t} = useTranslation('auth');
   const getErrorMessage = useErrorMessage();
   const endReason = useAppSelector(selectSessionEndReason);
+  const isNotSetUp = requestError
+    ? getErrorCode(requestError) === 'business_not_set_up'
+    : endReason === 'notSetUp';
 
-  if (requestError) {
-    return <InlineNotice tone="danger" title={getErrorMessage(requestError)} />;
-  }
-  if (endReason === 'notSetUp') {
+  if (isNotSetUp) {
     return (
       <InlineNotice
         tone="warning"
@@ -24,6 +25,9 @@ export function SignInNotice({requestError}: SignInNoticeProps) {
         title={t('errors.business_not_set_up')}
       />
     );
+  }
+  if (requestError) {
+    return <InlineNotice tone="danger" title={getErrorMessage(requestError)} />;
   }
   if (endReason === 'expired') {
     return <InlineNotice title={t('sessionEnded.expired')} />;
