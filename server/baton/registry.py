@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from baton.accounts.routes import blueprint as accounts_blueprint
+from baton.ads.commands import blueprint as ads_blueprint
 from baton.health.routes import blueprint as health_blueprint
 
 # Served under /api/v1.
@@ -11,6 +12,7 @@ API_BLUEPRINTS = [
 ]
 
 ROOT_BLUEPRINTS = [
+    ads_blueprint,
     health_blueprint,
 ]
 

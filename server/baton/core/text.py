@@ -1,6 +1,7 @@
-"""Handling of characters that PostgreSQL cannot store: NUL and lone surrogates."""
+"""Text folding, and the characters that PostgreSQL cannot store: NUL and lone surrogates."""
 
 import re
+import unicodedata
 
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 
@@ -15,3 +16,9 @@ def contains_unstorable_text(value: object) -> bool:
 
 def replace_unstorable_characters(text: str) -> str:
     return UNSTORABLE_CHARACTERS.sub("\N{REPLACEMENT CHARACTER}", text)
+
+
+def fold_text(text: str) -> str:
+    """Return `text` in lower case and without accents."""
+    characters = unicodedata.normalize("NFKD", text.casefold())
+    return "".join(character for character in characters if not unicodedata.combining(character))
