@@ -1,15 +1,28 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from baton.accounts.models import User
 from baton.businesses.models import Business
+from baton.channels.models import Channel
 from baton.clients.models import Client
-from baton.core.database import BusinessEntity
+from baton.core.clock import get_current_time
+from baton.core.database import BusinessEntity, Entity
 from baton.professionals.models import Professional
+
+MAX_BOOKING_DURATION = timedelta(hours=24)
 
 
 class BookingStatus(StrEnum):
@@ -22,6 +35,15 @@ class BookingStatus(StrEnum):
 class ActorKind(StrEnum):
     AGENT = "agent"
     STAFF = "staff"
+
+
+class BookingChangeKind(StrEnum):
+    CREATED = "created"
+    RESCHEDULED = "rescheduled"
+    CANCELLED = "cancelled"
+    ATTENDED = "attended"
+    NO_SHOW = "no_show"
+    ATTENDANCE_UNDONE = "attendance_undone"
 
 
 class Booking(BusinessEntity):
@@ -56,7 +78,48 @@ class Booking(BusinessEntity):
     cancelled_at: Mapped[datetime | None]
     rescheduled_from: Mapped[datetime | None]
     idempotency_key: Mapped[str | None]
+    # Distinguishes a retry of the creating request from another request with the same key.
+    request_hash: Mapped[str | None]
+    # A reschedule resets both, and a cancellation resets `notice_sent_at`.
+    notice_sent_at: Mapped[datetime | None]
+    reminder_sent_at: Mapped[datetime | None]
+    # Lets the app discard an event that arrives after a newer one.
+    updated_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, onupdate=get_current_time
+    )
 
     business: Mapped[Business] = relationship()
     professional: Mapped[Professional] = relationship()
     client: Mapped[Client] = relationship()
+
+    @property
+    def duration_minutes(self) -> int:
+        return (self.end - self.start) // timedelta(minutes=1)
+
+
+class BookingChange(Entity):
+    """An entry in a booking's history."""
+
+    __tablename__ = "booking_changes"
+
+    booking_id: Mapped[UUID] = mapped_column(
+        ForeignKey("bookings.id", ondelete="CASCADE"), index=True
+    )
+    # Orders the history independently of the clocks of the web processes.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    kind: Mapped[BookingChangeKind]
+    actor: Mapped[ActorKind]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # Set when the change was made from a conversation.
+    channel: Mapped[Channel | None]
+    # Each is set when a reschedule changed that value.
+    previous_start: Mapped[datetime | None]
+    previous_professional_name: Mapped[str | None]
+    previous_duration_minutes: Mapped[int | None]
+
+    booking: Mapped[Booking] = relationship()
+    user: Mapped[User | None] = relationship()
+
+    @property
+    def user_name(self) -> str | None:
+        return self.user.name if self.user else None

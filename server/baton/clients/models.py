@@ -12,6 +12,7 @@ class Client(BusinessEntity):
     __tablename__ = "clients"
     __table_args__ = (
         UniqueConstraint("business_id", "phone"),
+        Index(None, "business_id", "search_name", "id"),
         Index(None, "business_id", "created_at", postgresql_where=text("is_lead")),
         Index(
             None,
@@ -28,6 +29,7 @@ class Client(BusinessEntity):
     )
     phone: Mapped[str | None]
     note: Mapped[str | None]
+    reminders_opted_out: Mapped[bool] = mapped_column(default=False)
     is_lead: Mapped[bool] = mapped_column(default=False)
     # The first contact: the ad's campaign, else the channel. Null for a client created by staff.
     source: Mapped[str | None]

@@ -110,6 +110,7 @@ def upgrade() -> None:
         ),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reminders_opted_out", sa.Boolean(), nullable=False),
         sa.Column("is_lead", sa.Boolean(), nullable=False),
         sa.Column("source", sa.Text(), nullable=True),
         sa.Column(
@@ -136,6 +137,12 @@ def upgrade() -> None:
         ["business_id", "created_at"],
         unique=False,
         postgresql_where=sa.text("is_lead"),
+    )
+    op.create_index(
+        op.f("ix_clients_business_id_search_name_id"),
+        "clients",
+        ["business_id", "search_name", "id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_clients_phone"),
@@ -290,6 +297,10 @@ def upgrade() -> None:
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rescheduled_from", sa.DateTime(timezone=True), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("notice_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.column("professional_id"), "="),
@@ -445,6 +456,55 @@ def upgrade() -> None:
         "work_intervals",
         ["professional_id"],
         unique=False,
+    )
+    op.create_table(
+        "booking_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "created",
+                "rescheduled",
+                "cancelled",
+                "attended",
+                "no_show",
+                "attendance_undone",
+                name="bookingchangekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "actor",
+            sa.Enum("agent", "staff", name="actorkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "whatsapp", "instagram", "messenger", name="channel", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("previous_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_professional_name", sa.Text(), nullable=True),
+        sa.Column("previous_duration_minutes", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["bookings.id"],
+            name=op.f("fk_booking_changes_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_booking_changes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_changes")),
+    )
+    op.create_index(
+        op.f("ix_booking_changes_booking_id"), "booking_changes", ["booking_id"], unique=False
     )
     op.create_table(
         "conversations",
@@ -756,6 +816,8 @@ def downgrade() -> None:
         op.f("ix_conversations_business_id_last_message_at_id"), table_name="conversations"
     )
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_booking_changes_booking_id"), table_name="booking_changes")
+    op.drop_table("booking_changes")
     op.drop_index(op.f("ix_work_intervals_professional_id"), table_name="work_intervals")
     op.drop_table("work_intervals")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
@@ -787,6 +849,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"phone": "gin_trgm_ops"},
     )
+    op.drop_index(op.f("ix_clients_business_id_search_name_id"), table_name="clients")
     op.drop_index(
         op.f("ix_clients_business_id_created_at"),
         table_name="clients",

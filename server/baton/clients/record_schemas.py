@@ -1,0 +1,41 @@
+"""Client responses that include bookings. A booking's schema depends on `clients.schemas`."""
+
+from baton.bookings.schemas import BookingSchema
+from baton.channels.models import Channel
+from baton.clients.schemas import ClientConversationSchema, ClientSchema, ClientSummarySchema
+from baton.core.schemas import ResponseSchema
+
+
+class ChannelIdSchema(ResponseSchema):
+    channel: Channel
+    external_id: str
+
+
+class ClientRecordSchema(ClientSchema):
+    """`conversations` and `bookings` are ordered latest first."""
+
+    channel_ids: list[ChannelIdSchema]
+    conversations: list[ClientConversationSchema]
+    bookings: list[BookingSchema]
+    attended_count: int
+    no_show_count: int
+
+
+class ClientListItemSchema(ClientSchema):
+    next_booking: BookingSchema | None = None
+
+
+class ClientPage(ResponseSchema):
+    items: list[ClientListItemSchema]
+    next_cursor: str | None
+
+
+class ClientSuggestionSchema(ClientSummarySchema):
+    """Without `isExactMatch`, the phone differs by Argentina's mobile 9."""
+
+    is_exact_match: bool
+    attended_count: int
+
+
+class PhoneLookupSchema(ResponseSchema):
+    suggestion: ClientSuggestionSchema | None
