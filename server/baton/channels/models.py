@@ -23,6 +23,8 @@ class ChannelLink(BusinessEntity):
     channel: Mapped[Channel]
     # The routing key of webhooks: a phone number id, a Page id or an Instagram account id.
     account_id: Mapped[str]
+    # The WhatsApp Business Account that owns the number and its templates.
+    whatsapp_business_account_id: Mapped[str | None]
     access_token: Mapped[str] = mapped_column(EncryptedText, deferred=True)
     is_connected: Mapped[bool] = mapped_column(default=True)
     is_human_agent_approved: Mapped[bool] = mapped_column(default=False)

@@ -1,7 +1,12 @@
+from datetime import datetime
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ARRAY, ForeignKey, Index, SmallInteger
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from baton.channels.models import ChannelLink
+from baton.core.clock import get_current_time
 from baton.core.database import BusinessEntity
 
 
@@ -18,12 +23,24 @@ class MediaState(StrEnum):
     FAILED = "failed"
 
 
+class MediaFailureReason(StrEnum):
+    CORRUPT = "corrupt"
+    TOO_LARGE = "too_large"
+    UNAVAILABLE = "unavailable"
+
+
 class Media(BusinessEntity):
     __tablename__ = "media"
+    __table_args__ = (
+        Index(None, "next_attempt_at", postgresql_where="state = 'processing'"),
+        Index(None, "created_at"),
+    )
 
     kind: Mapped[MediaKind]
     state: Mapped[MediaState]
+    failure_reason: Mapped[MediaFailureReason | None]
     storage_key: Mapped[str | None]
+    thumbnail_key: Mapped[str | None]
     # Instagram media stays on Meta's CDN, because Meta forbids storing it.
     external_url: Mapped[str | None]
     mime_type: Mapped[str | None]
@@ -32,3 +49,19 @@ class Media(BusinessEntity):
     width: Mapped[int | None]
     height: Mapped[int | None]
     duration_sec: Mapped[int | None]
+    # Evenly spaced peak amplitudes from 0 to 100.
+    waveform: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
+
+    # The link on which the file arrived. Null for a staff upload.
+    channel_link_id: Mapped[UUID | None] = mapped_column(ForeignKey("channel_links.id"))
+    # Until the download: a WhatsApp media id or a Messenger attachment URL.
+    download_reference: Mapped[str | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    channel_link: Mapped[ChannelLink | None] = relationship()
+
+    @property
+    def key_prefix(self) -> str:
+        """The prefix of the storage keys of all its files."""
+        return f"{self.business_id}/{self.id}/"

@@ -1,0 +1,1 @@
+"""The wire format of the Messenger Platform, which Messenger and Instagram share."""
