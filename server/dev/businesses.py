@@ -16,6 +16,7 @@ from baton.core.encryption import hash_token
 from baton.core.i18n import Language
 from baton.core.settings import get_settings
 from baton.professionals.models import Professional, WorkInterval
+from dev.graph_api.records import ACCOUNT_ID_PREFIXES
 
 AgentMode = Literal["scripted", "manual"]
 
@@ -30,6 +31,20 @@ def build_agent_api_key(business_id: UUID) -> str:
 
 def generate_account_id() -> str:
     return str(uuid4().int)[:15]
+
+
+def build_channel_links() -> list[ChannelLink]:
+    return [
+        ChannelLink(
+            channel=channel,
+            account_id=ACCOUNT_ID_PREFIXES[channel] + generate_account_id(),
+            whatsapp_business_account_id=(
+                generate_account_id() if channel is Channel.WHATSAPP else None
+            ),
+            access_token=CHANNEL_ACCESS_TOKEN,
+        )
+        for channel in Channel
+    ]
 
 
 @cache
@@ -49,12 +64,7 @@ def create_business(name: str, timezone: str, country: str, agent_mode: AgentMod
         agent_url=f"{get_settings().public_url}/dev/agent/{agent_mode}",
         agent_api_key_hash=hash_token(build_agent_api_key(business_id)),
         agent_signing_secret=AGENT_SIGNING_SECRET,
-        channel_links=[
-            ChannelLink(
-                channel=channel, account_id=generate_account_id(), access_token=CHANNEL_ACCESS_TOKEN
-            )
-            for channel in Channel
-        ],
+        channel_links=build_channel_links(),
     )
     db.session.add(business)
     db.session.flush()

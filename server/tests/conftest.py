@@ -1,5 +1,7 @@
 """Fixtures: the app on a migrated PostgreSQL database, emptied after each test."""
 
+from shutil import rmtree
+
 import flask_migrate
 import pytest
 import time_machine
@@ -15,11 +17,15 @@ from baton.core.tasks import get_celery_app
 from baton.core.transactions import roll_back_transaction
 from baton.gateways import Gateways
 from dev.databases import create_missing_database, drop_database
-from dev.settings import build_development_settings
+from dev.file_storage import LocalFileStorage
+from dev.settings import DATA_DIRECTORY, build_development_settings
 from tests.support import api_client
 from tests.support.clock import NOW
 from tests.support.factories import BusinessFactory, ProfessionalFactory, UserFactory
+from tests.support.graph_api import InProcessGraphApi
 from tests.support.task_queue import InMemoryTaskQueue
+
+MEDIA_DIRECTORY = DATA_DIRECTORY / "test-media"
 
 settings.register_profile(
     "seeded",
@@ -31,9 +37,11 @@ settings.register_profile(
 settings.load_profile("seeded")
 
 
-def build_test_gateways(socket_manager):
+def build_test_gateways(socket_manager, fake_graph_api):
     return Gateways(
         socket_manager=socket_manager,
+        graph_api=fake_graph_api.client,
+        file_storage=LocalFileStorage(MEDIA_DIRECTORY),
     )
 
 
@@ -49,7 +57,7 @@ def app():
     test_settings = build_development_settings("test")
     drop_database(test_settings.database_url)
     create_missing_database(test_settings.database_url)
-    app = create_app(test_settings, build_test_gateways(Manager()))
+    app = create_app(test_settings, build_test_gateways(Manager(), InProcessGraphApi()))
     app.test_client_class = api_client.IsolatedClient
     get_celery_app(app).loader.import_default_modules()
     with app.app_context():
@@ -66,10 +74,17 @@ def app_context(app):
         rate_limiter.reset()
 
 
+@pytest.fixture
+def fake_graph_api():
+    return InProcessGraphApi()
+
+
 @pytest.fixture(autouse=True)
-def gateways(app):
+def gateways(app, fake_graph_api):
     """New fakes for each test."""
-    app.extensions["gateways"] = build_test_gateways(app.extensions["gateways"].socket_manager)
+    rmtree(MEDIA_DIRECTORY, ignore_errors=True)
+    socket_manager = app.extensions["gateways"].socket_manager
+    app.extensions["gateways"] = build_test_gateways(socket_manager, fake_graph_api)
     return app.extensions["gateways"]
 
 

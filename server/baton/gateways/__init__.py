@@ -6,10 +6,15 @@ from typing import cast
 from flask import current_app
 from socketio import Manager
 
+from baton.gateways.graph_api import GraphApi
+from baton.gateways.storage import FileStorage
+
 
 @dataclass(frozen=True)
 class Gateways:
     socket_manager: Manager
+    graph_api: GraphApi
+    file_storage: FileStorage
 
 
 def get_gateways() -> Gateways:

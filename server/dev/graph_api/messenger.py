@@ -8,7 +8,7 @@ from pydantic import AliasPath, BaseModel, Field
 from baton.channels.messenger.message_ids import decode_message_id, encode_message_id
 from baton.channels.models import Channel
 from baton.gateways.graph_api import JsonObject
-from dev.graph_api.records import INSTAGRAM_ACCOUNT_PREFIX, ChannelMessage, MetaError, Thread
+from dev.graph_api.records import ACCOUNT_ID_PREFIXES, ChannelMessage, MetaError, Thread
 from dev.graph_api.state import FakeGraphApi
 
 REPLY_WINDOWS_BY_TAG = {None: timedelta(hours=24), "HUMAN_AGENT": timedelta(days=7)}
@@ -34,7 +34,7 @@ class SendRequest(BaseModel):
 
 
 def get_account_channel(account_id: str) -> Channel:
-    is_instagram = account_id.startswith(INSTAGRAM_ACCOUNT_PREFIX)
+    is_instagram = account_id.startswith(ACCOUNT_ID_PREFIXES[Channel.INSTAGRAM])
     return Channel.INSTAGRAM if is_instagram else Channel.MESSENGER
 
 

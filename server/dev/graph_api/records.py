@@ -9,7 +9,7 @@ from baton.channels.models import Channel
 from baton.core.clock import get_current_time
 
 # Instagram and Messenger requests look alike, so the fake tells them apart by the account id.
-INSTAGRAM_ACCOUNT_PREFIX = "178414"
+ACCOUNT_ID_PREFIXES = {Channel.WHATSAPP: "10", Channel.MESSENGER: "11", Channel.INSTAGRAM: "1784"}
 
 
 class MetaError(Exception):
@@ -23,11 +23,6 @@ class MetaError(Exception):
 
 def generate_numeric_id() -> str:
     return str(uuid4().int)[:15]
-
-
-def generate_channel_account_id(channel: Channel) -> str:
-    prefix = INSTAGRAM_ACCOUNT_PREFIX if channel is Channel.INSTAGRAM else "10"
-    return prefix + generate_numeric_id()[-12:]
 
 
 def generate_message_id(channel: Channel) -> str:

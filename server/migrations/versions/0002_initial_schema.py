@@ -79,6 +79,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("account_id", sa.Text(), nullable=False),
+        sa.Column("whatsapp_business_account_id", sa.Text(), nullable=True),
         sa.Column("access_token", sa.Text(), nullable=False),
         sa.Column("is_connected", sa.Boolean(), nullable=False),
         sa.Column("is_human_agent_approved", sa.Boolean(), nullable=False),
@@ -159,47 +160,6 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
-    )
-    op.create_table(
-        "media",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "audio",
-                "image",
-                "video",
-                "document",
-                name="mediakind",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "processing", "ready", "failed", name="mediastate", native_enum=False, length=40
-            ),
-            nullable=False,
-        ),
-        sa.Column("storage_key", sa.Text(), nullable=True),
-        sa.Column("external_url", sa.Text(), nullable=True),
-        sa.Column("mime_type", sa.Text(), nullable=True),
-        sa.Column("file_name", sa.Text(), nullable=True),
-        sa.Column("size_bytes", sa.Integer(), nullable=True),
-        sa.Column("width", sa.Integer(), nullable=True),
-        sa.Column("height", sa.Integer(), nullable=True),
-        sa.Column("duration_sec", sa.Integer(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["business_id"],
-            ["businesses.id"],
-            name=op.f("fk_media_business_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_table(
         "professionals",
@@ -390,6 +350,76 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_client_identities_client_id"), "client_identities", ["client_id"], unique=False
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "audio",
+                "image",
+                "video",
+                "document",
+                name="mediakind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "processing", "ready", "failed", name="mediastate", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "corrupt",
+                "too_large",
+                "unavailable",
+                name="mediafailurereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("storage_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("external_url", sa.Text(), nullable=True),
+        sa.Column("mime_type", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("size_bytes", sa.Integer(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("waveform", sa.ARRAY(sa.SmallInteger()), nullable=True),
+        sa.Column("channel_link_id", sa.Uuid(), nullable=True),
+        sa.Column("download_reference", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_media_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_link_id"], ["channel_links.id"], name=op.f("fk_media_channel_link_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_created_at"), "media", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_media_next_attempt_at"),
+        "media",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where="state = 'processing'",
     )
     op.create_table(
         "time_blocks",
@@ -824,6 +854,13 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_time_blocks_business_id_ends_at"), table_name="time_blocks")
     op.drop_table("time_blocks")
+    op.drop_index(
+        op.f("ix_media_next_attempt_at"),
+        table_name="media",
+        postgresql_where="state = 'processing'",
+    )
+    op.drop_index(op.f("ix_media_created_at"), table_name="media")
+    op.drop_table("media")
     op.drop_index(op.f("ix_client_identities_client_id"), table_name="client_identities")
     op.drop_table("client_identities")
     op.drop_index(op.f("ix_bookings_client_id_starts_at"), table_name="bookings")
@@ -836,7 +873,6 @@ def downgrade() -> None:
     op.drop_table("services")
     op.drop_index(op.f("ix_professionals_business_id"), table_name="professionals")
     op.drop_table("professionals")
-    op.drop_table("media")
     op.drop_index(
         op.f("ix_clients_search_name"),
         table_name="clients",

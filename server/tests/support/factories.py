@@ -10,7 +10,7 @@ from werkzeug.security import generate_password_hash
 from baton.accounts.models import User, UserRole
 from baton.bookings.models import ActorKind, Booking
 from baton.businesses.models import Business
-from baton.channels.models import Channel, ChannelLink
+from baton.channels.models import Channel
 from baton.clients.models import Client, ClientIdentity
 from baton.conversations.models import Conversation, ConversationEvent
 from baton.core.clock import get_current_time
@@ -24,17 +24,6 @@ from dev import businesses
 PASSWORD = "correct-password"
 # One iteration keeps sign-in tests fast.
 PASSWORD_HASH = generate_password_hash(PASSWORD, method="pbkdf2:sha256:1")
-
-
-def build_channel_links():
-    return [
-        ChannelLink(
-            channel=channel,
-            account_id=businesses.generate_account_id(),
-            access_token=businesses.CHANNEL_ACCESS_TOKEN,
-        )
-        for channel in Channel
-    ]
 
 
 def build_work_hours():
@@ -67,7 +56,7 @@ class BusinessFactory(ModelFactory):
         lambda business: hash_token(businesses.build_agent_api_key(business.id))
     )
     agent_signing_secret = businesses.AGENT_SIGNING_SECRET
-    channel_links = LazyFunction(build_channel_links)
+    channel_links = LazyFunction(businesses.build_channel_links)
 
 
 class UserFactory(ModelFactory):
