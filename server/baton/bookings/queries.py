@@ -8,6 +8,7 @@ from sqlalchemy.orm import joinedload
 
 from baton.bookings.models import Booking, BookingChange, BookingStatus
 from baton.clients.models import Client
+from baton.core.clock import get_current_time
 from baton.core.database import db
 
 UNMARKED_BOOKING_MAX_AGE = timedelta(days=7)

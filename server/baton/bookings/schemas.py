@@ -17,6 +17,7 @@ from baton.clients.schemas import (
     ClientSummarySchema,
     TypedPhone,
 )
+from baton.core.pagination import PAGE_SIZE
 from baton.core.schemas import LocalDate, LocalTime, RequestSchema, ResponseSchema
 from baton.professionals.schemas import ProfessionalSummarySchema
 
@@ -67,7 +68,7 @@ class CancelInput(RequestSchema):
 
 
 class UpcomingBookingsQuery(RequestSchema):
-    limit: int = Field(default=3, ge=1, le=50)
+    limit: int = Field(default=PAGE_SIZE, ge=1, le=PAGE_SIZE)
 
 
 class BookingSchema(ResponseSchema):
