@@ -19,7 +19,6 @@ from baton.gateways import get_gateways
 from baton.gateways.graph_api import (
     GraphApi,
     GraphApiConnectionError,
-    GraphApiError,
     GraphApiRejectionError,
     GraphApiResponseError,
     JsonObject,
@@ -43,9 +42,9 @@ class Sender(Protocol):
 
     def build_text_body(self, message: OutboundMessage) -> JsonObject: ...
 
-    def build_media_bodies(
+    def build_media_body(
         self, message: OutboundMessage, kind: MediaKind, attachment_id: str
-    ) -> list[JsonObject]: ...
+    ) -> JsonObject: ...
 
     def parse_message_id(self, response: JsonObject) -> str: ...
 
@@ -67,8 +66,7 @@ def send_channel_message(message: Message) -> str:
     media = message.media
     commit_transaction()
     try:
-        bodies = prepare_bodies(outbound_message, media)
-        channel_message_id = post_bodies(outbound_message, bodies)
+        channel_message_id = post_body(outbound_message, prepare_body(outbound_message, media))
     except GraphApiRejectionError as error:
         logger.warning("send_rejected", message_id=str(message.id), cause=str(error))
         reason = classify_error_code(error.code, error.subcode)
@@ -112,35 +110,25 @@ def load_attachment(media: Media) -> OutboundAttachment:
     return OutboundAttachment(media.kind, file)
 
 
-def prepare_bodies(message: OutboundMessage, media: Media | None) -> list[JsonObject]:
-    """Upload the media and build the requests. The client sees none of this, so it can repeat."""
+def prepare_body(message: OutboundMessage, media: Media | None) -> JsonObject:
+    """Upload the media and build the request. The client sees none of this, so it can repeat."""
     sender = SENDERS[message.channel]
     if media is None:
-        return [sender.build_text_body(message)]
+        return sender.build_text_body(message)
     try:
         attachment = load_attachment(media)
         attachment_id = sender.upload_attachment(get_gateways().graph_api, message, attachment)
     except (StorageError, GraphApiConnectionError, GraphApiResponseError, ValidationError) as error:
         raise SendError(FailureReason.CHANNEL_UNAVAILABLE) from error
-    return sender.build_media_bodies(message, media.kind, attachment_id)
+    return sender.build_media_body(message, media.kind, attachment_id)
 
 
-def post_bodies(message: OutboundMessage, bodies: list[JsonObject]) -> str:
-    """Post the message, then its separate caption if it has one. Return the first id."""
-    graph_api = get_gateways().graph_api
+def post_body(message: OutboundMessage, body: JsonObject) -> str:
     path = f"{message.account_id}/messages"
     try:
-        response = graph_api.post_json(path, message.access_token, bodies[0])
-        channel_message_id = SENDERS[message.channel].parse_message_id(response)
+        response = get_gateways().graph_api.post_json(path, message.access_token, body)
+        return SENDERS[message.channel].parse_message_id(response)
     except GraphApiConnectionError as error:
         raise SendError(FailureReason.CHANNEL_UNAVAILABLE) from error
     except (GraphApiResponseError, ValidationError) as error:
         raise SendError(FailureReason.OUTCOME_UNKNOWN) from error
-
-    try:
-        for caption_body in bodies[1:]:
-            graph_api.post_json(path, message.access_token, caption_body)
-    except GraphApiError as error:
-        # The attachment has been sent, and an automatic retry would duplicate it.
-        raise SendError(FailureReason.OUTCOME_UNKNOWN) from error
-    return channel_message_id

@@ -49,13 +49,9 @@ def build_text_body(message: OutboundMessage) -> JsonObject:
     return build_body(message, {"text": message.text})
 
 
-def build_media_bodies(
-    message: OutboundMessage, kind: MediaKind, attachment_id: str
-) -> list[JsonObject]:
+def build_media_body(message: OutboundMessage, kind: MediaKind, attachment_id: str) -> JsonObject:
     attachment: JsonObject = {"type": kind, "payload": {"attachment_id": attachment_id}}
-    media_body = build_body(message, {"attachment": attachment})
-    # One request carries an attachment or text, never both.
-    return [media_body, build_text_body(message)] if message.text else [media_body]
+    return build_body(message, {"attachment": attachment})
 
 
 def parse_message_id(response: JsonObject) -> str:

@@ -49,15 +49,11 @@ def build_text_body(message: OutboundMessage) -> JsonObject:
     return build_body(message, "text", {"body": message.text, "preview_url": True})
 
 
-def build_media_bodies(
-    message: OutboundMessage, kind: MediaKind, attachment_id: str
-) -> list[JsonObject]:
-    if not message.text:
-        return [build_body(message, kind, {"id": attachment_id})]
-    if kind is MediaKind.AUDIO:
-        # Audio has no caption field.
-        return [build_body(message, kind, {"id": attachment_id}), build_text_body(message)]
-    return [build_body(message, kind, {"id": attachment_id, "caption": message.text})]
+def build_media_body(message: OutboundMessage, kind: MediaKind, attachment_id: str) -> JsonObject:
+    content: JsonObject = {"id": attachment_id}
+    if message.text:
+        content["caption"] = message.text
+    return build_body(message, kind, content)
 
 
 def parse_message_id(response: JsonObject) -> str:
