@@ -23,6 +23,7 @@ function buildBundle(platform, bundlePath, sourceMapPath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
   ]);
 }
 
