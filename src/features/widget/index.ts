@@ -1,0 +1,2 @@
+export {useWidgetCleanup} from './hooks/useWidgetCleanup';
+export {useWidgetSync} from './hooks/useWidgetSync';
