@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {selectIsSignedIn} from '@core/session';
 import {AccountLoadingScreen} from '@features/auth';
+import {useWidgetCleanup} from '@features/widget';
 import {selectAccount, useAppSelector} from '@shared/hooks';
 import {LINKING} from './linking';
 import {SessionEffects} from './SessionEffects';
@@ -11,6 +12,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasAccount = useAppSelector(state => Boolean(selectAccount(state)));
+  useWidgetCleanup();
 
   if (isSignedIn && !hasAccount) {
     return <AccountLoadingScreen />;

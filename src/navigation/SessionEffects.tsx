@@ -1,9 +1,11 @@
 import {useAccountSync, useRealtimeConnection} from '@features/auth';
+import {useWidgetSync} from '@features/widget';
 
 /** Runs the hooks that must stay active for a whole session, whichever screen is open. */
 export function SessionEffects() {
   useRealtimeConnection();
   useAccountSync();
+  useWidgetSync();
 
   return null;
 }
