@@ -1,5 +1,6 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
@@ -12,6 +13,13 @@ from baton.channels.models import Channel, ChannelLink
 from baton.clients.models import Client, ClientIdentity
 from baton.core.clock import get_current_time
 from baton.core.database import BusinessEntity
+from baton.messages.text_limits import TEXT_LIMITS_BY_CHANNEL, TextLimits
+
+if TYPE_CHECKING:
+    from baton.messages.models import Message
+
+REPLY_WINDOW = timedelta(hours=24)
+HUMAN_AGENT_REPLY_WINDOW = timedelta(days=7)
 
 
 class ConversationHandler(StrEnum):
@@ -25,12 +33,21 @@ class ConversationStatus(StrEnum):
     CLOSED = "closed"
 
 
+class EscalationCause(StrEnum):
+    AGENT_REQUEST = "agent_request"
+    AGENT_TIMEOUT = "agent_timeout"
+    AGENT_PAUSED = "agent_paused"
+    STAFF_TIMEOUT = "staff_timeout"
+
+
 class ConversationEventKind(StrEnum):
     ESCALATED = "escalated"
     TAKEN_OVER = "taken_over"
     RETURNED = "returned"
     CLOSED = "closed"
     BOOKED = "booked"
+    # A note is an event, not a message, so that no code path can send it to a channel or the agent.
+    NOTE = "note"
 
 
 class Conversation(BusinessEntity):
@@ -39,6 +56,21 @@ class Conversation(BusinessEntity):
         UniqueConstraint("client_identity_id", "channel_link_id"),
         Index(None, "business_id", "last_message_at", "id"),
         Index(None, "business_id", "status", "last_message_at", "id"),
+        Index(
+            None,
+            "business_id",
+            "handler",
+            "last_message_at",
+            "id",
+            postgresql_where="status <> 'closed'",
+        ),
+        Index(None, "last_message_at", postgresql_where="status <> 'closed'"),
+        Index(
+            None,
+            "reply_timeout_started_at",
+            postgresql_where="is_unanswered AND NOT needs_attention",
+        ),
+        Index("ix_conversations_missed", "business_id", postgresql_where="is_missed"),
     )
 
     client_id: Mapped[UUID] = mapped_column(
@@ -56,8 +88,16 @@ class Conversation(BusinessEntity):
     # Closed while it needed attention, and not opened by anyone since.
     is_missed: Mapped[bool] = mapped_column(default=False)
     waiting_since: Mapped[datetime | None]
+    escalation_cause: Mapped[EscalationCause | None]
     escalation_reason: Mapped[str | None]
     escalation_summary: Mapped[str | None]
+    is_unanswered: Mapped[bool] = mapped_column(default=False)
+    # Kept after an answer, so that the timeout resumes if the answer fails.
+    reply_timeout_started_at: Mapped[datetime | None]
+    # Reopening restarts the idle timeout, also when it adds no message.
+    reopened_at: Mapped[datetime | None]
+    # No foreign key, because messages already reference conversations.
+    last_message_id: Mapped[UUID | None]
     last_message_at: Mapped[datetime] = mapped_column(default=get_current_time)
     last_client_message_at: Mapped[datetime | None]
     unread_count: Mapped[int] = mapped_column(default=0)
@@ -71,11 +111,36 @@ class Conversation(BusinessEntity):
     client_identity: Mapped[ClientIdentity] = relationship()
     channel_link: Mapped[ChannelLink] = relationship()
     assigned_user: Mapped[User | None] = relationship()
+    last_message: Mapped["Message | None"] = relationship(
+        primaryjoin="foreign(Conversation.last_message_id) == Message.id", post_update=True
+    )
+
+    @property
+    def assigned_user_name(self) -> str | None:
+        return self.assigned_user.name if self.assigned_user else None
+
+    @property
+    def text_limits(self) -> TextLimits:
+        return TEXT_LIMITS_BY_CHANNEL[self.channel]
+
+    @property
+    def reply_window_end(self) -> datetime | None:
+        """The exclusive end of the standard window, or None if the client has never written."""
+        return self.last_client_message_at and self.last_client_message_at + REPLY_WINDOW
+
+    @property
+    def staff_reply_window_end(self) -> datetime | None:
+        """Instagram and Messenger give staff longer on a link approved for `HUMAN_AGENT`."""
+        if self.channel == Channel.WHATSAPP or not self.channel_link.is_human_agent_approved:
+            return self.reply_window_end
+        window_start = self.last_client_message_at
+        return window_start and window_start + HUMAN_AGENT_REPLY_WINDOW
 
 
 class ConversationEvent(BusinessEntity):
     __tablename__ = "conversation_events"
     __table_args__ = (
+        UniqueConstraint("conversation_id", "idempotency_key"),
         Index(None, "conversation_id", "created_at"),
         Index(None, "business_id", "kind", "created_at"),
     )
@@ -88,8 +153,10 @@ class ConversationEvent(BusinessEntity):
     booking_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("bookings.id", ondelete="CASCADE"), index=True
     )
-    # The escalation reason, or the instruction given to the agent on return.
+    # The escalation reason, the instruction given to the agent on return, or the note.
     text: Mapped[str | None]
+    escalation_cause: Mapped[EscalationCause | None]
+    idempotency_key: Mapped[str | None]
 
     conversation: Mapped[Conversation] = relationship()
     user: Mapped[User | None] = relationship()

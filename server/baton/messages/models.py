@@ -2,7 +2,9 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic import JsonValue
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baton.accounts.models import User
@@ -60,6 +62,9 @@ class Message(BusinessEntity):
             postgresql_include=["conversation_id"],
             postgresql_where="sender = 'client'",
         ),
+        Index(
+            "ix_messages_pending", "conversation_id", postgresql_where="delivery_state = 'pending'"
+        ),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(
@@ -74,19 +79,35 @@ class Message(BusinessEntity):
     media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id"), index=True)
     latitude: Mapped[float | None]
     longitude: Mapped[float | None]
+    # The WhatsApp template that is sent in place of `text`, which holds its rendered body.
+    template: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
     reaction: Mapped[str | None]
     # A reminder or booking notice. It does not count as an answer to the client.
     is_automated: Mapped[bool] = mapped_column(default=False)
     sent_at: Mapped[datetime] = mapped_column(default=get_current_time)
     edited_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
+    # Lets the app discard an event that arrives after a newer one.
+    updated_at: Mapped[datetime] = mapped_column(
+        default=get_current_time, onupdate=get_current_time
+    )
 
     delivery_state: Mapped[DeliveryState]
     failure_reason: Mapped[FailureReason | None]
     idempotency_key: Mapped[str | None]
     channel_message_id: Mapped[str | None]
     dispatch_started_at: Mapped[datetime | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime | None]
 
     conversation: Mapped[Conversation] = relationship(foreign_keys=[conversation_id])
     user: Mapped[User | None] = relationship()
     media: Mapped[Media | None] = relationship()
+
+    @property
+    def is_agent_reply(self) -> bool:
+        return self.sender == MessageSender.AGENT and not self.is_automated
+
+    @property
+    def duration_sec(self) -> int | None:
+        return self.media.duration_sec if self.media else None
