@@ -1,4 +1,4 @@
-"""Creates the events that `baton.agent.delivery` posts to a business's agent."""
+"""Creates the events that `baton.agent.tasks` posts to a business's agent."""
 
 from datetime import timedelta
 from uuid import UUID, uuid4

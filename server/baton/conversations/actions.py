@@ -25,10 +25,11 @@ def take_over_conversation(user: User, conversation_id: UUID, *, force: bool) ->
 
 
 def return_conversation_to_agent(
-    user: User, conversation_id: UUID, instruction: str | None
+    user: User, conversation_id: UUID, instruction: str | None, *, force: bool
 ) -> Conversation:
     conversation = get_conversation_for_update(get_user_business(user).id, conversation_id)
-    reject_other_assigned_user(conversation, user)
+    if not force:
+        reject_other_assigned_user(conversation, user)
 
     if conversation.handler == ConversationHandler.HUMAN or conversation.needs_attention:
         assign_to_agent(conversation, user, instruction)

@@ -21,10 +21,9 @@ def record_event(conversation: Conversation, event: ConversationEvent) -> Conver
     return event
 
 
-def record_booking_event(conversation: Conversation, booking: Booking, user: User | None) -> None:
-    """Show `booking` in the thread. `user` is None if the agent created it."""
-    event = ConversationEvent(kind=ConversationEventKind.BOOKED, booking=booking, user=user)
-    record_event(conversation, event)
+def record_booking_event(conversation: Conversation, booking: Booking, user: User | None, kind: ConversationEventKind = ConversationEventKind.BOOKED) -> None:
+    """Show a change to `booking` in the thread. `user` is None if the agent made it."""
+    record_event(conversation, ConversationEvent(kind=kind, booking=booking, user=user))
 
 
 def add_note(

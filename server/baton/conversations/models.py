@@ -46,6 +46,8 @@ class ConversationEventKind(StrEnum):
     RETURNED = "returned"
     CLOSED = "closed"
     BOOKED = "booked"
+    RESCHEDULED = "rescheduled"
+    CANCELLED = "cancelled"
     # A note is an event, not a message, so that no code path can send it to a channel or the agent.
     NOTE = "note"
 

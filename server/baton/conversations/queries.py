@@ -1,4 +1,3 @@
-from datetime import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
@@ -74,7 +73,7 @@ def list_conversations(business: Business, query: ConversationListQuery) -> Conv
         .limit(PAGE_SIZE + 1)
     )
     if query.search:
-        statement = statement.where(build_client_search_condition(business, query.search))
+        statement = statement.where(build_client_search_condition(query.search, business.country))
     if query.cursor:
         sort_key = tuple_(Conversation.last_message_at, Conversation.id)
         statement = statement.where(sort_key < decode_cursor(query.cursor, SORT_KEY_TYPE))

@@ -56,7 +56,7 @@ def return_conversation_to_agent(
     conversation_id: UUID, body: ReturnToAgentRequest
 ) -> ConversationSchema:
     conversation = actions.return_conversation_to_agent(
-        get_current_user(), conversation_id, body.instruction or None
+        get_current_user(), conversation_id, body.instruction or None, force=body.force
     )
     return ConversationSchema.model_validate(conversation)
 

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, AliasPath, Field
 
 from baton.bookings.models import BookingStatus
 from baton.channels.models import Channel
+from baton.clients.schemas import ClientSummarySchema
 from baton.conversations.models import (
     ConversationEventKind,
     ConversationHandler,
@@ -42,18 +43,13 @@ class TakeOverRequest(RequestSchema):
 
 
 class ReturnToAgentRequest(RequestSchema):
+    force: bool = False
     instruction: str | None = Field(default=None, max_length=1000)
 
 
 class NewNote(RequestSchema):
     idempotency_key: IdempotencyKey | None = None
     text: str = Field(min_length=1, max_length=4000)
-
-
-class ConversationClient(ResponseSchema):
-    id: UUID
-    name: str
-    phone: str | None
 
 
 class MessagePreview(ResponseSchema):
@@ -71,7 +67,7 @@ class ConversationSchema(ResponseSchema):
     id: UUID
     business_id: UUID
     client_id: UUID
-    client: ConversationClient
+    client: ClientSummarySchema
     channel: Channel
     handler: ConversationHandler
     assigned_user_id: UUID | None

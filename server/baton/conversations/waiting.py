@@ -26,19 +26,24 @@ def start_waiting(
     reason: str | None = None,
     summary: str | None = None,
 ) -> None:
-    """Escalate the conversation, unless it is waiting. `reason` defaults to the text of `cause`."""
+    """Escalate the conversation. `reason` defaults to the text of `cause`.
+
+    If it is already waiting, only an explicit `reason` and its `summary` are applied.
+    """
+    if reason or not conversation.needs_attention:
+        locale = conversation.business.locale
+        conversation.escalation_cause = cause
+        conversation.escalation_reason = reason or ESCALATION_REASONS.format_text(locale, cause)
+        conversation.escalation_summary = summary
     if conversation.needs_attention:
         return
-    reason = reason or ESCALATION_REASONS.format_text(conversation.business.locale, cause)
+
     conversation.status = ConversationStatus.WAITING
     conversation.needs_attention = True
     conversation.is_missed = False
     conversation.waiting_since = get_current_time()
-    conversation.escalation_cause = cause
-    conversation.escalation_reason = reason
-    conversation.escalation_summary = summary
     event = ConversationEvent(
-        kind=ConversationEventKind.ESCALATED, text=reason, escalation_cause=cause
+        kind=ConversationEventKind.ESCALATED, text=conversation.escalation_reason, escalation_cause=cause
     )
     record_event(conversation, event)
 

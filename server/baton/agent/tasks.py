@@ -1,0 +1,88 @@
+"""At-least-once delivery of agent events."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import delete, select, update
+
+from baton.agent.events import enqueue_delivery
+from baton.agent.models import AgentEvent, AgentEventState
+from baton.agent.schemas import AgentEventPayload
+from baton.core.clock import get_current_time
+from baton.core.database import db
+from baton.core.transactions import commit_transaction
+from baton.gateways import get_gateways
+from baton.gateways.agent import AgentDeliveryError
+
+RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (2, 8, 30, 60, 300)]
+# No other worker attempts the event for this long after an attempt starts.
+ATTEMPT_LEASE = timedelta(seconds=30)
+STALE_EVENT_AGE = timedelta(seconds=15)
+EVENT_RETENTION = timedelta(days=7)
+
+
+@shared_task(name="agent.deliver_event")
+def deliver_event(event_id: str) -> None:
+    event = claim_due_event(UUID(event_id))
+    if event is None:
+        return
+    url, signing_secret = event.business.agent_url, event.business.agent_signing_secret
+    if not url or not signing_secret:
+        event.state = AgentEventState.FAILED
+        event.last_error = "the business has no agent_url or no agent_signing_secret"
+        return
+
+    body = AgentEventPayload.model_validate(event).model_dump_json().encode()
+    commit_transaction()
+    try:
+        get_gateways().agent.post_event(url, body, signing_secret)
+    except AgentDeliveryError as error:
+        record_failed_attempt(event, error)
+    else:
+        event.state = AgentEventState.DELIVERED
+
+
+@shared_task(name="agent.requeue_stale_events")
+def requeue_stale_events() -> None:
+    statement = select(AgentEvent.id).where(
+        AgentEvent.state == AgentEventState.PENDING,
+        AgentEvent.next_attempt_at <= get_current_time() - STALE_EVENT_AGE,
+    )
+    for event_id in db.session.scalars(statement.order_by(AgentEvent.created_at)):
+        enqueue_delivery(event_id)
+
+
+@shared_task(name="agent.delete_expired_events")
+def delete_expired_events() -> None:
+    db.session.execute(
+        delete(AgentEvent).where(
+            AgentEvent.state.in_([AgentEventState.DELIVERED, AgentEventState.FAILED]),
+            AgentEvent.next_attempt_at <= get_current_time() - EVENT_RETENTION,
+        )
+    )
+
+
+def claim_due_event(event_id: UUID) -> AgentEvent | None:
+    """Start an attempt. Return None if the event is finished, in flight or not due yet."""
+    now = get_current_time()
+    return db.session.scalar(
+        update(AgentEvent)
+        .where(
+            AgentEvent.id == event_id,
+            AgentEvent.state == AgentEventState.PENDING,
+            AgentEvent.next_attempt_at <= now,
+        )
+        .values(attempt_count=AgentEvent.attempt_count + 1, next_attempt_at=now + ATTEMPT_LEASE)
+        .returning(AgentEvent)
+    )
+
+
+def record_failed_attempt(event: AgentEvent, error: AgentDeliveryError) -> None:
+    event.last_error = str(error)
+    if event.attempt_count > len(RETRY_DELAYS):
+        event.state = AgentEventState.FAILED
+        return
+    delay = RETRY_DELAYS[event.attempt_count - 1]
+    event.next_attempt_at = get_current_time() + delay
+    enqueue_delivery(event.id, delay=delay)
