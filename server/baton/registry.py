@@ -4,19 +4,29 @@ from datetime import timedelta
 
 from baton.accounts.routes import blueprint as accounts_blueprint
 from baton.ads.commands import blueprint as ads_blueprint
+from baton.agent.pause_routes import blueprint as agent_pause_blueprint
+from baton.agent.routes import blueprint as agent_blueprint
 from baton.bookings.routes import blueprint as bookings_blueprint
 from baton.calendar.routes import blueprint as calendar_blueprint
 from baton.clients.routes import blueprint as clients_blueprint
+from baton.conversations.routes import blueprint as conversations_blueprint
 from baton.health.routes import blueprint as health_blueprint
+from baton.messages.routes import blueprint as messages_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
+from baton.saved_replies.routes import blueprint as saved_replies_blueprint
 
 # Served under /api/v1.
 API_BLUEPRINTS = [
     accounts_blueprint,
+    agent_blueprint,
+    agent_pause_blueprint,
     bookings_blueprint,
     calendar_blueprint,
     clients_blueprint,
+    conversations_blueprint,
+    messages_blueprint,
     professionals_blueprint,
+    saved_replies_blueprint,
 ]
 
 ROOT_BLUEPRINTS = [
@@ -27,6 +37,7 @@ ROOT_BLUEPRINTS = [
 MODEL_MODULES = [
     "baton.accounts.models",
     "baton.ads.models",
+    "baton.agent.models",
     "baton.bookings.models",
     "baton.businesses.models",
     "baton.calendar.models",
@@ -36,12 +47,21 @@ MODEL_MODULES = [
     "baton.media.models",
     "baton.messages.models",
     "baton.professionals.models",
+    "baton.saved_replies.models",
 ]
 
 TASK_MODULES = [
     "baton.accounts.tasks",
+    "baton.agent.tasks",
+    "baton.conversations.tasks",
+    "baton.messages.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
     "accounts.delete_expired_sessions": timedelta(hours=1),
+    "agent.delete_expired_events": timedelta(hours=1),
+    "agent.requeue_stale_events": timedelta(seconds=15),
+    "conversations.close_idle_conversations": timedelta(minutes=1),
+    "conversations.escalate_unanswered_conversations": timedelta(seconds=5),
+    "messages.requeue_stale_messages": timedelta(seconds=15),
 }

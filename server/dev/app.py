@@ -8,6 +8,7 @@ from werkzeug.middleware.dispatcher import DispatcherMiddleware
 from baton.app import create_app
 from baton.core.settings import Settings
 from baton.gateways import Gateways
+from baton.gateways.agent import HttpAgentGateway
 from baton.gateways.graph_api import HttpGraphApi
 from dev.file_storage import LocalFileStorage
 from dev.graph_api.app import API_VERSION, create_graph_api_app
@@ -37,6 +38,7 @@ def create_development_app() -> APIFlask:
     settings = build_development_settings()
     gateways = Gateways(
         socket_manager=RedisManager(settings.redis_url),
+        agent=HttpAgentGateway(),
         graph_api=HttpGraphApi(
             f"{settings.public_url}{GRAPH_API_PATH}/{API_VERSION}", [settings.public_url]
         ),

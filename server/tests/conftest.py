@@ -22,6 +22,7 @@ from dev.settings import DATA_DIRECTORY, build_development_settings
 from tests.support import api_client
 from tests.support.clock import NOW
 from tests.support.factories import BusinessFactory, ProfessionalFactory, UserFactory
+from tests.support.fake_agent import RecordingAgentGateway
 from tests.support.graph_api import InProcessGraphApi
 from tests.support.task_queue import InMemoryTaskQueue
 
@@ -40,6 +41,7 @@ settings.load_profile("seeded")
 def build_test_gateways(socket_manager, fake_graph_api):
     return Gateways(
         socket_manager=socket_manager,
+        agent=RecordingAgentGateway(),
         graph_api=fake_graph_api.client,
         file_storage=LocalFileStorage(MEDIA_DIRECTORY),
     )

@@ -21,7 +21,12 @@ def record_event(conversation: Conversation, event: ConversationEvent) -> Conver
     return event
 
 
-def record_booking_event(conversation: Conversation, booking: Booking, user: User | None, kind: ConversationEventKind = ConversationEventKind.BOOKED) -> None:
+def record_booking_event(
+    conversation: Conversation,
+    booking: Booking,
+    user: User | None,
+    kind: ConversationEventKind = ConversationEventKind.BOOKED,
+) -> None:
     """Show a change to `booking` in the thread. `user` is None if the agent made it."""
     record_event(conversation, ConversationEvent(kind=kind, booking=booking, user=user))
 

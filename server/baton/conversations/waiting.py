@@ -43,7 +43,9 @@ def start_waiting(
     conversation.is_missed = False
     conversation.waiting_since = get_current_time()
     event = ConversationEvent(
-        kind=ConversationEventKind.ESCALATED, text=conversation.escalation_reason, escalation_cause=cause
+        kind=ConversationEventKind.ESCALATED,
+        text=conversation.escalation_reason,
+        escalation_cause=cause,
     )
     record_event(conversation, event)
 

@@ -6,6 +6,7 @@ from typing import cast
 from flask import current_app
 from socketio import Manager
 
+from baton.gateways.agent import AgentGateway
 from baton.gateways.graph_api import GraphApi
 from baton.gateways.storage import FileStorage
 
@@ -13,6 +14,7 @@ from baton.gateways.storage import FileStorage
 @dataclass(frozen=True)
 class Gateways:
     socket_manager: Manager
+    agent: AgentGateway
     graph_api: GraphApi
     file_storage: FileStorage
 

@@ -13,9 +13,7 @@ from baton.conversations.reply_timeout import mark_answered
 from baton.conversations.reply_window import is_reply_window_open
 from baton.conversations.transitions import assign_to_human
 from baton.conversations.waiting import stop_waiting
-from baton.core.database import get_business_entity
-from baton.core.errors import InvalidInputError
-from baton.media.models import Media
+from baton.media.queries import get_uploaded_media
 from baton.messages.content import MessageContent, build_message, validate_text_length
 from baton.messages.delivery import enqueue_dispatch
 from baton.messages.models import DeliveryState, FailureReason, Message, MessageKind, MessageSender
@@ -67,9 +65,7 @@ def claim_conversation(conversation: Conversation, user: User) -> None:
 def build_staff_content(business_id: UUID, request: NewMessage) -> MessageContent:
     media = None
     if request.media_id is not None:
-        media = get_business_entity(Media, business_id, request.media_id)
-        if media.kind.value != request.kind:
-            raise InvalidInputError(f"kind ({request.kind}) must match the media's ({media.kind})")
+        media = get_uploaded_media(business_id, request.media_id, request.kind)
     return MessageContent(MessageKind(request.kind), request.text or None, media)
 
 

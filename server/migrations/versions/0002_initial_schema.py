@@ -180,6 +180,24 @@ def upgrade() -> None:
         op.f("ix_professionals_business_id"), "professionals", ["business_id"], unique=False
     )
     op.create_table(
+        "saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_saved_replies_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_replies")),
+    )
+    op.create_index(
+        op.f("ix_saved_replies_business_id"), "saved_replies", ["business_id"], unique=False
+    )
+    op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -566,8 +584,25 @@ def upgrade() -> None:
         sa.Column("needs_attention", sa.Boolean(), nullable=False),
         sa.Column("is_missed", sa.Boolean(), nullable=False),
         sa.Column("waiting_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "escalation_cause",
+            sa.Enum(
+                "agent_request",
+                "agent_timeout",
+                "agent_paused",
+                "staff_timeout",
+                name="escalationcause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("escalation_reason", sa.Text(), nullable=True),
         sa.Column("escalation_summary", sa.Text(), nullable=True),
+        sa.Column("is_unanswered", sa.Boolean(), nullable=False),
+        sa.Column("reply_timeout_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_message_id", sa.Uuid(), nullable=True),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_client_message_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("unread_count", sa.Integer(), nullable=False),
@@ -605,6 +640,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_conversations_business_id_handler_last_message_at_id"),
+        "conversations",
+        ["business_id", "handler", "last_message_at", "id"],
+        unique=False,
+        postgresql_where="status <> 'closed'",
+    )
+    op.create_index(
         op.f("ix_conversations_business_id_last_message_at_id"),
         "conversations",
         ["business_id", "last_message_at", "id"],
@@ -618,6 +660,27 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_conversations_client_id"), "conversations", ["client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_last_message_at"),
+        "conversations",
+        ["last_message_at"],
+        unique=False,
+        postgresql_where="status <> 'closed'",
+    )
+    op.create_index(
+        "ix_conversations_missed",
+        "conversations",
+        ["business_id"],
+        unique=False,
+        postgresql_where="is_missed",
+    )
+    op.create_index(
+        op.f("ix_conversations_reply_timeout_started_at"),
+        "conversations",
+        ["reply_timeout_started_at"],
+        unique=False,
+        postgresql_where="is_unanswered AND NOT needs_attention",
     )
     op.create_table(
         "socket_connections",
@@ -650,6 +713,9 @@ def upgrade() -> None:
                 "returned",
                 "closed",
                 "booked",
+                "rescheduled",
+                "cancelled",
+                "note",
                 name="conversationeventkind",
                 native_enum=False,
                 length=40,
@@ -659,6 +725,20 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("booking_id", sa.Uuid(), nullable=True),
         sa.Column("text", sa.Text(), nullable=True),
+        sa.Column(
+            "escalation_cause",
+            sa.Enum(
+                "agent_request",
+                "agent_timeout",
+                "agent_paused",
+                "staff_timeout",
+                name="escalationcause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["booking_id"],
@@ -682,6 +762,11 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_conversation_events_user_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation_events")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "idempotency_key",
+            name=op.f("uq_conversation_events_conversation_id_idempotency_key"),
+        ),
     )
     op.create_index(
         op.f("ix_conversation_events_booking_id"),
@@ -733,11 +818,15 @@ def upgrade() -> None:
         sa.Column("media_id", sa.Uuid(), nullable=True),
         sa.Column("latitude", sa.Double(), nullable=True),
         sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column(
+            "template", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
         sa.Column("reaction", sa.Text(), nullable=True),
         sa.Column("is_automated", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "delivery_state",
             sa.Enum(
@@ -772,6 +861,8 @@ def upgrade() -> None:
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("channel_message_id", sa.Text(), nullable=True),
         sa.Column("dispatch_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
@@ -814,9 +905,90 @@ def upgrade() -> None:
         postgresql_where="sender = 'client'",
     )
     op.create_index(op.f("ix_messages_media_id"), "messages", ["media_id"], unique=False)
+    op.create_index(
+        "ix_messages_pending",
+        "messages",
+        ["conversation_id"],
+        unique=False,
+        postgresql_where="delivery_state = 'pending'",
+    )
+    op.create_table(
+        "agent_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "message.received",
+                "conversation.taken_over",
+                "conversation.returned",
+                name="agenteventkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("instruction", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "delivered",
+                "failed",
+                name="agenteventstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_agent_events_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_agent_events_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_agent_events_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agent_events")),
+    )
+    op.create_index(
+        op.f("ix_agent_events_conversation_id"), "agent_events", ["conversation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_agent_events_message_id"), "agent_events", ["message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_agent_events_state_next_attempt_at"),
+        "agent_events",
+        ["state", "next_attempt_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_agent_events_state_next_attempt_at"), table_name="agent_events")
+    op.drop_index(op.f("ix_agent_events_message_id"), table_name="agent_events")
+    op.drop_index(op.f("ix_agent_events_conversation_id"), table_name="agent_events")
+    op.drop_table("agent_events")
+    op.drop_index(
+        "ix_messages_pending", table_name="messages", postgresql_where="delivery_state = 'pending'"
+    )
     op.drop_index(op.f("ix_messages_media_id"), table_name="messages")
     op.drop_index(
         "ix_messages_from_client",
@@ -838,12 +1010,30 @@ def downgrade() -> None:
     op.drop_table("conversation_events")
     op.drop_index(op.f("ix_socket_connections_user_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
+    op.drop_index(
+        op.f("ix_conversations_reply_timeout_started_at"),
+        table_name="conversations",
+        postgresql_where="is_unanswered AND NOT needs_attention",
+    )
+    op.drop_index(
+        "ix_conversations_missed", table_name="conversations", postgresql_where="is_missed"
+    )
+    op.drop_index(
+        op.f("ix_conversations_last_message_at"),
+        table_name="conversations",
+        postgresql_where="status <> 'closed'",
+    )
     op.drop_index(op.f("ix_conversations_client_id"), table_name="conversations")
     op.drop_index(
         op.f("ix_conversations_business_id_status_last_message_at_id"), table_name="conversations"
     )
     op.drop_index(
         op.f("ix_conversations_business_id_last_message_at_id"), table_name="conversations"
+    )
+    op.drop_index(
+        op.f("ix_conversations_business_id_handler_last_message_at_id"),
+        table_name="conversations",
+        postgresql_where="status <> 'closed'",
     )
     op.drop_table("conversations")
     op.drop_index(op.f("ix_booking_changes_booking_id"), table_name="booking_changes")
@@ -871,6 +1061,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_business_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("services")
+    op.drop_index(op.f("ix_saved_replies_business_id"), table_name="saved_replies")
+    op.drop_table("saved_replies")
     op.drop_index(op.f("ix_professionals_business_id"), table_name="professionals")
     op.drop_table("professionals")
     op.drop_index(

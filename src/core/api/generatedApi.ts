@@ -83,11 +83,40 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listConversations: build.query<
+      ListConversationsApiResponse,
+      ListConversationsApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations`,
+        params: {
+          cursor: queryArg.cursor,
+          filter: queryArg.filter,
+          search: queryArg.search,
+        },
+      }),
+    }),
     listProfessionals: build.query<
       ListProfessionalsApiResponse,
       ListProfessionalsApiArg
     >({
       query: () => ({url: `/api/v1/professionals`}),
+    }),
+    listSavedReplies: build.query<
+      ListSavedRepliesApiResponse,
+      ListSavedRepliesApiArg
+    >({
+      query: () => ({url: `/api/v1/saved-replies`}),
+    }),
+    createSavedReply: build.mutation<
+      CreateSavedReplyApiResponse,
+      CreateSavedReplyApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/saved-replies`,
+        method: 'POST',
+        body: queryArg.savedReplyInput,
+      }),
     }),
     lookUpClient: build.query<LookUpClientApiResponse, LookUpClientApiArg>({
       query: queryArg => ({
@@ -107,6 +136,12 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
         },
       }),
+    }),
+    pauseAgent: build.mutation<PauseAgentApiResponse, PauseAgentApiArg>({
+      query: () => ({url: `/api/v1/business/pause-agent`, method: 'POST'}),
+    }),
+    resumeAgent: build.mutation<ResumeAgentApiResponse, ResumeAgentApiArg>({
+      query: () => ({url: `/api/v1/business/resume-agent`, method: 'POST'}),
     }),
     getClient: build.query<GetClientApiResponse, GetClientApiArg>({
       query: queryArg => ({url: `/api/v1/clients/${queryArg.clientId}`}),
@@ -158,6 +193,33 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    updateSavedReply: build.mutation<
+      UpdateSavedReplyApiResponse,
+      UpdateSavedReplyApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/saved-replies/${queryArg.savedReplyId}`,
+        method: 'PUT',
+        body: queryArg.savedReplyInput,
+      }),
+    }),
+    deleteSavedReply: build.mutation<
+      DeleteSavedReplyApiResponse,
+      DeleteSavedReplyApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/saved-replies/${queryArg.savedReplyId}`,
+        method: 'DELETE',
+      }),
+    }),
+    getConversation: build.query<
+      GetConversationApiResponse,
+      GetConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}`,
+      }),
+    }),
     rescheduleBooking: build.mutation<
       RescheduleBookingApiResponse,
       RescheduleBookingApiArg
@@ -168,12 +230,144 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.rescheduleInput,
       }),
     }),
+    markConversationRead: build.mutation<
+      MarkConversationReadApiResponse,
+      MarkConversationReadApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/read`,
+        method: 'POST',
+      }),
+    }),
+    agentGetConversation: build.query<
+      AgentGetConversationApiResponse,
+      AgentGetConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}`,
+      }),
+    }),
     undoBookingAttendance: build.mutation<
       UndoBookingAttendanceApiResponse,
       UndoBookingAttendanceApiArg
     >({
       query: queryArg => ({
         url: `/api/v1/bookings/${queryArg.bookingId}/undo-attendance`,
+        method: 'POST',
+      }),
+    }),
+    closeConversation: build.mutation<
+      CloseConversationApiResponse,
+      CloseConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/close`,
+        method: 'POST',
+      }),
+    }),
+    addNote: build.mutation<AddNoteApiResponse, AddNoteApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/notes`,
+        method: 'POST',
+        body: queryArg.newNote,
+      }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/messages`,
+        method: 'POST',
+        body: queryArg.newMessage,
+      }),
+    }),
+    takeOverConversation: build.mutation<
+      TakeOverConversationApiResponse,
+      TakeOverConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/take-over`,
+        method: 'POST',
+        body: queryArg.takeOverRequest,
+      }),
+    }),
+    agentCloseConversation: build.mutation<
+      AgentCloseConversationApiResponse,
+      AgentCloseConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/close`,
+        method: 'POST',
+      }),
+    }),
+    agentListMessages: build.query<
+      AgentListMessagesApiResponse,
+      AgentListMessagesApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    agentSendMessage: build.mutation<
+      AgentSendMessageApiResponse,
+      AgentSendMessageApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/messages`,
+        method: 'POST',
+        body: queryArg.agentReply,
+      }),
+    }),
+    agentEscalateConversation: build.mutation<
+      AgentEscalateConversationApiResponse,
+      AgentEscalateConversationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/escalate`,
+        method: 'POST',
+        body: queryArg.escalation,
+      }),
+    }),
+    returnConversationToAgent: build.mutation<
+      ReturnConversationToAgentApiResponse,
+      ReturnConversationToAgentApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/return-to-agent`,
+        method: 'POST',
+        body: queryArg.returnToAgentRequest,
+      }),
+    }),
+    agentMarkNoReplyNeeded: build.mutation<
+      AgentMarkNoReplyNeededApiResponse,
+      AgentMarkNoReplyNeededApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/no-reply-needed`,
+        method: 'POST',
+      }),
+    }),
+    deleteMessage: build.mutation<
+      DeleteMessageApiResponse,
+      DeleteMessageApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}`,
+        method: 'DELETE',
+      }),
+    }),
+    retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}/retry`,
         method: 'POST',
       }),
     }),
@@ -232,9 +426,24 @@ export type GetAvailabilityApiArg = {
   durationMinutes: number;
   excludedBookingId?: string | null;
 };
+export type ListConversationsApiResponse =
+  /** status 200 Successful response */ ConversationPage;
+export type ListConversationsApiArg = {
+  cursor?: string | null;
+  filter?: ConversationFilter;
+  search?: string;
+};
 export type ListProfessionalsApiResponse =
   /** status 200 Successful response */ ProfessionalList;
 export type ListProfessionalsApiArg = void;
+export type ListSavedRepliesApiResponse =
+  /** status 200 Successful response */ SavedReplyList;
+export type ListSavedRepliesApiArg = void;
+export type CreateSavedReplyApiResponse =
+  /** status 201 Successful response */ SavedReply;
+export type CreateSavedReplyApiArg = {
+  savedReplyInput: SavedReplyInput;
+};
 export type LookUpClientApiResponse =
   /** status 200 Successful response */ PhoneLookup;
 export type LookUpClientApiArg = {
@@ -245,6 +454,12 @@ export type ListUpcomingBookingsApiResponse =
 export type ListUpcomingBookingsApiArg = {
   limit?: number;
 };
+export type PauseAgentApiResponse =
+  /** status 200 Successful response */ Business;
+export type PauseAgentApiArg = void;
+export type ResumeAgentApiResponse =
+  /** status 200 Successful response */ Business;
+export type ResumeAgentApiArg = void;
 export type GetClientApiResponse =
   /** status 200 Successful response */ ClientRecord;
 export type GetClientApiArg = {
@@ -281,16 +496,115 @@ export type MarkBookingNoShowApiResponse =
 export type MarkBookingNoShowApiArg = {
   bookingId: string;
 };
+export type UpdateSavedReplyApiResponse =
+  /** status 200 Successful response */ SavedReply;
+export type UpdateSavedReplyApiArg = {
+  savedReplyId: string;
+  savedReplyInput: SavedReplyInput;
+};
+export type DeleteSavedReplyApiResponse = unknown;
+export type DeleteSavedReplyApiArg = {
+  savedReplyId: string;
+};
+export type GetConversationApiResponse =
+  /** status 200 Successful response */ ConversationDetail;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
 export type RescheduleBookingApiResponse =
   /** status 200 Successful response */ BookingDetail;
 export type RescheduleBookingApiArg = {
   bookingId: string;
   rescheduleInput: RescheduleInput;
 };
+export type MarkConversationReadApiResponse =
+  /** status 200 Successful response */ Conversation;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+};
+export type AgentGetConversationApiResponse =
+  /** status 200 Successful response */ AgentConversation;
+export type AgentGetConversationApiArg = {
+  conversationId: string;
+};
 export type UndoBookingAttendanceApiResponse =
   /** status 200 Successful response */ BookingDetail;
 export type UndoBookingAttendanceApiArg = {
   bookingId: string;
+};
+export type CloseConversationApiResponse =
+  /** status 200 Successful response */ Conversation;
+export type CloseConversationApiArg = {
+  conversationId: string;
+};
+export type AddNoteApiResponse =
+  /** status 201 Successful response */ ConversationEvent;
+export type AddNoteApiArg = {
+  conversationId: string;
+  newNote: NewNote;
+};
+export type ListMessagesApiResponse =
+  /** status 200 Successful response */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  cursor?: string | null;
+};
+export type SendMessageApiResponse =
+  /** status 201 Successful response */ Message;
+export type SendMessageApiArg = {
+  conversationId: string;
+  newMessage: NewMessage;
+};
+export type TakeOverConversationApiResponse =
+  /** status 200 Successful response */ Conversation;
+export type TakeOverConversationApiArg = {
+  conversationId: string;
+  takeOverRequest: TakeOverRequest;
+};
+export type AgentCloseConversationApiResponse =
+  /** status 200 Successful response */ AgentConversation;
+export type AgentCloseConversationApiArg = {
+  conversationId: string;
+};
+export type AgentListMessagesApiResponse =
+  /** status 200 Successful response */ AgentMessagePage;
+export type AgentListMessagesApiArg = {
+  conversationId: string;
+  cursor?: string | null;
+};
+export type AgentSendMessageApiResponse =
+  /** status 201 Successful response */ AgentMessage;
+export type AgentSendMessageApiArg = {
+  conversationId: string;
+  agentReply: AgentReply;
+};
+export type AgentEscalateConversationApiResponse =
+  /** status 200 Successful response */ AgentConversation;
+export type AgentEscalateConversationApiArg = {
+  conversationId: string;
+  escalation: Escalation;
+};
+export type ReturnConversationToAgentApiResponse =
+  /** status 200 Successful response */ Conversation;
+export type ReturnConversationToAgentApiArg = {
+  conversationId: string;
+  returnToAgentRequest: ReturnToAgentRequest;
+};
+export type AgentMarkNoReplyNeededApiResponse =
+  /** status 200 Successful response */ AgentConversation;
+export type AgentMarkNoReplyNeededApiArg = {
+  conversationId: string;
+};
+export type DeleteMessageApiResponse = unknown;
+export type DeleteMessageApiArg = {
+  conversationId: string;
+  messageId: string;
+};
+export type RetryMessageApiResponse =
+  /** status 200 Successful response */ Message;
+export type RetryMessageApiArg = {
+  conversationId: string;
+  messageId: string;
 };
 export type UserRole = 'owner' | 'staff';
 export type Language = 'en' | 'pt-BR' | 'es';
@@ -497,6 +811,63 @@ export type FreeTimeList = {
   items: FreeTime[];
   nextCursor: string | null;
 };
+export type ConversationHandler = 'agent' | 'human';
+export type ConversationStatus = 'open' | 'waiting' | 'closed';
+export type EscalationCause =
+  'agent_request' | 'agent_timeout' | 'agent_paused' | 'staff_timeout';
+export type MessageSender = 'client' | 'agent' | 'staff';
+export type MessageKind =
+  | 'text'
+  | 'audio'
+  | 'image'
+  | 'video'
+  | 'document'
+  | 'location'
+  | 'unsupported';
+export type DeliveryState = 'pending' | 'sent' | 'delivered' | 'failed';
+export type MessagePreview = {
+  id: string;
+  sender: MessageSender;
+  userId: string | null;
+  kind: MessageKind;
+  text: string | null;
+  durationSec: number | null;
+  deliveryState: DeliveryState;
+  deletedAt: string | null;
+};
+export type TextLengthUnit = 'characters' | 'bytes';
+export type Conversation = {
+  id: string;
+  businessId: string;
+  clientId: string;
+  client: ClientSummary;
+  channel: Channel;
+  handler: ConversationHandler;
+  assignedUserId: string | null;
+  assignedUserName: string | null;
+  status: ConversationStatus;
+  needsAttention: boolean;
+  isMissed: boolean;
+  waitingSince: string | null;
+  escalationCause: EscalationCause | null;
+  escalationReason: string | null;
+  escalationSummary: string | null;
+  lastMessage: MessagePreview | null;
+  lastMessageAt: string;
+  unreadCount: number;
+  replyWindowEndsAt: string | null;
+  textLimit: number;
+  textLimitUnit: TextLengthUnit;
+  captionLimit: number;
+  updatedAt: string;
+};
+export type ConversationPage = {
+  items: Conversation[];
+  nextCursor: string | null;
+  waitingCount: number;
+};
+export type ConversationFilter =
+  'all' | 'waiting' | 'human' | 'agent' | 'closed';
 export type WorkInterval = {
   weekday: number;
   start: string;
@@ -512,6 +883,19 @@ export type Professional = {
 export type ProfessionalList = {
   items: Professional[];
   nextCursor: string | null;
+};
+export type SavedReply = {
+  id: string;
+  title: string;
+  text: string;
+};
+export type SavedReplyList = {
+  items: SavedReply[];
+  nextCursor: null;
+};
+export type SavedReplyInput = {
+  title: string;
+  text: string;
 };
 export type ClientSuggestion = {
   id: string;
@@ -558,12 +942,190 @@ export type ClientUpdate = {
 export type CancelInput = {
   reason?: string | null;
 };
+export type ConversationDetail = {
+  id: string;
+  businessId: string;
+  clientId: string;
+  client: ClientSummary;
+  channel: Channel;
+  handler: ConversationHandler;
+  assignedUserId: string | null;
+  assignedUserName: string | null;
+  status: ConversationStatus;
+  needsAttention: boolean;
+  isMissed: boolean;
+  waitingSince: string | null;
+  escalationCause: EscalationCause | null;
+  escalationReason: string | null;
+  escalationSummary: string | null;
+  lastMessage: MessagePreview | null;
+  lastMessageAt: string;
+  unreadCount: number;
+  replyWindowEndsAt: string | null;
+  textLimit: number;
+  textLimitUnit: TextLengthUnit;
+  captionLimit: number;
+  updatedAt: string;
+  nextBookingStart: string | null;
+};
 export type RescheduleInput = {
   date: string;
   startTime: string;
   professionalId?: string | null;
   durationMinutes?: number | null;
   allowOutsideHours?: boolean;
+};
+export type AgentBusiness = {
+  id: string;
+  name: string;
+  timezone: string;
+  locale: Language;
+  agentPaused: boolean;
+};
+export type AgentConversation = {
+  id: string;
+  business: AgentBusiness;
+  client: ClientSummary;
+  channel: Channel;
+  handler: ConversationHandler;
+  status: ConversationStatus;
+  needsAttention: boolean;
+  isUnanswered: boolean;
+  replyWindowEndsAt: string | null;
+};
+export type ConversationEventKind =
+  | 'escalated'
+  | 'taken_over'
+  | 'returned'
+  | 'closed'
+  | 'booked'
+  | 'rescheduled'
+  | 'cancelled'
+  | 'note';
+export type ConversationBooking = {
+  id: string;
+  service: string | null;
+  start: string;
+  status: BookingStatus;
+  professionalName: string;
+};
+export type ConversationEvent = {
+  id: string;
+  conversationId: string;
+  kind: ConversationEventKind;
+  userId: string | null;
+  userName: string | null;
+  text: string | null;
+  escalationCause: EscalationCause | null;
+  booking: ConversationBooking | null;
+  createdAt: string;
+};
+export type NewNote = {
+  idempotencyKey?: string | null;
+  text: string;
+};
+export type MediaKind = 'audio' | 'image' | 'video' | 'document';
+export type MediaState = 'processing' | 'ready' | 'failed';
+export type MediaFailureReason = 'corrupt' | 'too_large' | 'unavailable';
+export type Media = {
+  id: string;
+  kind: MediaKind;
+  state: MediaState;
+  failureReason: MediaFailureReason | null;
+  mimeType: string | null;
+  fileName: string | null;
+  sizeBytes: number | null;
+  width: number | null;
+  height: number | null;
+  durationSec: number | null;
+  /** Evenly spaced peaks from 0 to 100. */
+  waveform: number[] | null;
+  url: string | null;
+  /** A small copy of a photo, or a video's poster. */
+  thumbnailUrl: string | null;
+  /** The URL is Instagram's, and fails once it has expired. */
+  isExternal: boolean;
+};
+export type FailureReason =
+  | 'reply_window_closed'
+  | 'recipient_unreachable'
+  | 'content_rejected'
+  | 'media_rejected'
+  | 'channel_disconnected'
+  | 'account_restricted'
+  | 'channel_unavailable'
+  | 'outcome_unknown'
+  | 'taken_over';
+export type Message = {
+  id: string;
+  conversationId: string;
+  sender: MessageSender;
+  kind: MessageKind;
+  text: string | null;
+  media: Media | null;
+  latitude: number | null;
+  longitude: number | null;
+  reaction: string | null;
+  isAutomated: boolean;
+  sentAt: string;
+  editedAt: string | null;
+  deletedAt: string | null;
+  deliveryState: DeliveryState;
+  failureReason: FailureReason | null;
+  userId: string | null;
+  userName: string | null;
+  mediaUrl: string | null;
+  durationSec: number | null;
+  idempotencyKey: string | null;
+  sequenceNumber: number;
+  updatedAt: string;
+};
+export type MessagePage = {
+  items: Message[];
+  events: ConversationEvent[];
+  nextCursor: string | null;
+};
+export type NewMessage = {
+  idempotencyKey: string;
+  kind: 'text' | 'audio' | 'image' | 'video';
+  text?: string | null;
+  mediaId?: string | null;
+};
+export type TakeOverRequest = {
+  force?: boolean;
+};
+export type AgentMessage = {
+  id: string;
+  conversationId: string;
+  sender: MessageSender;
+  kind: MessageKind;
+  text: string | null;
+  media: Media | null;
+  latitude: number | null;
+  longitude: number | null;
+  reaction: string | null;
+  isAutomated: boolean;
+  sentAt: string;
+  editedAt: string | null;
+  deletedAt: string | null;
+  deliveryState: DeliveryState;
+  failureReason: FailureReason | null;
+};
+export type AgentMessagePage = {
+  items: AgentMessage[];
+  nextCursor: string | null;
+};
+export type AgentReply = {
+  idempotencyKey?: string | null;
+  text: string;
+};
+export type Escalation = {
+  reason: string;
+  summary?: string | null;
+};
+export type ReturnToAgentRequest = {
+  force?: boolean;
+  instruction?: string | null;
 };
 export const {
   useGetAccountQuery,
@@ -577,9 +1139,14 @@ export const {
   useCreateTimeBlockMutation,
   useRefreshSessionMutation,
   useGetAvailabilityQuery,
+  useListConversationsQuery,
   useListProfessionalsQuery,
+  useListSavedRepliesQuery,
+  useCreateSavedReplyMutation,
   useLookUpClientQuery,
   useListUpcomingBookingsQuery,
+  usePauseAgentMutation,
+  useResumeAgentMutation,
   useGetClientQuery,
   useUpdateClientMutation,
   useGetBookingQuery,
@@ -587,6 +1154,24 @@ export const {
   useMarkBookingAttendedMutation,
   useCancelBookingMutation,
   useMarkBookingNoShowMutation,
+  useUpdateSavedReplyMutation,
+  useDeleteSavedReplyMutation,
+  useGetConversationQuery,
   useRescheduleBookingMutation,
+  useMarkConversationReadMutation,
+  useAgentGetConversationQuery,
   useUndoBookingAttendanceMutation,
+  useCloseConversationMutation,
+  useAddNoteMutation,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useTakeOverConversationMutation,
+  useAgentCloseConversationMutation,
+  useAgentListMessagesQuery,
+  useAgentSendMessageMutation,
+  useAgentEscalateConversationMutation,
+  useReturnConversationToAgentMutation,
+  useAgentMarkNoReplyNeededMutation,
+  useDeleteMessageMutation,
+  useRetryMessageMutation,
 } = injectedRtkApi;
