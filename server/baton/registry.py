@@ -13,6 +13,7 @@ from baton.conversations.routes import blueprint as conversations_blueprint
 from baton.health.routes import blueprint as health_blueprint
 from baton.messages.routes import blueprint as messages_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
+from baton.results.routes import blueprint as results_blueprint
 from baton.saved_replies.routes import blueprint as saved_replies_blueprint
 
 # Served under /api/v1.
@@ -26,6 +27,7 @@ API_BLUEPRINTS = [
     conversations_blueprint,
     messages_blueprint,
     professionals_blueprint,
+    results_blueprint,
     saved_replies_blueprint,
 ]
 

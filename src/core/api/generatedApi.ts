@@ -20,6 +20,14 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.clientInput,
       }),
     }),
+    getResults: build.query<GetResultsApiResponse, GetResultsApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/results`,
+        params: {
+          period: queryArg.period,
+        },
+      }),
+    }),
     createBooking: build.mutation<
       CreateBookingApiResponse,
       CreateBookingApiArg
@@ -389,6 +397,11 @@ export type UpsertClientApiResponse =
 export type UpsertClientApiArg = {
   clientInput: ClientInput;
 };
+export type GetResultsApiResponse =
+  /** status 200 Successful response */ Results;
+export type GetResultsApiArg = {
+  period?: ResultsPeriod;
+};
 export type CreateBookingApiResponse =
   /** status 201 Successful response */ BookingDetail;
 export type CreateBookingApiArg = {
@@ -707,6 +720,8 @@ export type ClientInput = {
   name: string;
   phone: string;
 };
+export type Results = object;
+export type ResultsPeriod = '7d' | '30d' | 'month';
 export type BookingChangeKind =
   | 'created'
   | 'rescheduled'
@@ -1131,6 +1146,7 @@ export const {
   useGetAccountQuery,
   useListClientsQuery,
   useUpsertClientMutation,
+  useGetResultsQuery,
   useCreateBookingMutation,
   useGetCalendarQuery,
   useListServicesQuery,
