@@ -7,10 +7,20 @@ from sqlalchemy import func, select
 
 from baton.calendar.models import TimeBlock
 from baton.core.database import db
+from baton.professionals.models import Service
 from tests.support.clock import TODAY
-from tests.support.factories import ModelFactory, ProfessionalFactory
+from tests.support.factories import BusinessFactory, ModelFactory, ProfessionalFactory
 
 MARINA_PHONE = "+5531988124455"
+
+
+class ServiceFactory(ModelFactory):
+    class Meta:
+        model = Service
+
+    business = SubFactory(BusinessFactory)
+    name = "Cleaning"
+    duration_minutes = 45
 
 
 class TimeBlockFactory(ModelFactory):
@@ -59,3 +69,14 @@ def post_booking(api_client, professional, start_time, **overrides):
 def post_reschedule(api_client, booking_id, start_time, **overrides):
     body = {"date": TODAY.isoformat(), "startTime": start_time, **overrides}
     return api_client.post(f"/api/v1/bookings/{booking_id}/reschedule", json=body)
+
+
+def post_time_block(api_client, professional, start_time, end_time, **overrides):
+    body = build_time_block_body(professional, start_time, end_time, **overrides)
+    return api_client.post("/api/v1/time-blocks", json=body)
+
+
+def get_free_start_times(api_client, professional, **overrides):
+    query = {"professionalId": professional.id, "date": TODAY, "durationMinutes": 30, **overrides}
+    response = api_client.get("/api/v1/availability", query_string=query)
+    return [free_time["startTime"] for free_time in response.json["items"]]
