@@ -27,7 +27,8 @@ class JsonProvider(DefaultJSONProvider):
 
     def loads(self, s: str | bytes, **kwargs: object) -> object:
         try:
-            return super().loads(s, **kwargs)
+            # A request whose fields are all optional may omit its body.
+            return super().loads(s or "{}", **kwargs)
         except RecursionError as error:
             # Flask answers a ValueError with 400.
             raise ValueError("JSON nesting exceeds the recursion limit") from error
