@@ -12,8 +12,13 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify/flash-list|@reduxjs/toolkit|immer|react-redux)/)',
   ],
-  // Friday 8 January 2027, 10:42 in the fixture business's timezone.
-  fakeTimers: {enableGlobally: true, now: Date.parse('2027-01-08T13:42:00Z')},
+  fakeTimers: {
+    enableGlobally: true,
+    // Friday 8 January 2027, 10:42 in the fixture business's timezone.
+    now: Date.parse('2027-01-08T13:42:00Z'),
+    // Socket.IO captures process.nextTick when it is imported.
+    doNotFake: ['nextTick'],
+  },
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 60_000,
 };

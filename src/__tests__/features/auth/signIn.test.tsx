@@ -43,14 +43,17 @@ it.each([
   ['', 'secret', 'Enter your e-mail.'],
   ['ana.aurora', 'secret', 'Enter an e-mail like name@clinic.com.'],
   ['ana@aurora.example', '', 'Enter your password.'],
-])('rejects e-mail %p with password %p locally', async (email, password, error) => {
-  const {api} = await renderSignIn();
+])(
+  'rejects e-mail %p with password %p locally',
+  async (email, password, error) => {
+    const {api} = await renderSignIn();
 
-  await submitSignInForm(email, password);
+    await submitSignInForm(email, password);
 
-  expect(screen.getByText(error)).toBeOnTheScreen();
-  expect(api.getRequests('POST /auth/login')).toEqual([]);
-});
+    expect(screen.getByText(error)).toBeOnTheScreen();
+    expect(api.getRequests('POST /auth/login')).toEqual([]);
+  },
+);
 
 it('keeps the input after a wrong password', async () => {
   const {api} = await renderSignIn();
@@ -59,7 +62,9 @@ it('keeps the input after a wrong password', async () => {
   await submitSignInForm('ana@aurora.example');
 
   await screen.findByText('Incorrect e-mail or password.');
-  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ana@aurora.example');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+    'ana@aurora.example',
+  );
 });
 
 it('names the connection when the server is unreachable', async () => {
@@ -97,5 +102,8 @@ it('reveals the password on request', async () => {
 
   fireEvent.press(screen.getByRole('button', {name: 'Show password'}));
 
-  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
+  expect(screen.getByLabelText('Password')).toHaveProp(
+    'secureTextEntry',
+    false,
+  );
 });

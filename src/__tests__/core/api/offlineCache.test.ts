@@ -1,0 +1,73 @@
+import {QueryStatus} from '@reduxjs/toolkit/query/react';
+import {OFFLINE_CACHE} from '@core/api/api.config';
+import {selectOfflineEntries} from '@core/api/offlineCache';
+
+function buildEntry(overrides: object = {}) {
+  return {
+    status: QueryStatus.fulfilled,
+    endpointName: 'listItems',
+    fulfilledTimeStamp: 1,
+    data: {items: []},
+    ...overrides,
+  };
+}
+
+it('keeps the last response of an entry whose refetch failed', () => {
+  const entry = buildEntry({
+    status: QueryStatus.rejected,
+    error: {status: 'FETCH_ERROR'},
+  });
+
+  expect(selectOfflineEntries({entry})).toEqual({entry: buildEntry()});
+});
+
+it('omits an entry that has no response', () => {
+  const entry = buildEntry({status: QueryStatus.pending, data: undefined});
+
+  expect(selectOfflineEntries({entry})).toEqual({});
+});
+
+it('omits search results', () => {
+  const entry = buildEntry({originalArgs: {search: 'mar'}});
+
+  expect(selectOfflineEntries({entry})).toEqual({});
+});
+
+it('keeps only the first pages of an infinite query', () => {
+  const entry = buildEntry({
+    data: {pages: [1, 2, 3], pageParams: [null, 'b', 'c']},
+  });
+
+  expect(selectOfflineEntries({entry}).entry.data).toEqual({
+    pages: [1, 2],
+    pageParams: [null, 'b'],
+  });
+});
+
+it('evicts the oldest entry of a full endpoint, and none of another', () => {
+  const entries = Object.fromEntries(
+    Array.from(
+      {length: OFFLINE_CACHE.maxEntriesPerEndpoint + 1},
+      (_, index) => [
+        `item-${index}`,
+        buildEntry({fulfilledTimeStamp: index + 10}),
+      ],
+    ),
+  );
+  entries.account = buildEntry({endpointName: 'getAccount'});
+
+  const selectedEntries = selectOfflineEntries(entries);
+
+  const evictedKeys = Object.keys(entries).filter(key => !selectedEntries[key]);
+  expect(evictedKeys).toEqual(['item-0']);
+});
+
+it('drops older entries that exceed the size limit', () => {
+  const data = 'x'.repeat(OFFLINE_CACHE.maxCharacterCount * 0.6);
+  const entries = {
+    older: buildEntry({data, fulfilledTimeStamp: 1}),
+    newer: buildEntry({data, fulfilledTimeStamp: 2}),
+  };
+
+  expect(Object.keys(selectOfflineEntries(entries))).toEqual(['newer']);
+});
