@@ -19,6 +19,7 @@ Value = TypeVar("Value")
 # Babel locales for the notations 1,234.50 and 1.234,50.
 NUMBER_LOCALES = ("en_US", "pt_BR")
 YEAR_FIRST_PATTERN = re.compile(r"\d{4}")
+LEADING_FIELD_PATTERN = re.compile(r"(\d{1,2})[-./]\d{1,2}[-./]")
 
 
 def parse_dates(row_numbers: dict[str, int], date_order: DateOrder | None) -> dict[str, date]:
@@ -87,7 +88,13 @@ def _parse_date(text: str, order: DateOrder) -> date | None:
             "STRICT_PARSING": True,
         },
     )
-    return parsed.date() if parsed else None
+    if parsed is None:
+        return None
+    # dateparser swaps the day and the month when they do not fit the requested order.
+    leading_field = LEADING_FIELD_PATTERN.match(text)
+    if leading_field and int(leading_field[1]) != (parsed.day if order == "DMY" else parsed.month):
+        return None
+    return parsed.date()
 
 
 def _parse_amount(text: str, currency: str, locale: str) -> Decimal | None:
