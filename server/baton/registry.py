@@ -6,6 +6,7 @@ from baton.accounts.routes import blueprint as accounts_blueprint
 from baton.ads.commands import blueprint as ads_blueprint
 from baton.agent.pause_routes import blueprint as agent_pause_blueprint
 from baton.agent.routes import blueprint as agent_blueprint
+from baton.bookings.agent_routes import blueprint as agent_bookings_blueprint
 from baton.bookings.routes import blueprint as bookings_blueprint
 from baton.calendar.routes import blueprint as calendar_blueprint
 from baton.clients.routes import blueprint as clients_blueprint
@@ -20,6 +21,7 @@ from baton.saved_replies.routes import blueprint as saved_replies_blueprint
 API_BLUEPRINTS = [
     accounts_blueprint,
     agent_blueprint,
+    agent_bookings_blueprint,
     agent_pause_blueprint,
     bookings_blueprint,
     calendar_blueprint,

@@ -35,8 +35,7 @@ def send_agent_reply(business: Business, conversation_id: UUID, reply: AgentRepl
     if idempotency_key and (existing_message := find_message_by_key(conversation, idempotency_key)):
         return existing_message
     reject_human_handler(conversation)
-    if business.agent_paused:
-        raise AgentPausedError("the business has paused its agent")
+    reject_paused_agent(business)
     if not is_reply_window_open(conversation):
         raise ReplyWindowClosedError
 
@@ -83,6 +82,11 @@ def mark_no_reply_needed(business: Business, conversation_id: UUID) -> Conversat
 def reject_human_handler(conversation: Conversation) -> None:
     if conversation.handler == ConversationHandler.HUMAN:
         raise ConversationTakenOverError
+
+
+def reject_paused_agent(business: Business) -> None:
+    if business.agent_paused:
+        raise AgentPausedError("the business has paused its agent")
 
 
 def set_agent_paused(business: Business, *, is_paused: bool) -> Business:

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
@@ -114,3 +114,22 @@ class BookingDetailSchema(BookingSchema):
 
     history: list[BookingChangeSchema]
     conversation: ClientConversationSchema | None
+
+
+class AgentBookingSchema(ResponseSchema):
+    """Omits what staff wrote for each other. `date` and `startTime` are local."""
+
+    id: UUID
+    professional: ProfessionalSummarySchema
+    attendee_name: str | None
+    service: str | None
+    status: BookingStatus
+    start: datetime
+    date: date
+    start_time: LocalTime
+    duration_minutes: int
+
+
+class AgentBookingList(ResponseSchema):
+    items: list[AgentBookingSchema]
+    next_cursor: str | None = None

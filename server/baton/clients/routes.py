@@ -4,12 +4,14 @@ from apiflask import APIBlueprint
 
 from baton.accounts.authentication import get_current_business, staff_auth
 from baton.clients import actions, records
+from baton.clients.merging import merge_clients
 from baton.clients.models import Client
 from baton.clients.phones import parse_typed_phone
 from baton.clients.record_schemas import ClientPage, ClientRecordSchema, PhoneLookupSchema
 from baton.clients.schemas import (
     ClientInput,
     ClientListQuery,
+    ClientMerge,
     ClientSchema,
     ClientUpdate,
     PhoneLookupQuery,
@@ -66,3 +68,13 @@ def get_client(client_id: UUID) -> ClientRecordSchema:
 def update_client(client_id: UUID, body: ClientUpdate) -> ClientRecordSchema:
     client = actions.update_client(get_current_business(), client_id, body)
     return records.build_client_record(client)
+
+
+@blueprint.post("/clients/<uuid:client_id>/merge")
+@blueprint.auth_required(staff_auth)
+@blueprint.input(ClientMerge, arg_name="body")
+@blueprint.output(ClientRecordSchema)
+@blueprint.doc(operation_id="mergeClient")
+def merge_client(client_id: UUID, body: ClientMerge) -> ClientRecordSchema:
+    target = merge_clients(get_current_business(), client_id, body.target_client_id)
+    return records.build_client_record(target)

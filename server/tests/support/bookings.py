@@ -80,3 +80,7 @@ def get_free_start_times(api_client, professional, **overrides):
     query = {"professionalId": professional.id, "date": TODAY, "durationMinutes": 30, **overrides}
     response = api_client.get("/api/v1/availability", query_string=query)
     return [free_time["startTime"] for free_time in response.json["items"]]
+
+
+def get_agent_bookings_url(conversation):
+    return f"/api/v1/agent/conversations/{conversation.id}/bookings"

@@ -126,6 +126,12 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.savedReplyInput,
       }),
     }),
+    agentListServices: build.query<
+      AgentListServicesApiResponse,
+      AgentListServicesApiArg
+    >({
+      query: () => ({url: `/api/v1/agent/services`}),
+    }),
     lookUpClient: build.query<LookUpClientApiResponse, LookUpClientApiArg>({
       query: queryArg => ({
         url: `/api/v1/clients/lookup`,
@@ -145,6 +151,27 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    agentGetAvailability: build.query<
+      AgentGetAvailabilityApiResponse,
+      AgentGetAvailabilityApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/availability`,
+        params: {
+          professionalId: queryArg.professionalId,
+          date: queryArg.date,
+          endDate: queryArg.endDate,
+          durationMinutes: queryArg.durationMinutes,
+          excludedBookingId: queryArg.excludedBookingId,
+        },
+      }),
+    }),
+    agentListProfessionals: build.query<
+      AgentListProfessionalsApiResponse,
+      AgentListProfessionalsApiArg
+    >({
+      query: () => ({url: `/api/v1/agent/professionals`}),
+    }),
     pauseAgent: build.mutation<PauseAgentApiResponse, PauseAgentApiArg>({
       query: () => ({url: `/api/v1/business/pause-agent`, method: 'POST'}),
     }),
@@ -163,6 +190,13 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     getBooking: build.query<GetBookingApiResponse, GetBookingApiArg>({
       query: queryArg => ({url: `/api/v1/bookings/${queryArg.bookingId}`}),
+    }),
+    mergeClient: build.mutation<MergeClientApiResponse, MergeClientApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/clients/${queryArg.clientId}/merge`,
+        method: 'POST',
+        body: queryArg.clientMerge,
+      }),
     }),
     deleteTimeBlock: build.mutation<
       DeleteTimeBlockApiResponse,
@@ -345,6 +379,24 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.escalation,
       }),
     }),
+    agentListBookings: build.query<
+      AgentListBookingsApiResponse,
+      AgentListBookingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/bookings`,
+      }),
+    }),
+    agentCreateBooking: build.mutation<
+      AgentCreateBookingApiResponse,
+      AgentCreateBookingApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/bookings`,
+        method: 'POST',
+        body: queryArg.agentBookingInput,
+      }),
+    }),
     returnConversationToAgent: build.mutation<
       ReturnConversationToAgentApiResponse,
       ReturnConversationToAgentApiArg
@@ -377,6 +429,26 @@ const injectedRtkApi = api.injectEndpoints({
       query: queryArg => ({
         url: `/api/v1/conversations/${queryArg.conversationId}/messages/${queryArg.messageId}/retry`,
         method: 'POST',
+      }),
+    }),
+    agentCancelBooking: build.mutation<
+      AgentCancelBookingApiResponse,
+      AgentCancelBookingApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/bookings/${queryArg.bookingId}/cancel`,
+        method: 'POST',
+        body: queryArg.cancelInput,
+      }),
+    }),
+    agentRescheduleBooking: build.mutation<
+      AgentRescheduleBookingApiResponse,
+      AgentRescheduleBookingApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/agent/conversations/${queryArg.conversationId}/bookings/${queryArg.bookingId}/reschedule`,
+        method: 'POST',
+        body: queryArg.slotInput,
       }),
     }),
   }),
@@ -457,6 +529,9 @@ export type CreateSavedReplyApiResponse =
 export type CreateSavedReplyApiArg = {
   savedReplyInput: SavedReplyInput;
 };
+export type AgentListServicesApiResponse =
+  /** status 200 Successful response */ ServiceList;
+export type AgentListServicesApiArg = void;
 export type LookUpClientApiResponse =
   /** status 200 Successful response */ PhoneLookup;
 export type LookUpClientApiArg = {
@@ -467,6 +542,18 @@ export type ListUpcomingBookingsApiResponse =
 export type ListUpcomingBookingsApiArg = {
   limit?: number;
 };
+export type AgentGetAvailabilityApiResponse =
+  /** status 200 Successful response */ FreeTimeList;
+export type AgentGetAvailabilityApiArg = {
+  professionalId: string;
+  date: string;
+  endDate?: string | null;
+  durationMinutes: number;
+  excludedBookingId?: string | null;
+};
+export type AgentListProfessionalsApiResponse =
+  /** status 200 Successful response */ ProfessionalList;
+export type AgentListProfessionalsApiArg = void;
 export type PauseAgentApiResponse =
   /** status 200 Successful response */ Business;
 export type PauseAgentApiArg = void;
@@ -488,6 +575,12 @@ export type GetBookingApiResponse =
   /** status 200 Successful response */ BookingDetail;
 export type GetBookingApiArg = {
   bookingId: string;
+};
+export type MergeClientApiResponse =
+  /** status 200 Successful response */ ClientRecord;
+export type MergeClientApiArg = {
+  clientId: string;
+  clientMerge: ClientMerge;
 };
 export type DeleteTimeBlockApiResponse = unknown;
 export type DeleteTimeBlockApiArg = {
@@ -597,6 +690,17 @@ export type AgentEscalateConversationApiArg = {
   conversationId: string;
   escalation: Escalation;
 };
+export type AgentListBookingsApiResponse =
+  /** status 200 Successful response */ AgentBookingList;
+export type AgentListBookingsApiArg = {
+  conversationId: string;
+};
+export type AgentCreateBookingApiResponse =
+  /** status 201 Successful response */ AgentBooking;
+export type AgentCreateBookingApiArg = {
+  conversationId: string;
+  agentBookingInput: AgentBookingInput;
+};
 export type ReturnConversationToAgentApiResponse =
   /** status 200 Successful response */ Conversation;
 export type ReturnConversationToAgentApiArg = {
@@ -618,6 +722,20 @@ export type RetryMessageApiResponse =
 export type RetryMessageApiArg = {
   conversationId: string;
   messageId: string;
+};
+export type AgentCancelBookingApiResponse =
+  /** status 200 Successful response */ AgentBooking;
+export type AgentCancelBookingApiArg = {
+  conversationId: string;
+  bookingId: string;
+  cancelInput: CancelInput;
+};
+export type AgentRescheduleBookingApiResponse =
+  /** status 200 Successful response */ AgentBooking;
+export type AgentRescheduleBookingApiArg = {
+  conversationId: string;
+  bookingId: string;
+  slotInput: SlotInput;
 };
 export type UserRole = 'owner' | 'staff';
 export type Language = 'en' | 'pt-BR' | 'es';
@@ -954,6 +1072,9 @@ export type ClientUpdate = {
   note?: string | null;
   remindersOptedOut?: boolean | null;
 };
+export type ClientMerge = {
+  targetClientId: string;
+};
 export type CancelInput = {
   reason?: string | null;
 };
@@ -1138,9 +1259,40 @@ export type Escalation = {
   reason: string;
   summary?: string | null;
 };
+export type AgentBooking = {
+  id: string;
+  professional: ProfessionalSummary;
+  attendeeName: string | null;
+  service: string | null;
+  status: BookingStatus;
+  start: string;
+  date: string;
+  startTime: string;
+  durationMinutes: number;
+};
+export type AgentBookingList = {
+  items: AgentBooking[];
+  nextCursor: string | null;
+};
+export type AgentBookingInput = {
+  idempotencyKey: string;
+  clientName?: string | null;
+  professionalId: string;
+  service?: string | null;
+  date: string;
+  startTime: string;
+  durationMinutes: number;
+  clientPhone?: string | null;
+};
 export type ReturnToAgentRequest = {
   force?: boolean;
   instruction?: string | null;
+};
+export type SlotInput = {
+  date: string;
+  startTime: string;
+  professionalId?: string | null;
+  durationMinutes?: number | null;
 };
 export const {
   useGetAccountQuery,
@@ -1159,13 +1311,17 @@ export const {
   useListProfessionalsQuery,
   useListSavedRepliesQuery,
   useCreateSavedReplyMutation,
+  useAgentListServicesQuery,
   useLookUpClientQuery,
   useListUpcomingBookingsQuery,
+  useAgentGetAvailabilityQuery,
+  useAgentListProfessionalsQuery,
   usePauseAgentMutation,
   useResumeAgentMutation,
   useGetClientQuery,
   useUpdateClientMutation,
   useGetBookingQuery,
+  useMergeClientMutation,
   useDeleteTimeBlockMutation,
   useMarkBookingAttendedMutation,
   useCancelBookingMutation,
@@ -1186,8 +1342,12 @@ export const {
   useAgentListMessagesQuery,
   useAgentSendMessageMutation,
   useAgentEscalateConversationMutation,
+  useAgentListBookingsQuery,
+  useAgentCreateBookingMutation,
   useReturnConversationToAgentMutation,
   useAgentMarkNoReplyNeededMutation,
   useDeleteMessageMutation,
   useRetryMessageMutation,
+  useAgentCancelBookingMutation,
+  useAgentRescheduleBookingMutation,
 } = injectedRtkApi;
