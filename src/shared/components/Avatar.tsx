@@ -6,10 +6,10 @@ import {
   RADII,
   SPACING_SCALE,
 } from '@shared/constants';
-import type {ChannelName, Tone} from '@shared/constants';
+import type {ChannelName, Theme, Tone, ToneColors} from '@shared/constants';
 import {createStylesHook, useTheme} from '@shared/theme';
+import {getInitials} from '@shared/utils/personNames';
 
-import {getAvatarTint, getInitials} from './avatarAppearance';
 import {ChannelBadge} from './ChannelBadge';
 import {MaterialIcon} from './MaterialIcon';
 
@@ -21,6 +21,15 @@ interface AvatarProps {
   channel?: ChannelName;
   /** Overrides the tint derived from `name`. */
   tone?: Tone;
+}
+
+/** The same `name` has the same tint on every screen. */
+function getAvatarTint({avatarTints}: Theme, name: string): ToneColors {
+  const checksum = [...name].reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return avatarTints[checksum % avatarTints.length];
 }
 
 export function Avatar({

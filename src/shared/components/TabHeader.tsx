@@ -11,7 +11,9 @@ import {ThemedText} from './ThemedText';
 import {useLayoutWidth} from './useLayoutWidth';
 
 interface TabHeaderProps {
-  title: string;
+  title?: string;
+  /** Replaces `title`. */
+  titleContent?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Controls under the title, such as a search field and filters. */
@@ -20,6 +22,7 @@ interface TabHeaderProps {
 
 export function TabHeader({
   title,
+  titleContent,
   leading,
   trailing,
   children,
@@ -38,15 +41,18 @@ export function TabHeader({
             {width: Math.max(trailingWidth - leadingWidth, 0)},
           ]}
         />
-        <ThemedText
-          role="heading"
-          variant="header"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={FIXED_CONTAINER_MAX_FONT_SCALE}
-          style={styles.title}>
-          {title}
-        </ThemedText>
+        <View style={styles.title}>
+          {titleContent ?? (
+            <ThemedText
+              role="heading"
+              variant="header"
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={FIXED_CONTAINER_MAX_FONT_SCALE}>
+              {title}
+            </ThemedText>
+          )}
+        </View>
         <View
           style={[
             styles.spacer,

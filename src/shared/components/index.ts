@@ -1,5 +1,4 @@
 export * from './Avatar';
-export * from './avatarAppearance';
 export * from './BatonLogo';
 export * from './BookingStatusTag';
 export * from './BottomSheet';

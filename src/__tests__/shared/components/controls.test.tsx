@@ -4,7 +4,6 @@ import {
   Avatar,
   Chip,
   CountBadge,
-  getInitials,
   PillButton,
   SegmentedControl,
   SwitchRow,
@@ -100,16 +99,5 @@ describe('Avatar', () => {
     render(<Avatar name="Marina Costa" channel="instagram" />);
 
     expect(screen.getByLabelText('Instagram')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Marina de Souza Costa', 'MC'],
-    ['Bia', 'B'],
-    ['Dra. Paula Reis', 'PR'],
-    ['  érica   ávila ', 'ÉÁ'],
-    ['🌸 Júlia 🌸', 'J'],
-    ['+55 11 95550-0142', ''],
-  ])('abbreviates "%s" as "%s"', (name, expectedInitials) => {
-    expect(getInitials(name)).toBe(expectedInitials);
   });
 });

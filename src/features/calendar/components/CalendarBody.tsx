@@ -1,0 +1,89 @@
+import {daysInWeek} from 'date-fns/constants';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {EmptyPlaceholder} from '@shared/components';
+
+import type {CalendarLayout} from '../hooks/useCalendarLayout';
+import type {Schedule} from '../hooks/useSchedule';
+import type {PeriodOffset} from '../services/periods';
+import {CalendarSkeleton} from './CalendarSkeleton';
+import {MonthGrid} from './MonthGrid';
+import {SwipeArea} from './SwipeArea';
+import {TimeGrid} from './TimeGrid';
+import {WeekList} from './WeekList';
+
+const DAY_SKELETON_COLUMN_COUNT = 3;
+
+interface CalendarBodyProps {
+  layout: CalendarLayout;
+  schedule: Schedule;
+  selectedDate: string;
+  today: string;
+  onSwipe: (offset: PeriodOffset) => void;
+}
+
+export function CalendarBody({
+  layout,
+  schedule,
+  selectedDate,
+  today,
+  onSwipe,
+}: CalendarBodyProps) {
+  const {t} = useTranslation('calendar');
+
+  const renderLayout = () => {
+    if (schedule.professionals.length === 0) {
+      return (
+        <EmptyPlaceholder
+          icon="account-multiple-outline"
+          title={t('noProfessionals.title')}
+          message={t('noProfessionals.message')}
+        />
+      );
+    }
+    switch (layout) {
+      case 'day':
+        return <TimeGrid view="day" schedule={schedule} onSwipe={onSwipe} />;
+      case 'weekGrid':
+        return <TimeGrid view="week" schedule={schedule} onSwipe={onSwipe} />;
+      case 'weekList':
+        return (
+          <SwipeArea
+            testID="period-swipe"
+            style={styles.fill}
+            onSwipe={onSwipe}>
+            <WeekList schedule={schedule} />
+          </SwipeArea>
+        );
+      case 'month':
+        return (
+          <MonthGrid
+            schedule={schedule}
+            selectedDate={selectedDate}
+            today={today}
+            onSwipe={onSwipe}
+          />
+        );
+    }
+  };
+
+  return (
+    <>
+      <View aria-hidden={!schedule.isLoaded} style={styles.fill}>
+        {renderLayout()}
+      </View>
+      {!schedule.isLoaded && (
+        <CalendarSkeleton
+          columnCount={
+            layout === 'day' ? DAY_SKELETON_COLUMN_COUNT : daysInWeek
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});

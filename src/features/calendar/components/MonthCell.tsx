@@ -1,0 +1,141 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {FeedbackPressable, MaterialIcon, ThemedText} from '@shared/components';
+import type {MaterialIconName} from '@shared/components';
+import {
+  BOOKING_STATUS_PRESENTATION,
+  CONTROL_SIZES,
+  SPACING_SCALE,
+} from '@shared/constants';
+import type {Tone} from '@shared/constants';
+import {useFormatters} from '@shared/hooks';
+import {useTheme} from '@shared/theme';
+import {getAttendeeName, getShortName} from '@shared/utils/personNames';
+
+import {NARROW_COLUMN_MAX_FONT_SCALE} from '../calendar.config';
+import {useCalendarActions} from '../hooks/useCalendarActions';
+import {isBookingEntry} from '../services/entries';
+import type {CalendarEntry} from '../services/entries';
+import {WHOLE_DAY} from '../services/wallClock';
+import {DayNumber} from './DayNumber';
+import type {DayEmphasis} from './DayNumber';
+
+const MAX_LABEL_COUNT = 2;
+
+interface MonthCellProps {
+  date: string;
+  emphasis: DayEmphasis;
+  entries: CalendarEntry[];
+}
+
+function isWholeDay({startMinute, endMinute}: CalendarEntry): boolean {
+  return (
+    startMinute === WHOLE_DAY.startMinute && endMinute === WHOLE_DAY.endMinute
+  );
+}
+
+function getLabel(entry: CalendarEntry): {
+  text: string | null;
+  tone: Tone;
+  icon: MaterialIconName | null;
+} {
+  if (entry.kind === 'timeBlock') {
+    return {text: entry.timeBlock.note, tone: 'neutral', icon: 'lock-outline'};
+  }
+  const {booking} = entry;
+  const {tone, icon} = BOOKING_STATUS_PRESENTATION[booking.status];
+  return {
+    text: getShortName(getAttendeeName(booking)),
+    tone,
+    icon: booking.status === 'scheduled' ? null : icon,
+  };
+}
+
+/** The day starts a booking. Its labels, for bookings and whole-day blocks, open the Day view. */
+export function MonthCell({date, emphasis, entries}: MonthCellProps) {
+  const {t} = useTranslation('calendar');
+  const {tones} = useTheme();
+  const {formatDate} = useFormatters();
+  const {startBooking, openDay} = useCalendarActions();
+  const labelledEntries = entries.filter(
+    entry => isBookingEntry(entry) || isWholeDay(entry),
+  );
+  const overflowCount = labelledEntries.length - MAX_LABEL_COUNT;
+  const hasLabels = labelledEntries.length > 0;
+
+  return (
+    <View style={styles.cell}>
+      <FeedbackPressable
+        aria-label={t('bookDay', {date: formatDate(date)})}
+        style={[styles.day, !hasLabels && styles.cell]}
+        onPress={() => startBooking({date})}>
+        <DayNumber date={date} emphasis={emphasis} />
+      </FeedbackPressable>
+      {hasLabels && (
+        <FeedbackPressable
+          aria-label={t('showDay', {
+            date: formatDate(date),
+            count: entries.filter(isBookingEntry).length,
+          })}
+          style={styles.labels}
+          onPress={() => openDay(date)}>
+          {labelledEntries.slice(0, MAX_LABEL_COUNT).map(entry => {
+            const {text, tone, icon} = getLabel(entry);
+            return (
+              <View
+                key={entry.id}
+                style={[
+                  styles.label,
+                  {backgroundColor: tones[tone].background},
+                ]}>
+                {icon && <MaterialIcon name={icon} size={9} tone={tone} />}
+                <ThemedText
+                  variant="tag"
+                  tone={tone}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
+                  style={styles.labelText}>
+                  {text ?? t('timeBlock.blocked')}
+                </ThemedText>
+              </View>
+            );
+          })}
+          {overflowCount > 0 && (
+            <ThemedText
+              variant="caption"
+              color="textSecondary"
+              align="center"
+              maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}>
+              +{overflowCount}
+            </ThemedText>
+          )}
+        </FeedbackPressable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: {flex: 1},
+  day: {
+    minHeight: CONTROL_SIZES.touchTarget,
+    alignItems: 'center',
+    paddingTop: SPACING_SCALE.sm,
+  },
+  labels: {
+    flexGrow: 1,
+    gap: SPACING_SCALE.xxs,
+    paddingHorizontal: 1,
+    paddingBottom: SPACING_SCALE.xxs,
+  },
+  label: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    paddingLeft: 3,
+    paddingVertical: 1,
+    borderRadius: 5,
+  },
+  labelText: {flex: 1, fontSize: 10, letterSpacing: -0.2},
+});

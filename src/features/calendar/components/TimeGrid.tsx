@@ -1,0 +1,113 @@
+import {useMemo, useState} from 'react';
+import {Animated, ScrollView, StyleSheet, View} from 'react-native';
+
+import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
+
+import {GRID_LAYOUT} from '../calendar.config';
+import {useGridScroll} from '../hooks/useGridScroll';
+import {useGridSize} from '../hooks/useGridSize';
+import type {Schedule} from '../hooks/useSchedule';
+import {buildColumn} from '../services/columnLayout';
+import {fitColumns, getHourHeight} from '../services/gridMetrics';
+import type {PeriodOffset} from '../services/periods';
+import {ColumnScroller} from './ColumnScroller';
+import {CurrentTimeLine} from './CurrentTimeLine';
+import {GridBackground} from './GridBackground';
+import {GridColumn} from './GridColumn';
+import {HourGutter} from './HourGutter';
+import {ProfessionalColumnHeaders} from './ProfessionalColumnHeaders';
+import {SwipeArea} from './SwipeArea';
+
+interface TimeGridProps {
+  /** Day has a column per professional. Week has a column per day, for one professional. */
+  view: 'day' | 'week';
+  schedule: Schedule;
+  onSwipe: (offset: PeriodOffset) => void;
+}
+
+export function TimeGrid({view, schedule, onSwipe}: TimeGridProps) {
+  const {dates, professionals, entries} = schedule;
+  const columns = useMemo(
+    () =>
+      dates.flatMap(date =>
+        professionals.map(professional =>
+          buildColumn(date, professional, entries),
+        ),
+      ),
+    [dates, entries, professionals],
+  );
+  const {availableWidth, scale} = useGridSize();
+  const minColumnWidth =
+    view === 'day' ? GRID_LAYOUT.minProfessionalColumnWidth * scale : 0;
+  const {columnWidth, isScrollable} = fitColumns(
+    columns.length,
+    availableWidth,
+    minColumnWidth,
+  );
+  const hourHeight = Math.round(getHourHeight(view, columns) * scale);
+  const scrollProps = useGridScroll(columns, hourHeight);
+  const [scrollX] = useState(() => new Animated.Value(0));
+
+  const grid = (
+    <View style={styles.columns}>
+      <GridBackground columns={columns} hourHeight={hourHeight} />
+      {/* Index keys reuse each column's native views when the date changes. */}
+      {columns.map((column, index) => (
+        <GridColumn
+          key={index}
+          column={column}
+          width={columnWidth}
+          hourHeight={hourHeight}
+          scale={scale}
+        />
+      ))}
+      <CurrentTimeLine
+        columns={columns}
+        columnWidth={columnWidth}
+        hourHeight={hourHeight}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      {view === 'day' && (
+        <ProfessionalColumnHeaders
+          columns={columns}
+          columnWidth={columnWidth}
+          scrollX={scrollX}
+        />
+      )}
+      <ScrollView
+        {...scrollProps}
+        testID="time-grid"
+        contentContainerStyle={styles.content}>
+        <View style={styles.row}>
+          <HourGutter hourHeight={hourHeight} />
+          {isScrollable ? (
+            <ColumnScroller columnWidth={columnWidth} scrollX={scrollX}>
+              {grid}
+            </ColumnScroller>
+          ) : (
+            <SwipeArea
+              testID="period-swipe"
+              style={styles.swipeArea}
+              onSwipe={onSwipe}>
+              {grid}
+            </SwipeArea>
+          )}
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingTop: GRID_LAYOUT.topPadding,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
+  row: {flexDirection: 'row'},
+  swipeArea: {flex: 1},
+  columns: {flexGrow: 1, flexDirection: 'row'},
+});

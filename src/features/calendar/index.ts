@@ -1,0 +1,3 @@
+export {useCalendarSync} from './hooks/useCalendarSync';
+export {CalendarScreen} from './screens/CalendarScreen';
+export {cacheCalendarBooking} from './services/calendarCache';
