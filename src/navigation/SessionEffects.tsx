@@ -1,10 +1,12 @@
 import {useAccountSync, useRealtimeConnection} from '@features/auth';
+import {useCalendarSync} from '@features/calendar';
 import {useWidgetSync} from '@features/widget';
 
 /** Runs the hooks that must stay active for a whole session, whichever screen is open. */
 export function SessionEffects() {
   useRealtimeConnection();
   useAccountSync();
+  useCalendarSync();
   useWidgetSync();
 
   return null;

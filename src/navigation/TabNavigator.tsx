@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {CalendarScreen} from '@features/calendar';
 import {TodayScreen} from '@features/today';
 import type {TabRouteParams} from '@shared/types';
 import {WaveTabBar} from './WaveTabBar';
@@ -16,6 +17,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
     </Tab.Navigator>
   );
 }

@@ -8,7 +8,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 export type TabRouteParams = {
   Today: undefined;
   Conversations: undefined;
-  Calendar: undefined;
+  Calendar: {date: string} | undefined;
   Results: undefined;
 };
 
