@@ -93,6 +93,10 @@ class Booking(BusinessEntity):
     client: Mapped[Client] = relationship()
 
     @property
+    def local_start(self) -> datetime:
+        return self.start.astimezone(self.business.zone_info)
+
+    @property
     def duration_minutes(self) -> int:
         return (self.end - self.start) // timedelta(minutes=1)
 
