@@ -42,6 +42,8 @@ class SendError(Exception):
         return self.reason is FailureReason.CHANNEL_UNAVAILABLE
 
 
-def classify_error_code(code: int, subcode: int | None = None) -> FailureReason:
+def classify_error_code(code: int | None, subcode: int | None = None) -> FailureReason:
+    if code is None:
+        return FailureReason.CONTENT_REJECTED
     reason = FAILURE_REASONS.get((code, subcode)) or FAILURE_REASONS.get(code)
     return reason or FailureReason.CONTENT_REJECTED

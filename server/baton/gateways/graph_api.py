@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from fnmatch import fnmatchcase
 from pathlib import Path
 from typing import Protocol
+from urllib.parse import quote
 
 import httpx
 from pydantic import AliasPath, BaseModel, Field, JsonValue, TypeAdapter, ValidationError
@@ -72,6 +73,11 @@ class GraphApi(Protocol):
     def download_file(
         self, url: str, token: str | None, destination: Path, max_bytes: int
     ) -> None: ...
+
+
+def build_node_path(node_id: str) -> str:
+    """Escape an id from a webhook, so that it cannot send the token to another path or host."""
+    return quote(node_id, safe="")
 
 
 def build_headers(token: str | None) -> dict[str, str]:

@@ -1,4 +1,12 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+import structlog
+
 from baton.core.errors import ApiError, InvalidInputError
+from baton.gateways.storage import StorageError
+
+logger = structlog.get_logger(__name__)
 
 
 class MediaKindMismatchError(InvalidInputError):
@@ -16,10 +24,20 @@ class MediaTooLargeError(ApiError):
     code = "media_too_large"
 
 
-class AudioTooLongError(InvalidInputError):
-    code = "audio_too_long"
+class MediaTooLongError(InvalidInputError):
+    code = "media_too_long"
 
 
 class StorageUnavailableError(ApiError):
     status_code = 503
     code = "storage_unavailable"
+
+
+@contextmanager
+def report_storage_errors() -> Iterator[None]:
+    """Answer a storage failure with 503, which the app retries."""
+    try:
+        yield
+    except StorageError as error:
+        logger.error("storage_unavailable", cause=str(error))
+        raise StorageUnavailableError("file storage is unavailable") from error

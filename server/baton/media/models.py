@@ -33,7 +33,7 @@ class Media(BusinessEntity):
     __tablename__ = "media"
     __table_args__ = (
         Index(None, "next_attempt_at", postgresql_where="state = 'processing'"),
-        Index(None, "created_at"),
+        Index(None, "cleanup_at", postgresql_where="cleanup_at IS NOT NULL"),
     )
 
     kind: Mapped[MediaKind]
@@ -58,6 +58,8 @@ class Media(BusinessEntity):
     download_reference: Mapped[str | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # When to delete the media if no message refers to it.
+    cleanup_at: Mapped[datetime | None]
 
     channel_link: Mapped[ChannelLink | None] = relationship()
 
@@ -65,3 +67,12 @@ class Media(BusinessEntity):
     def key_prefix(self) -> str:
         """The prefix of the storage keys of all its files."""
         return f"{self.business_id}/{self.id}/"
+
+    @property
+    def original_key_prefix(self) -> str:
+        """The prefix under which an upload is kept until its conversion."""
+        return f"{self.key_prefix}original/"
+
+    @property
+    def is_upload(self) -> bool:
+        return self.channel_link_id is None

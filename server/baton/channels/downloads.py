@@ -1,0 +1,23 @@
+"""Downloads the files that clients send."""
+
+from pathlib import Path
+
+from baton.channels.models import Channel, ChannelLink
+from baton.core.transactions import commit_transaction
+from baton.gateways import get_gateways
+from baton.gateways.graph_api import build_node_path
+
+
+def download_inbound_file(
+    link: ChannelLink, reference: str, destination: Path, max_bytes: int
+) -> None:
+    """Commits the current transaction first. Raises `GraphApiError` on failure."""
+    graph_api = get_gateways().graph_api
+    token = link.access_token
+    commit_transaction()
+    if link.channel is Channel.WHATSAPP:
+        # The URL lasts 5 minutes, so each attempt requests a new one.
+        url = str(graph_api.get_json(build_node_path(reference), token, {}).get("url"))
+        graph_api.download_file(url, token, destination, max_bytes)
+    else:
+        graph_api.download_file(reference, None, destination, max_bytes)

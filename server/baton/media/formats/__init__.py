@@ -1,0 +1,1 @@
+"""Inspection and conversion of media files. Nothing here uses the database or the storage."""
