@@ -9,9 +9,12 @@ from baton.agent.routes import blueprint as agent_blueprint
 from baton.bookings.agent_routes import blueprint as agent_bookings_blueprint
 from baton.bookings.routes import blueprint as bookings_blueprint
 from baton.calendar.routes import blueprint as calendar_blueprint
+from baton.channels.webhooks.routes import blueprint as webhooks_blueprint
 from baton.clients.routes import blueprint as clients_blueprint
 from baton.conversations.routes import blueprint as conversations_blueprint
 from baton.health.routes import blueprint as health_blueprint
+from baton.media.file_routes import blueprint as media_files_blueprint
+from baton.media.routes import blueprint as media_blueprint
 from baton.messages.routes import blueprint as messages_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
 from baton.results.routes import blueprint as results_blueprint
@@ -27,6 +30,7 @@ API_BLUEPRINTS = [
     calendar_blueprint,
     clients_blueprint,
     conversations_blueprint,
+    media_blueprint,
     messages_blueprint,
     professionals_blueprint,
     results_blueprint,
@@ -36,6 +40,8 @@ API_BLUEPRINTS = [
 ROOT_BLUEPRINTS = [
     ads_blueprint,
     health_blueprint,
+    media_files_blueprint,
+    webhooks_blueprint,
 ]
 
 MODEL_MODULES = [
@@ -46,6 +52,7 @@ MODEL_MODULES = [
     "baton.businesses.models",
     "baton.calendar.models",
     "baton.channels.models",
+    "baton.channels.webhooks.models",
     "baton.clients.models",
     "baton.conversations.models",
     "baton.media.models",
@@ -57,7 +64,9 @@ MODEL_MODULES = [
 TASK_MODULES = [
     "baton.accounts.tasks",
     "baton.agent.tasks",
+    "baton.channels.tasks",
     "baton.conversations.tasks",
+    "baton.media.tasks",
     "baton.messages.tasks",
 ]
 
@@ -65,7 +74,11 @@ PERIODIC_TASK_INTERVALS = {
     "accounts.delete_expired_sessions": timedelta(hours=1),
     "agent.delete_expired_events": timedelta(hours=1),
     "agent.requeue_stale_events": timedelta(seconds=15),
+    "channels.delete_processed_webhook_events": timedelta(hours=1),
+    "channels.requeue_stale_webhook_events": timedelta(seconds=15),
     "conversations.close_idle_conversations": timedelta(minutes=1),
     "conversations.escalate_unanswered_conversations": timedelta(seconds=5),
+    "media.enqueue_due_cleanups": timedelta(minutes=5),
+    "media.requeue_stale_media": timedelta(seconds=30),
     "messages.requeue_stale_messages": timedelta(seconds=15),
 }

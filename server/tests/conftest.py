@@ -25,6 +25,7 @@ from tests.support.factories import BusinessFactory, ProfessionalFactory, UserFa
 from tests.support.fake_agent import RecordingAgentGateway
 from tests.support.graph_api import InProcessGraphApi
 from tests.support.task_queue import InMemoryTaskQueue
+from tests.support.webhooks import WebhookClient
 
 MEDIA_DIRECTORY = DATA_DIRECTORY / "test-media"
 
@@ -143,6 +144,11 @@ def owner_client(owner):
 @pytest.fixture
 def agent_client(business):
     return api_client.create_agent_client(business)
+
+
+@pytest.fixture
+def webhooks(business, task_queue):
+    return WebhookClient(business, task_queue)
 
 
 @pytest.fixture

@@ -27,6 +27,7 @@ def build_fallback_name(language: Language, channel: Channel, external_id: str) 
 
 def has_fallback_name(identity: ClientIdentity) -> bool:
     return any(
-        identity.client.name == build_fallback_name(language, identity.channel, identity.external_id)
+        identity.client.name
+        == build_fallback_name(language, identity.channel, identity.external_id)
         for language in Language
     )

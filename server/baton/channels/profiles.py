@@ -8,6 +8,8 @@ from baton.channels.models import Channel
 from baton.channels.names import clean_profile_name, has_fallback_name
 from baton.channels.wire_models import WireModel
 from baton.clients.identities import complete_client
+from baton.conversations.events import publish_conversation_updated
+from baton.conversations.lookup import get_conversation_for_update
 from baton.conversations.models import Conversation
 from baton.core.database import db
 from baton.core.tasks import enqueue_task
@@ -54,3 +56,4 @@ def fetch_profile_name(conversation_id: UUID) -> None:
         logger.info("profile_unavailable", conversation_id=str(conversation_id), cause=str(error))
         return
     complete_client(identity, name=Profile.model_validate(response).get_display_name())
+    publish_conversation_updated(get_conversation_for_update(identity.business_id, conversation_id))

@@ -13,6 +13,7 @@ from baton.channels.names import build_fallback_name, clean_profile_name, has_fa
 from baton.clients.events import publish_client_updated
 from baton.clients.models import Client, ClientIdentity
 from baton.clients.phones import normalize_channel_phone
+from baton.clients.queries import find_client_by_phone
 from baton.core.database import db, get_business_entity
 
 
@@ -77,10 +78,6 @@ def find_contact_identity(
     return next(iter(get_identities(business_id, channel, has_user_id)), None)
 
 
-def find_client_by_phone(business_id: UUID, phone: str) -> Client | None:
-    return db.session.scalar(select(Client).filter_by(business_id=business_id, phone=phone))
-
-
 def get_or_create_client(
     business: Business, channel: Channel, contact: Contact, ad_id: str | None
 ) -> Client:
@@ -102,7 +99,9 @@ def get_or_create_client(
     return db.session.scalars(statement.returning(Client)).one()
 
 
-def complete_client(identity: ClientIdentity, *, name: str | None, phone: str | None = None) -> None:
+def complete_client(
+    identity: ClientIdentity, *, name: str | None, phone: str | None = None
+) -> None:
     """Fill in a name or phone that the client lacks. What staff have entered is kept."""
     if not get_missing_values(identity, name, phone):
         return
@@ -118,7 +117,11 @@ def get_missing_values(
     values = {}
     if name and has_fallback_name(identity):
         values["name"] = name
-    if phone and not identity.client.phone and not find_client_by_phone(identity.business_id, phone):
+    if (
+        phone
+        and not identity.client.phone
+        and not find_client_by_phone(identity.business_id, phone)
+    ):
         values["phone"] = phone
     return values
 
@@ -137,7 +140,11 @@ def change_identity(
 
     client = get_business_entity(Client, business.id, identity.client_id, for_update=True)
     has_previous_phone = client.phone in (None, normalize_channel_phone(identity.external_id))
-    if contact.phone and has_previous_phone and not find_client_by_phone(business.id, contact.phone):
+    if (
+        contact.phone
+        and has_previous_phone
+        and not find_client_by_phone(business.id, contact.phone)
+    ):
         client.phone = contact.phone
     identity.external_id = contact.external_id
     identity.whatsapp_user_id = contact.user_id

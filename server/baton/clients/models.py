@@ -46,12 +46,17 @@ class ClientIdentity(BusinessEntity):
     """The id under which a channel knows a client. Replies are addressed to it."""
 
     __tablename__ = "client_identities"
-    __table_args__ = (UniqueConstraint("business_id", "channel", "external_id"),)
+    __table_args__ = (
+        UniqueConstraint("business_id", "channel", "external_id"),
+        Index(None, "business_id", "whatsapp_user_id"),
+    )
 
     client_id: Mapped[UUID] = mapped_column(
         ForeignKey("clients.id", ondelete="CASCADE"), index=True
     )
     channel: Mapped[Channel]
     external_id: Mapped[str]
+    # Recognizes a WhatsApp sender who later withholds their phone.
+    whatsapp_user_id: Mapped[str | None]
 
     client: Mapped[Client] = relationship(back_populates="identities")

@@ -97,7 +97,9 @@ def convert_file(media: Media, source: Path) -> ConvertedFile:
             # The sender's declared type is not trusted: it could make a browser run the file.
             with source.open("rb") as file:
                 is_pdf = file.read(len(PDF_SIGNATURE)) == PDF_SIGNATURE
-            return ConvertedFile(source, "application/pdf" if is_pdf else "application/octet-stream")
+            return ConvertedFile(
+                source, "application/pdf" if is_pdf else "application/octet-stream"
+            )
 
 
 def store_converted_file(media: Media, converted: ConvertedFile) -> None:

@@ -27,7 +27,6 @@ def release_database_connection(view: Callable[..., ResponseT]) -> Callable[[], 
 
     @wraps(view)
     def call_view() -> ResponseT:
-        get_current_business()
         commit_transaction()
         return view()
 

@@ -32,6 +32,53 @@ def upgrade() -> None:
         sa.UniqueConstraint("agent_api_key_hash", name=op.f("uq_businesses_agent_api_key_hash")),
     )
     op.create_table(
+        "webhook_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum(
+                "whatsapp", "instagram", "messenger", name="channel", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("account_id", sa.Text(), nullable=True),
+        sa.Column("contact_id", sa.Text(), nullable=True),
+        sa.Column("payload", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "processed",
+                "failed",
+                name="webhookeventstate",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_webhook_events")),
+        sa.UniqueConstraint("fingerprint", name=op.f("uq_webhook_events_fingerprint")),
+    )
+    op.create_index(
+        op.f("ix_webhook_events_account_id_contact_id_state_sequence_number"),
+        "webhook_events",
+        ["account_id", "contact_id", "state", "sequence_number"],
+        unique=False,
+        postgresql_where="contact_id IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_webhook_events_state_next_attempt_at"),
+        "webhook_events",
+        ["state", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "ad_spend_days",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -345,6 +392,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("external_id", sa.Text(), nullable=False),
+        sa.Column("whatsapp_user_id", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
@@ -365,6 +413,12 @@ def upgrade() -> None:
             "external_id",
             name=op.f("uq_client_identities_business_id_channel_external_id"),
         ),
+    )
+    op.create_index(
+        op.f("ix_client_identities_business_id_whatsapp_user_id"),
+        "client_identities",
+        ["business_id", "whatsapp_user_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_client_identities_client_id"), "client_identities", ["client_id"], unique=False
@@ -419,6 +473,7 @@ def upgrade() -> None:
         sa.Column("download_reference", sa.Text(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cleanup_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
@@ -431,7 +486,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
-    op.create_index(op.f("ix_media_created_at"), "media", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_media_cleanup_at"),
+        "media",
+        ["cleanup_at"],
+        unique=False,
+        postgresql_where="cleanup_at IS NOT NULL",
+    )
     op.create_index(
         op.f("ix_media_next_attempt_at"),
         "media",
@@ -1049,9 +1110,14 @@ def downgrade() -> None:
         table_name="media",
         postgresql_where="state = 'processing'",
     )
-    op.drop_index(op.f("ix_media_created_at"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_cleanup_at"), table_name="media", postgresql_where="cleanup_at IS NOT NULL"
+    )
     op.drop_table("media")
     op.drop_index(op.f("ix_client_identities_client_id"), table_name="client_identities")
+    op.drop_index(
+        op.f("ix_client_identities_business_id_whatsapp_user_id"), table_name="client_identities"
+    )
     op.drop_table("client_identities")
     op.drop_index(op.f("ix_bookings_client_id_starts_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_business_id_starts_at"), table_name="bookings")
@@ -1088,4 +1154,11 @@ def downgrade() -> None:
     op.drop_table("channel_links")
     op.drop_table("ads")
     op.drop_table("ad_spend_days")
+    op.drop_index(op.f("ix_webhook_events_state_next_attempt_at"), table_name="webhook_events")
+    op.drop_index(
+        op.f("ix_webhook_events_account_id_contact_id_state_sequence_number"),
+        table_name="webhook_events",
+        postgresql_where="contact_id IS NOT NULL",
+    )
+    op.drop_table("webhook_events")
     op.drop_table("businesses")

@@ -4,6 +4,13 @@ const injectedRtkApi = api.injectEndpoints({
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({url: `/api/v1/me`}),
     }),
+    uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/media`,
+        method: 'POST',
+        body: queryArg.mediaUpload,
+      }),
+    }),
     listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
       query: queryArg => ({
         url: `/api/v1/clients`,
@@ -458,6 +465,11 @@ export {injectedRtkApi as generatedApi};
 export type GetAccountApiResponse =
   /** status 200 Successful response */ Account;
 export type GetAccountApiArg = void;
+export type UploadMediaApiResponse =
+  /** status 201 Successful response */ UploadedMedia;
+export type UploadMediaApiArg = {
+  mediaUpload: MediaUpload;
+};
 export type ListClientsApiResponse =
   /** status 200 Successful response */ ClientPage;
 export type ListClientsApiArg = {
@@ -771,6 +783,15 @@ export type HttpError = {
   details: {
     [key: string]: unknown;
   };
+};
+export type MediaKind = 'audio' | 'image' | 'video' | 'document';
+export type UploadedMedia = {
+  mediaId: string;
+  mediaUrl: string;
+  kind: MediaKind;
+};
+export type MediaUpload = {
+  file: Blob;
 };
 export type ProfessionalSummary = {
   id: string;
@@ -1160,7 +1181,6 @@ export type NewNote = {
   idempotencyKey?: string | null;
   text: string;
 };
-export type MediaKind = 'audio' | 'image' | 'video' | 'document';
 export type MediaState = 'processing' | 'ready' | 'failed';
 export type MediaFailureReason = 'corrupt' | 'too_large' | 'unavailable';
 export type Media = {
@@ -1296,6 +1316,7 @@ export type SlotInput = {
 };
 export const {
   useGetAccountQuery,
+  useUploadMediaMutation,
   useListClientsQuery,
   useUpsertClientMutation,
   useGetResultsQuery,

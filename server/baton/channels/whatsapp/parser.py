@@ -92,7 +92,9 @@ def parse_system_notice(
     return events.IdentityChange(previous_ids, build_contact(notice.wa_id, notice.user_id))
 
 
-def build_contact(wa_id: str | None, user_id: str | None, name: str | None = None) -> events.Contact:
+def build_contact(
+    wa_id: str | None, user_id: str | None, name: str | None = None
+) -> events.Contact:
     external_id = wa_id or user_id
     if external_id is None:
         raise ValueError("event has neither a phone nor a user id")

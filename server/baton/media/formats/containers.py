@@ -37,7 +37,9 @@ def create_mp4(path: Path) -> OutputContainer:
 def find_video_stream(container: InputContainer) -> av.VideoStream | None:
     """Return the first video stream that is not the cover art of an audio file."""
     streams = container.streams.video
-    return next((item for item in streams if Disposition.attached_pic not in item.disposition), None)
+    return next(
+        (item for item in streams if Disposition.attached_pic not in item.disposition), None
+    )
 
 
 def find_audio_stream(container: InputContainer) -> av.AudioStream | None:

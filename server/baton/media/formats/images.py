@@ -54,7 +54,9 @@ def convert_image(source: Path, output_directory: Path) -> ConvertedFile:
     return ConvertedFile(path, mime_type, thumbnail_path, width, height)
 
 
-def save_resized_image(image: Image.Image, path: Path, max_size: tuple[int, int]) -> tuple[int, int]:
+def save_resized_image(
+    image: Image.Image, path: Path, max_size: tuple[int, int]
+) -> tuple[int, int]:
     """Shrink `image` in place to fit `max_size`, save it, and return its size."""
     image.thumbnail(max_size)
     image.save(path, quality=JPEG_QUALITY, icc_profile=image.info.get("icc_profile"))

@@ -38,7 +38,9 @@ def convert_video(source: Path, output_directory: Path, *, allow_b_frames: bool)
     width, height = poster.size
     poster_path = output_directory / "thumbnail.jpg"
     save_resized_image(poster, poster_path, THUMBNAIL_SIZE)
-    return ConvertedFile(path, "video/mp4", poster_path, width, height, round_duration(duration_sec))
+    return ConvertedFile(
+        path, "video/mp4", poster_path, width, height, round_duration(duration_sec)
+    )
 
 
 def get_video_stream(container: InputContainer) -> av.VideoStream:
