@@ -1,0 +1,36 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ConversationFilter} from '@core/api/generatedApi';
+import {Chip, ChipRow} from '@shared/components';
+import {CONVERSATION_FILTERS} from '../conversations.config';
+import {useWaitingCount} from '../hooks/useWaitingCount';
+
+interface FilterChipsProps {
+  selectedFilter: ConversationFilter;
+  onSelect: (filter: ConversationFilter) => void;
+}
+
+export const FilterChips = memo(function FilterChips({
+  selectedFilter,
+  onSelect,
+}: FilterChipsProps) {
+  const {t} = useTranslation('conversations');
+  const waitingCount = useWaitingCount();
+
+  return (
+    <ChipRow>
+      {CONVERSATION_FILTERS.map(filter => {
+        const label = t(`list.filters.${filter}`);
+        const hasCount = filter === 'waiting' && waitingCount > 0;
+        return (
+          <Chip
+            key={filter}
+            label={hasCount ? `${label} ${waitingCount}` : label}
+            isSelected={filter === selectedFilter}
+            onPress={() => onSelect(filter)}
+          />
+        );
+      })}
+    </ChipRow>
+  );
+});

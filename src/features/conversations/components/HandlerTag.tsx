@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import type {Conversation} from '@core/api/generatedApi';
+import {Tag} from '@shared/components';
+
+interface HandlerTagProps {
+  conversation: Pick<Conversation, 'handler' | 'status'>;
+}
+
+export function HandlerTag({conversation}: HandlerTagProps) {
+  const {t} = useTranslation('conversations');
+
+  if (conversation.status === 'closed') {
+    return <Tag label={t('tags.closed')} />;
+  }
+  return conversation.handler === 'agent' ? (
+    <Tag label={t('tags.agent')} tone="agent" icon="creation" />
+  ) : (
+    <Tag label={t('tags.human')} tone="info" icon="account" />
+  );
+}

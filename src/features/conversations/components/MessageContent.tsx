@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Message} from '@core/api/generatedApi';
+import {MaterialIcon, ThemedText} from '@shared/components';
+import {BUBBLE_COLORS} from '../conversations.config';
+import {summarizeMessage} from '../services/messageSummary';
+import {MessageText} from './MessageText';
+
+interface MessageContentProps {
+  message: Message;
+}
+
+export function MessageContent({message}: MessageContentProps) {
+  const {t} = useTranslation('conversations');
+  const {kind, text, deletedAt} = message;
+  const colors = BUBBLE_COLORS[message.sender];
+
+  if (kind === 'text' && deletedAt === null) {
+    return <MessageText text={text ?? ''} color={colors.text} />;
+  }
+
+  const summary = summarizeMessage({kind, deletedAt}, t);
+  return (
+    <>
+      <View style={styles.summary}>
+        {summary.icon && (
+          <MaterialIcon
+            name={summary.icon}
+            size={16}
+            color={colors.secondaryText}
+          />
+        )}
+        <ThemedText color={colors.secondaryText} style={styles.summaryText}>
+          {summary.text}
+        </ThemedText>
+      </View>
+      {deletedAt === null && text ? (
+        <MessageText text={text} color={colors.text} />
+      ) : null}
+      {deletedAt === null && kind === 'unsupported' && !text && (
+        <ThemedText variant="small" color={colors.secondaryText}>
+          {t('message.unsupportedHint')}
+        </ThemedText>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  summaryText: {flexShrink: 1},
+});

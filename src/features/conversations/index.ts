@@ -1,0 +1,12 @@
+export {HandlerTag} from './components/HandlerTag';
+export {useConversationSync} from './hooks/useConversationSync';
+export {useEscalationReason} from './hooks/useEscalationReason';
+export {useSendQueue} from './hooks/useSendQueue';
+export {useWaitingCount} from './hooks/useWaitingCount';
+export {ConversationListScreen} from './screens/ConversationListScreen';
+export {ConversationScreen} from './screens/ConversationScreen';
+export {draftsSlice} from './services/draftsSlice';
+export {
+  selectUnsentMessageCount,
+  sendQueueSlice,
+} from './services/sendQueueSlice';

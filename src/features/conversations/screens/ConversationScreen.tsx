@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {
+  ErrorPlaceholder,
+  ScreenContainer,
+  StackHeader,
+} from '@shared/components';
+import {useCurrentUser, useErrorMessage} from '@shared/hooks';
+import type {StackScreenProps} from '@shared/types';
+import {ConversationFooter} from '../components/ConversationFooter';
+import {ConversationHeader} from '../components/ConversationHeader';
+import {ReturnToAgentBar} from '../components/ReturnToAgentBar';
+import {ThreadView} from '../components/ThreadView';
+import {useConversation} from '../hooks/useConversation';
+import {useMarkAsRead} from '../hooks/useMarkAsRead';
+import {getResponder} from '../services/conversationState';
+
+export function ConversationScreen({route}: StackScreenProps<'Conversation'>) {
+  const {conversationId} = route.params;
+  const {t} = useTranslation('conversations');
+  const getErrorMessage = useErrorMessage();
+  const user = useCurrentUser();
+  const {conversation, error, refetch} = useConversation(conversationId);
+  useMarkAsRead(conversation);
+
+  if (!conversation && error) {
+    return (
+      <ScreenContainer header={<StackHeader title={t('thread.title')} />}>
+        <ErrorPlaceholder
+          title={t('thread.loadFailed')}
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
+      </ScreenContainer>
+    );
+  }
+
+  const responder = conversation
+    ? getResponder(conversation, user.id)
+    : 'agent';
+  return (
+    // A link to another conversation changes the params of this route. The key resets its state.
+    <ScreenContainer
+      key={conversationId}
+      header={
+        conversation ? (
+          <ConversationHeader
+            conversation={conversation}
+            responder={responder}
+          />
+        ) : (
+          <StackHeader title={t('thread.title')} />
+        )
+      }
+      footer={
+        conversation && (
+          <ConversationFooter
+            conversation={conversation}
+            responder={responder}
+          />
+        )
+      }>
+      {responder === 'currentUser' && (
+        <ReturnToAgentBar conversationId={conversationId} />
+      )}
+      <ThreadView conversationId={conversationId} />
+    </ScreenContainer>
+  );
+}

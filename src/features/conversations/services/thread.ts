@@ -1,0 +1,162 @@
+/** Pure updates of a cached thread. Unchanged messages and events keep their identity. */
+
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query/react';
+import type {
+  Booking,
+  ConversationEvent,
+  Message,
+  MessagePage,
+} from '@core/api/generatedApi';
+import {compareInstants, isOutdated} from './instants';
+
+type SortKey = Pick<Message, 'sentAt' | 'sequenceNumber'>;
+
+/** A contiguous range of a conversation's history that ends at its newest message. */
+export interface Thread {
+  /** Oldest first. */
+  messages: Message[];
+  events: ConversationEvent[];
+  /** The cursor of the page before `messages`, or null at the start of the history. */
+  nextCursor: string | null;
+  /** The bounds of the last fetched first page. Events after it may have been missed. */
+  latestPage: {oldest?: SortKey; newest?: SortKey; nextCursor: string | null};
+}
+
+function compareMessages(first: SortKey, second: SortKey): number {
+  return (
+    compareInstants(first.sentAt, second.sentAt) ||
+    first.sequenceNumber - second.sequenceNumber
+  );
+}
+
+/** Staff deleted the message after it failed. A message that a client deleted stays visible. */
+function isDiscarded(message: Message): boolean {
+  return message.deliveryState === 'failed' && message.deletedAt !== null;
+}
+
+function mergeMessages(cached: Message[], incoming: Message[]): Message[] {
+  const messagesById = new Map(cached.map(message => [message.id, message]));
+  for (const message of incoming) {
+    const previous = messagesById.get(message.id);
+    if (isDiscarded(message)) {
+      messagesById.delete(message.id);
+    } else if (!previous || !isOutdated(message, previous)) {
+      messagesById.set(
+        message.id,
+        copyWithStructuralSharing(previous, message),
+      );
+    }
+  }
+  return [...messagesById.values()].sort(compareMessages);
+}
+
+function mergeEvents(
+  cached: ConversationEvent[],
+  incoming: ConversationEvent[],
+): ConversationEvent[] {
+  const eventsById = new Map(cached.map(event => [event.id, event]));
+  for (const event of incoming) {
+    eventsById.set(
+      event.id,
+      copyWithStructuralSharing(eventsById.get(event.id), event),
+    );
+  }
+  return [...eventsById.values()];
+}
+
+export function createThread({items, events, nextCursor}: MessagePage): Thread {
+  return {
+    messages: [...items].reverse(),
+    events,
+    nextCursor,
+    latestPage: {oldest: items.at(-1), newest: items.at(0), nextCursor},
+  };
+}
+
+/** Removes everything before the latest page. */
+export function dropOlderPages(thread: Thread): Thread {
+  const {oldest, nextCursor} = thread.latestPage;
+  if (!oldest || nextCursor === null) {
+    return {...thread, nextCursor};
+  }
+  return {
+    ...thread,
+    messages: thread.messages.filter(
+      message => compareMessages(message, oldest) >= 0,
+    ),
+    events: thread.events.filter(
+      event => compareInstants(event.createdAt, oldest.sentAt) >= 0,
+    ),
+    nextCursor,
+  };
+}
+
+/**
+ * Merges a refetched first page. If it does not overlap the previous one, messages between
+ * them may be missing, so the older pages are dropped and load again on scrolling.
+ */
+export function mergeLatestPage(cached: Thread, fetched: Thread): Thread {
+  const merged = {
+    messages: mergeMessages(cached.messages, fetched.messages),
+    events: mergeEvents(cached.events, fetched.events),
+    nextCursor: cached.nextCursor,
+    latestPage: fetched.latestPage,
+  };
+  const {newest} = cached.latestPage;
+  const {oldest} = fetched.latestPage;
+  const hasOverlap = newest && oldest && compareMessages(oldest, newest) <= 0;
+  return hasOverlap ? merged : dropOlderPages(merged);
+}
+
+/** Ignores `page` if a refetch has replaced the `cursor` that requested it. */
+export function prependPage(
+  thread: Thread,
+  cursor: string,
+  page: MessagePage,
+): Thread {
+  if (thread.nextCursor !== cursor) {
+    return thread;
+  }
+  return {
+    ...thread,
+    messages: mergeMessages(thread.messages, page.items),
+    events: mergeEvents(thread.events, page.events),
+    nextCursor: page.nextCursor,
+  };
+}
+
+/** Ignores a `message` of a page that is not loaded. */
+export function applyMessage(thread: Thread, message: Message): Thread {
+  const oldest = thread.messages.at(0);
+  if (
+    thread.nextCursor !== null &&
+    oldest &&
+    compareMessages(message, oldest) < 0
+  ) {
+    return thread;
+  }
+  return {...thread, messages: mergeMessages(thread.messages, [message])};
+}
+
+export function removeMessage(thread: Thread, messageId: string): Thread {
+  return {
+    ...thread,
+    messages: thread.messages.filter(({id}) => id !== messageId),
+  };
+}
+
+export function applyEvent(thread: Thread, event: ConversationEvent): Thread {
+  return {...thread, events: mergeEvents(thread.events, [event])};
+}
+
+export function applyBooking(
+  thread: Thread,
+  {id, start, status}: Pick<Booking, 'id' | 'start' | 'status'>,
+): Thread {
+  const events = thread.events.map(event =>
+    event.booking?.id === id
+      ? {...event, booking: {...event.booking, start, status}}
+      : event,
+  );
+  return {...thread, events};
+}

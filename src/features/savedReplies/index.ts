@@ -1,0 +1,3 @@
+export {SavedReplyPicker} from './components/SavedReplyPicker';
+export {SavedRepliesScreen} from './screens/SavedRepliesScreen';
+export {getFirstName} from './services/firstName';

@@ -1,0 +1,26 @@
+import {CHANNEL_PRESENTATION} from '@shared/constants';
+import {FIRST_NAME_VARIABLE} from '../savedReplies.config';
+
+const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’-]*/u;
+
+/** Returns '' for a client who is known only by a phone, a username or the channel. */
+export function getFirstName(clientName: string): string {
+  const isPlaceholder =
+    clientName.startsWith('@') ||
+    Object.values(CHANNEL_PRESENTATION).some(channel =>
+      clientName.includes(channel.name),
+    );
+  return isPlaceholder ? '' : (clientName.match(WORD_PATTERN)?.[0] ?? '');
+}
+
+/** Without a first name, "Hi, {firstName}!" becomes "Hi!". */
+export function fillFirstName(text: string, clientName: string): string {
+  const firstName = getFirstName(clientName);
+  const parts = text.split(FIRST_NAME_VARIABLE);
+  if (firstName !== '') {
+    return parts.join(firstName);
+  }
+  return parts
+    .reduce((result, part) => result.replace(/[, ]+$/, '') + part)
+    .replace(/^[, ]+/, '');
+}
