@@ -10,11 +10,14 @@ import {connectivitySlice} from '@core/connectivity/connectivitySlice';
 import type {AppDependencies} from '@core/dependencies';
 import {sessionEnded, sessionSlice} from '@core/session';
 import type {KeyValueStorage} from '@core/storage/KeyValueStorage';
+import {draftsSlice, sendQueueSlice} from '@features/conversations';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     api: createPersistedApiReducer(storage),
     connectivity: connectivitySlice.reducer,
+    drafts: draftsSlice.reducer,
+    sendQueue: sendQueueSlice.reducer,
     session: sessionSlice.reducer,
   });
 }

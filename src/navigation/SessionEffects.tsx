@@ -1,5 +1,6 @@
 import {useAccountSync, useRealtimeConnection} from '@features/auth';
 import {useCalendarSync} from '@features/calendar';
+import {useConversationSync, useSendQueue} from '@features/conversations';
 import {useWidgetSync} from '@features/widget';
 
 /** Runs the hooks that must stay active for a whole session, whichever screen is open. */
@@ -7,6 +8,8 @@ export function SessionEffects() {
   useRealtimeConnection();
   useAccountSync();
   useCalendarSync();
+  useConversationSync();
+  useSendQueue();
   useWidgetSync();
 
   return null;

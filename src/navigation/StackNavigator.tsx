@@ -1,5 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@features/auth';
+import {ConversationScreen} from '@features/conversations';
+import {SavedRepliesScreen} from '@features/savedReplies';
 import type {StackRouteParams} from '@shared/types';
 import {TabNavigator} from './TabNavigator';
 import {usePendingLink} from './usePendingLink';
@@ -18,6 +20,8 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
       {isSignedIn ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>

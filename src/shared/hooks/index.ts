@@ -1,5 +1,6 @@
 export {selectAccount, useBusiness, useCurrentUser} from './accountHooks';
 export {useAppDispatch, useAppSelector, useAppStore} from './storeHooks';
+export {useDebouncedValue} from './useDebouncedValue';
 export {useErrorMessage} from './useErrorMessage';
 export {useFormatters, type Formatters} from './useFormatters';
 export {useIsForeground} from './useIsForeground';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {ConversationDetail} from '@core/api/generatedApi';
+import type {Conversation} from '@core/api/generatedApi';
 import {
   Avatar,
   FeedbackPressable,
@@ -20,18 +20,20 @@ import {ConversationMenu} from './ConversationMenu';
 import {HandlerTag} from './HandlerTag';
 
 interface ConversationHeaderProps {
-  conversation: ConversationDetail;
+  conversation: Conversation;
+  nextBookingStart: string | null;
   responder: Responder;
 }
 
 export function ConversationHeader({
   conversation,
+  nextBookingStart,
   responder,
 }: ConversationHeaderProps) {
   const {t} = useTranslation('conversations');
   const navigation = useNavigation();
   const {formatDateTime, formatPhone} = useFormatters();
-  const {client, channel, nextBookingStart} = conversation;
+  const {client, channel} = conversation;
   const contact = client.phone
     ? formatPhone(client.phone)
     : CHANNEL_PRESENTATION[channel].name;

@@ -1,4 +1,4 @@
-import type {Conversation, ConversationDetail} from '@core/api/generatedApi';
+import type {Conversation} from '@core/api/generatedApi';
 import {useRealtimeEvent} from '@core/realtime';
 import {useAppSelector, useLiveQueryOptions} from '@shared/hooks';
 import type {RootState} from '@shared/types';
@@ -26,7 +26,7 @@ export function useConversation(conversationId: string) {
       {conversationId},
       useLiveQueryOptions(),
     );
-  const conversation: ConversationDetail | undefined = useAppSelector(
+  const conversation: Conversation | undefined = useAppSelector(
     state => currentData ?? selectListedConversation(state, conversationId),
   );
 
@@ -37,5 +37,10 @@ export function useConversation(conversationId: string) {
     }
   });
 
-  return {conversation, error: isError ? error : undefined, refetch};
+  return {
+    conversation,
+    nextBookingStart: currentData?.nextBookingStart ?? null,
+    error: isError ? error : undefined,
+    refetch,
+  };
 }

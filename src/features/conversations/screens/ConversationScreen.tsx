@@ -19,7 +19,8 @@ export function ConversationScreen({route}: StackScreenProps<'Conversation'>) {
   const {t} = useTranslation('conversations');
   const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
-  const {conversation, error, refetch} = useConversation(conversationId);
+  const {conversation, nextBookingStart, error, refetch} =
+    useConversation(conversationId);
   useMarkAsRead(conversation);
 
   if (!conversation && error) {
@@ -44,6 +45,7 @@ export function ConversationScreen({route}: StackScreenProps<'Conversation'>) {
       header={
         conversation ? (
           <ConversationHeader
+            nextBookingStart={nextBookingStart}
             conversation={conversation}
             responder={responder}
           />
