@@ -19,6 +19,7 @@ from baton.messages.routes import blueprint as messages_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
 from baton.results.routes import blueprint as results_blueprint
 from baton.saved_replies.routes import blueprint as saved_replies_blueprint
+from baton.today.routes import blueprint as today_blueprint
 
 # Served under /api/v1.
 API_BLUEPRINTS = [
@@ -35,6 +36,7 @@ API_BLUEPRINTS = [
     professionals_blueprint,
     results_blueprint,
     saved_replies_blueprint,
+    today_blueprint,
 ]
 
 ROOT_BLUEPRINTS = [
@@ -59,6 +61,7 @@ MODEL_MODULES = [
     "baton.messages.models",
     "baton.professionals.models",
     "baton.saved_replies.models",
+    "baton.today.models",
 ]
 
 TASK_MODULES = [

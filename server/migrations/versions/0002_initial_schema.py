@@ -762,6 +762,19 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "visits",
+        sa.Column("user_session_id", sa.Uuid(), nullable=False),
+        sa.Column("visit_id", sa.Text(), nullable=False),
+        sa.Column("baseline", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_visits_user_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_session_id", name=op.f("pk_visits")),
+    )
+    op.create_table(
         "conversation_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1069,6 +1082,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_conversation_events_booking_id"), table_name="conversation_events")
     op.drop_table("conversation_events")
+    op.drop_table("visits")
     op.drop_index(op.f("ix_socket_connections_user_session_id"), table_name="socket_connections")
     op.drop_table("socket_connections")
     op.drop_index(

@@ -11,6 +11,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.mediaUpload,
       }),
     }),
+    getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
+      query: () => ({url: `/api/v1/today`}),
+    }),
     listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
       query: queryArg => ({
         url: `/api/v1/clients`,
@@ -75,6 +78,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/time-blocks`,
         method: 'POST',
         body: queryArg.timeBlockInput,
+      }),
+    }),
+    recordTodayView: build.mutation<
+      RecordTodayViewApiResponse,
+      RecordTodayViewApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/today/views`,
+        method: 'POST',
+        body: queryArg.todayView,
       }),
     }),
     refreshSession: build.mutation<
@@ -470,6 +483,8 @@ export type UploadMediaApiResponse =
 export type UploadMediaApiArg = {
   mediaUpload: MediaUpload;
 };
+export type GetTodayApiResponse = /** status 200 Successful response */ Today;
+export type GetTodayApiArg = void;
 export type ListClientsApiResponse =
   /** status 200 Successful response */ ClientPage;
 export type ListClientsApiArg = {
@@ -510,6 +525,10 @@ export type CreateTimeBlockApiResponse =
   /** status 201 Successful response */ TimeBlock;
 export type CreateTimeBlockApiArg = {
   timeBlockInput: TimeBlockInput;
+};
+export type RecordTodayViewApiResponse = unknown;
+export type RecordTodayViewApiArg = {
+  todayView: TodayView;
 };
 export type RefreshSessionApiResponse =
   /** status 200 Successful response */ TokenPair;
@@ -793,14 +812,71 @@ export type UploadedMedia = {
 export type MediaUpload = {
   file: Blob;
 };
-export type ProfessionalSummary = {
-  id: string;
-  name: string;
-};
 export type ClientSummary = {
   id: string;
   name: string;
   phone: string | null;
+};
+export type ConversationHandler = 'agent' | 'human';
+export type ConversationStatus = 'open' | 'waiting' | 'closed';
+export type EscalationCause =
+  'agent_request' | 'agent_timeout' | 'agent_paused' | 'staff_timeout';
+export type MessageSender = 'client' | 'agent' | 'staff';
+export type MessageKind =
+  | 'text'
+  | 'audio'
+  | 'image'
+  | 'video'
+  | 'document'
+  | 'location'
+  | 'unsupported';
+export type DeliveryState = 'pending' | 'sent' | 'delivered' | 'failed';
+export type MessagePreview = {
+  id: string;
+  sender: MessageSender;
+  userId: string | null;
+  kind: MessageKind;
+  text: string | null;
+  durationSec: number | null;
+  deliveryState: DeliveryState;
+  deletedAt: string | null;
+};
+export type TextLengthUnit = 'characters' | 'bytes';
+export type Conversation = {
+  id: string;
+  businessId: string;
+  clientId: string;
+  client: ClientSummary;
+  channel: Channel;
+  handler: ConversationHandler;
+  assignedUserId: string | null;
+  assignedUserName: string | null;
+  status: ConversationStatus;
+  needsAttention: boolean;
+  isMissed: boolean;
+  waitingSince: string | null;
+  escalationCause: EscalationCause | null;
+  escalationReason: string | null;
+  escalationSummary: string | null;
+  lastMessage: MessagePreview | null;
+  lastMessageAt: string;
+  unreadCount: number;
+  replyWindowEndsAt: string | null;
+  textLimit: number;
+  textLimitUnit: TextLengthUnit;
+  captionLimit: number;
+  updatedAt: string;
+};
+export type NewLead = {
+  clientId: string;
+  name: string;
+  channel: Channel | null;
+  conversationId: string | null;
+  createdAt: string;
+};
+export type ProfessionalSummary = {
+  id: string;
+  name: string;
 };
 export type BookingStatus = 'scheduled' | 'attended' | 'no_show' | 'cancelled';
 export type ActorKind = 'agent' | 'staff';
@@ -823,6 +899,26 @@ export type Booking = {
   rescheduledFrom: string | null;
   createdAt: string;
   updatedAt: string;
+};
+export type VisitActivity = {
+  since: string;
+  leadCount: number;
+  leads: NewLead[];
+  agentBookingCount: number;
+  agentBookings: Booking[];
+  flaggedConversationCount: number;
+  flaggedConversations: Conversation[];
+};
+export type Today = {
+  conversationCount: number;
+  agentHandledCount: number;
+  waitingCount: number;
+  waitingConversations: Conversation[];
+  missedConversations: Conversation[];
+  sinceLastVisit: VisitActivity;
+  unmarkedBookings: Booking[];
+  upcomingBookings: Booking[];
+  disconnectedChannels: Channel[];
 };
 export type ClientListItem = {
   id: string;
@@ -956,6 +1052,9 @@ export type TimeBlockInput = {
   endTime?: string | null;
   note?: string | null;
 };
+export type TodayView = {
+  visitId: string;
+};
 export type FreeTime = {
   date: string;
   startTime: string;
@@ -964,56 +1063,6 @@ export type FreeTime = {
 export type FreeTimeList = {
   items: FreeTime[];
   nextCursor: string | null;
-};
-export type ConversationHandler = 'agent' | 'human';
-export type ConversationStatus = 'open' | 'waiting' | 'closed';
-export type EscalationCause =
-  'agent_request' | 'agent_timeout' | 'agent_paused' | 'staff_timeout';
-export type MessageSender = 'client' | 'agent' | 'staff';
-export type MessageKind =
-  | 'text'
-  | 'audio'
-  | 'image'
-  | 'video'
-  | 'document'
-  | 'location'
-  | 'unsupported';
-export type DeliveryState = 'pending' | 'sent' | 'delivered' | 'failed';
-export type MessagePreview = {
-  id: string;
-  sender: MessageSender;
-  userId: string | null;
-  kind: MessageKind;
-  text: string | null;
-  durationSec: number | null;
-  deliveryState: DeliveryState;
-  deletedAt: string | null;
-};
-export type TextLengthUnit = 'characters' | 'bytes';
-export type Conversation = {
-  id: string;
-  businessId: string;
-  clientId: string;
-  client: ClientSummary;
-  channel: Channel;
-  handler: ConversationHandler;
-  assignedUserId: string | null;
-  assignedUserName: string | null;
-  status: ConversationStatus;
-  needsAttention: boolean;
-  isMissed: boolean;
-  waitingSince: string | null;
-  escalationCause: EscalationCause | null;
-  escalationReason: string | null;
-  escalationSummary: string | null;
-  lastMessage: MessagePreview | null;
-  lastMessageAt: string;
-  unreadCount: number;
-  replyWindowEndsAt: string | null;
-  textLimit: number;
-  textLimitUnit: TextLengthUnit;
-  captionLimit: number;
-  updatedAt: string;
 };
 export type ConversationPage = {
   items: Conversation[];
@@ -1317,6 +1366,7 @@ export type SlotInput = {
 export const {
   useGetAccountQuery,
   useUploadMediaMutation,
+  useGetTodayQuery,
   useListClientsQuery,
   useUpsertClientMutation,
   useGetResultsQuery,
@@ -1326,6 +1376,7 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useCreateTimeBlockMutation,
+  useRecordTodayViewMutation,
   useRefreshSessionMutation,
   useGetAvailabilityQuery,
   useListConversationsQuery,
