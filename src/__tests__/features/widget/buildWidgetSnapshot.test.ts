@@ -4,7 +4,7 @@ import {buildWidgetSnapshot} from '@features/widget/services/buildWidgetSnapshot
 import {WIDGET_BOOKING_LIMIT} from '@features/widget/widget.config';
 import {createI18n, type Language} from '@shared/i18n';
 import {createDateFormatters} from '@shared/utils/dateFormatters';
-import {buildBooking} from '../../support/fixtures/booking';
+import {buildBooking} from '../../support/fixtures/calendar';
 
 const TIMEZONE = 'America/Sao_Paulo';
 

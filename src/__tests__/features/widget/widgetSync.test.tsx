@@ -9,7 +9,7 @@ import {
   renderWithProviders,
   setAppState,
 } from '../../support';
-import {buildBooking} from '../../support/fixtures/booking';
+import {buildBooking} from '../../support/fixtures/calendar';
 import {renderApp} from '../../support/renderApp';
 
 const ROUTE = 'GET /bookings/upcoming';

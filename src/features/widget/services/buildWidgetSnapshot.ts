@@ -9,6 +9,7 @@ import type {
   WidgetSnapshot,
 } from '@core/widgetStore/WidgetStore';
 import type {createDateFormatters} from '@shared/utils/dateFormatters';
+import {getAttendeeName} from '@shared/utils/personNames';
 import {WIDGET_BOOKING_LIMIT, WIDGET_ROW_COUNT} from '../widget.config';
 
 interface SnapshotContext {
@@ -65,7 +66,7 @@ function buildRow(
   return {
     url: `baton://bookings/${booking.id}`,
     timeLabel: shownAtMs < dayStartMs ? `${dayLabel} ${time}` : time,
-    clientName: booking.attendeeName ?? booking.client.name,
+    clientName: getAttendeeName(booking),
     professionalName: booking.professional.name,
   };
 }
