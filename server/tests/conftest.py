@@ -11,6 +11,7 @@ from sqlalchemy import text
 
 from baton.accounts.models import UserRole
 from baton.app import create_app
+from baton.channels.models import Channel
 from baton.core.database import Base, db
 from baton.core.rate_limits import rate_limiter
 from baton.core.tasks import get_celery_app
@@ -21,7 +22,13 @@ from dev.file_storage import LocalFileStorage
 from dev.settings import DATA_DIRECTORY, build_development_settings
 from tests.support import api_client
 from tests.support.clock import NOW
-from tests.support.factories import BusinessFactory, ProfessionalFactory, UserFactory
+from tests.support.conversation_driver import ConversationDriver
+from tests.support.factories import (
+    BusinessFactory,
+    ConversationFactory,
+    ProfessionalFactory,
+    UserFactory,
+)
 from tests.support.fake_agent import RecordingAgentGateway
 from tests.support.graph_api import InProcessGraphApi
 from tests.support.task_queue import InMemoryTaskQueue
@@ -154,3 +161,19 @@ def webhooks(business, task_queue):
 @pytest.fixture
 def staff_socket(staff):
     return api_client.create_subscribed_socket(staff)
+
+
+@pytest.fixture
+def channel():
+    """The channel of `conversation`. Parametrize `channel` to change it."""
+    return Channel.WHATSAPP
+
+
+@pytest.fixture
+def conversation(business, channel):
+    return ConversationFactory(business=business, channel=channel)
+
+
+@pytest.fixture
+def driver(conversation, staff, agent_client, task_queue, clock):
+    return ConversationDriver(conversation, staff, agent_client, task_queue, clock)

@@ -19,6 +19,8 @@ RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (2, 8, 30, 60, 300)]
 # No other worker attempts the event for this long after an attempt starts.
 ATTEMPT_LEASE = timedelta(seconds=30)
 STALE_EVENT_AGE = timedelta(seconds=15)
+# Bounds the duplicate tasks that a backlog in the queue causes.
+MAX_REQUEUED_EVENT_COUNT = 500
 EVENT_RETENTION = timedelta(days=7)
 
 
@@ -49,7 +51,8 @@ def requeue_stale_events() -> None:
         AgentEvent.state == AgentEventState.PENDING,
         AgentEvent.next_attempt_at <= get_current_time() - STALE_EVENT_AGE,
     )
-    for event_id in db.session.scalars(statement.order_by(AgentEvent.created_at)):
+    statement = statement.order_by(AgentEvent.next_attempt_at).limit(MAX_REQUEUED_EVENT_COUNT)
+    for event_id in db.session.scalars(statement):
         enqueue_delivery(event_id)
 
 

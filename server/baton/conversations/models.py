@@ -94,7 +94,8 @@ class Conversation(BusinessEntity):
     escalation_reason: Mapped[str | None]
     escalation_summary: Mapped[str | None]
     is_unanswered: Mapped[bool] = mapped_column(default=False)
-    # Kept after an answer, so that the timeout resumes if the answer fails.
+    # Both are kept after an answer, so that the timeout resumes if the answer fails.
+    answer_expected_since: Mapped[datetime | None]
     reply_timeout_started_at: Mapped[datetime | None]
     # Reopening restarts the idle timeout, also when it adds no message.
     reopened_at: Mapped[datetime | None]

@@ -9,7 +9,8 @@ def start_reply_timeout(conversation: Conversation) -> None:
     """Start the timeout. Further client messages do not extend a running one."""
     if not conversation.is_unanswered:
         conversation.is_unanswered = True
-        conversation.reply_timeout_started_at = get_current_time()
+        conversation.answer_expected_since = get_current_time()
+        conversation.reply_timeout_started_at = conversation.answer_expected_since
 
 
 def restart_reply_timeout(conversation: Conversation) -> None:
@@ -17,8 +18,7 @@ def restart_reply_timeout(conversation: Conversation) -> None:
     # The agent's "someone will be with you" does not answer a client who waits for a person.
     if conversation.needs_attention:
         start_reply_timeout(conversation)
-    if conversation.reply_timeout_started_at is not None:
-        conversation.reply_timeout_started_at = get_current_time()
+    conversation.reply_timeout_started_at = get_current_time()
 
 
 def mark_answered(conversation: Conversation) -> None:
@@ -27,11 +27,10 @@ def mark_answered(conversation: Conversation) -> None:
 
 def recompute_unanswered(conversation: Conversation) -> None:
     """Resume the timeout if every answer has failed, and stop it if one arrived after all."""
-    started_at = conversation.reply_timeout_started_at
-    if started_at is not None:
-        conversation.is_unanswered = not has_answer_since(conversation, started_at)
+    if expected_since := conversation.answer_expected_since:
+        conversation.is_unanswered = not has_answer_since(conversation, expected_since)
 
 
 def cancel_reply_timeout(conversation: Conversation) -> None:
     conversation.is_unanswered = False
-    conversation.reply_timeout_started_at = None
+    conversation.answer_expected_since = None

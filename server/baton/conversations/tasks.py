@@ -21,6 +21,8 @@ STAFF_REPLY_TIMEOUT = timedelta(minutes=5)
 IDLE_TIMEOUT = timedelta(hours=24)
 BATCH_SIZE = 20
 
+HAS_RUNNING_REPLY_TIMEOUT = Conversation.is_unanswered & ~Conversation.needs_attention
+
 
 @shared_task(name="conversations.escalate_unanswered_conversations")
 def escalate_unanswered_conversations() -> None:
@@ -33,6 +35,8 @@ def close_idle_conversations() -> None:
     cutoff = get_current_time() - IDLE_TIMEOUT
     for conversation in iterate_locked_conversations(
         IS_NOT_CLOSED,
+        # A webhook can be over 24 h late. Its message must be answered or escalated first.
+        ~HAS_RUNNING_REPLY_TIMEOUT,
         Conversation.last_message_at <= cutoff,
         or_(Conversation.reopened_at.is_(None), Conversation.reopened_at <= cutoff),
     ):
@@ -45,7 +49,7 @@ def escalate_overdue(
     handler: ConversationHandler, timeout: timedelta, cause: EscalationCause
 ) -> None:
     for conversation in iterate_locked_conversations(
-        Conversation.is_unanswered & ~Conversation.needs_attention,
+        HAS_RUNNING_REPLY_TIMEOUT,
         Conversation.handler == handler,
         Conversation.reply_timeout_started_at <= get_current_time() - timeout,
     ):

@@ -661,6 +661,7 @@ def upgrade() -> None:
         sa.Column("escalation_reason", sa.Text(), nullable=True),
         sa.Column("escalation_summary", sa.Text(), nullable=True),
         sa.Column("is_unanswered", sa.Boolean(), nullable=False),
+        sa.Column("answer_expected_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reply_timeout_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reopened_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_message_id", sa.Uuid(), nullable=True),
