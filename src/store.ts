@@ -11,6 +11,7 @@ import type {AppDependencies} from '@core/dependencies';
 import {sessionEnded, sessionSlice} from '@core/session';
 import type {KeyValueStorage} from '@core/storage/KeyValueStorage';
 import {draftsSlice, sendQueueSlice} from '@features/conversations';
+import {visitSlice} from '@features/today';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
@@ -19,6 +20,7 @@ function createRootReducer(storage: KeyValueStorage) {
     drafts: draftsSlice.reducer,
     sendQueue: sendQueueSlice.reducer,
     session: sessionSlice.reducer,
+    visit: visitSlice.reducer,
   });
 }
 

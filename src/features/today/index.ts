@@ -1,1 +1,2 @@
 export {TodayScreen} from './screens/TodayScreen';
+export {visitSlice} from './services/visitSlice';

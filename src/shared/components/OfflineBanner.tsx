@@ -28,10 +28,10 @@ function LastUpdateMessage({lastUpdatedAt}: {lastUpdatedAt: number}) {
 export function OfflineBanner() {
   const styles = useStyles();
   const {t} = useTranslation('components');
-  // Formatting a time needs the business timezone, which is unknown before sign-in.
+  // Before sign-in there is nothing to refetch, and each form reports its own failure.
   const hasAccount = useAppSelector(state => Boolean(selectAccount(state)));
   const {isOffline, lastUpdatedAt, retry} = useOfflineStatus();
-  if (!isOffline) {
+  if (!isOffline || !hasAccount) {
     return null;
   }
   return (
@@ -43,7 +43,7 @@ export function OfflineBanner() {
         variant="small"
         color="onPrimary"
         style={styles.message}>
-        {hasAccount && lastUpdatedAt ? (
+        {lastUpdatedAt ? (
           <LastUpdateMessage lastUpdatedAt={lastUpdatedAt} />
         ) : (
           t('offline')

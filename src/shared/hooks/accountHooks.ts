@@ -9,6 +9,12 @@ export function selectAccount(state: RootState) {
   return selectAccountQuery(state).data;
 }
 
+export function updateCachedBusiness(business: Business) {
+  return generatedApi.util.updateQueryData('getAccount', undefined, account => {
+    account.business = business;
+  });
+}
+
 /** `RootNavigator` mounts the signed-in screens only once the account is cached. */
 function requireLoaded<Value>(value: Value | undefined): Value {
   if (value === undefined) {

@@ -1,4 +1,9 @@
-export {selectAccount, useBusiness, useCurrentUser} from './accountHooks';
+export {
+  selectAccount,
+  updateCachedBusiness,
+  useBusiness,
+  useCurrentUser,
+} from './accountHooks';
 export {useAppDispatch, useAppSelector, useAppStore} from './storeHooks';
 export {useDebouncedValue} from './useDebouncedValue';
 export {useErrorMessage} from './useErrorMessage';

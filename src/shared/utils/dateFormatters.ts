@@ -83,6 +83,11 @@ export function createDateFormatters({
     return formatDate(value, isCurrentYear ? 'medium' : 'full');
   }
 
+  /** "Yesterday, 18:20" */
+  function formatRelativeDateTime(instant: DateInput): string {
+    return `${formatRelativeDay(instant)}, ${formatZonedTime(instant)}`;
+  }
+
   /** "09:30" today, then "Yesterday", "Mon" within a week, and "11/01/27". */
   function formatListTimestamp(
     instant: DateInput,
@@ -124,6 +129,7 @@ export function createDateFormatters({
     formatDate,
     formatDateTime,
     formatRelativeDay,
+    formatRelativeDateTime,
     formatListTimestamp,
     formatDuration,
   };

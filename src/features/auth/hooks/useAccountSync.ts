@@ -6,6 +6,7 @@ import {selectIsNetworkConnected} from '@core/connectivity/connectivitySlice';
 import {useRealtimeEvent} from '@core/realtime';
 import {
   REFETCH_OPTIONS,
+  updateCachedBusiness,
   useAppDispatch,
   useAppSelector,
   useIsForeground,
@@ -25,11 +26,7 @@ export function useAccountSync(): void {
   );
 
   useRealtimeEvent('business.updated', business => {
-    dispatch(
-      generatedApi.util.updateQueryData('getAccount', undefined, account => {
-        account.business = business;
-      }),
-    );
+    dispatch(updateCachedBusiness(business));
   });
 
   useEffect(() => {

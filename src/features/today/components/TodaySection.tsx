@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SectionHeading, Tag} from '@shared/components';
+import {SPACING_SCALE, type Tone} from '@shared/constants';
+
+interface TodaySectionProps {
+  title: string;
+  count?: number;
+  countTone?: Tone;
+  detail?: string;
+  children: ReactNode;
+}
+
+export function TodaySection({
+  title,
+  count = 0,
+  countTone,
+  detail,
+  children,
+}: TodaySectionProps) {
+  return (
+    <View role="region" aria-label={title} style={styles.section}>
+      <SectionHeading
+        title={title}
+        detail={detail}
+        accessory={count > 0 && <Tag label={String(count)} tone={countTone} />}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: {gap: SPACING_SCALE.md},
+});
