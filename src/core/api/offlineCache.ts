@@ -7,13 +7,18 @@ import {baseApi} from './baseApi';
 interface CacheEntry {
   status: QueryStatus;
   endpointName: string;
-  originalArgs?: {search?: string};
+  originalArgs?: {search?: unknown};
   fulfilledTimeStamp?: number;
   data?: unknown;
   error?: unknown;
 }
 
 type CacheEntries = Record<string, CacheEntry>;
+
+function isSearch({originalArgs}: CacheEntry): boolean {
+  // A string argument also has a `search` property: the method.
+  return typeof originalArgs?.search === 'string' && originalArgs.search !== '';
+}
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown, unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -42,7 +47,7 @@ function toFulfilledEntry(entry: CacheEntry): CacheEntry {
 /** Returns the most recently fetched entries that fit `OFFLINE_CACHE`, without searches. */
 export function selectOfflineEntries(entries: CacheEntries): CacheEntries {
   const newestFirst = Object.entries(entries)
-    .filter(([, entry]) => entry.data && !entry.originalArgs?.search)
+    .filter(([, entry]) => entry.data && !isSearch(entry))
     .sort(
       ([, a], [, b]) =>
         (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),

@@ -33,6 +33,12 @@ it('omits search results', () => {
   expect(selectOfflineEntries({entry})).toEqual({});
 });
 
+it('keeps an entry whose argument is a string', () => {
+  const entry = buildEntry({originalArgs: 'conversation-1'});
+
+  expect(selectOfflineEntries({entry})).toEqual({entry});
+});
+
 it('keeps only the first pages of an infinite query', () => {
   const entry = buildEntry({
     data: {pages: [1, 2, 3], pageParams: [null, 'b', 'c']},
