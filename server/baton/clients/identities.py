@@ -99,31 +99,23 @@ def get_or_create_client(
     return db.session.scalars(statement.returning(Client)).one()
 
 
+def lock_client(identity: ClientIdentity) -> Client:
+    """Raises `NotFoundError` if a concurrent merge deleted the client. The caller retries."""
+    return get_business_entity(Client, identity.business_id, identity.client_id, for_update=True)
+
+
 def complete_client(
     identity: ClientIdentity, *, name: str | None, phone: str | None = None
 ) -> None:
-    """Fill in a name or phone that the client lacks. What staff have entered is kept."""
-    if not get_missing_values(identity, name, phone):
-        return
-    client = get_business_entity(Client, identity.business_id, identity.client_id, for_update=True)
-    for attribute, value in get_missing_values(identity, name, phone).items():
-        setattr(client, attribute, value)
-    publish_client_updated(client)
-
-
-def get_missing_values(
-    identity: ClientIdentity, name: str | None, phone: str | None
-) -> dict[str, str]:
-    values = {}
+    """Lock the client and fill in a missing name or phone. What staff have entered is kept."""
+    client = lock_client(identity)
+    previous_values = (client.name, client.phone)
     if name and has_fallback_name(identity):
-        values["name"] = name
-    if (
-        phone
-        and not identity.client.phone
-        and not find_client_by_phone(identity.business_id, phone)
-    ):
-        values["phone"] = phone
-    return values
+        client.name = name
+    if phone and not client.phone and not find_client_by_phone(client.business_id, phone):
+        client.phone = phone
+    if (client.name, client.phone) != previous_values:
+        publish_client_updated(client)
 
 
 def change_identity(
@@ -138,7 +130,7 @@ def change_identity(
         # The new id already has its own conversation. Only staff may merge two clients.
         return
 
-    client = get_business_entity(Client, business.id, identity.client_id, for_update=True)
+    client = lock_client(identity)
     has_previous_phone = client.phone in (None, normalize_channel_phone(identity.external_id))
     if (
         contact.phone

@@ -6,7 +6,7 @@ from tempfile import TemporaryDirectory
 from uuid import UUID
 
 import structlog
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from baton.channels.downloads import download_inbound_file
 from baton.core.clock import get_current_time
@@ -128,6 +128,9 @@ def fail_media(media: Media, reason: MediaFailureReason) -> None:
 
 
 def finish_media(media: Media, state: MediaState) -> None:
+    # This lock conflicts with the foreign key check of a concurrent new message, so that either
+    # the message is seen here or its dispatch sees the new state.
+    db.session.execute(select(Media.id).filter_by(id=media.id).with_for_update())
     media.state = state
     media.download_reference = None
     handle_media_finished(media)

@@ -1,0 +1,1 @@
+"""WhatsApp message templates, the only messages allowed once the reply window has closed."""
