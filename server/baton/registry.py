@@ -19,6 +19,7 @@ from baton.messages.routes import blueprint as messages_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
 from baton.results.routes import blueprint as results_blueprint
 from baton.saved_replies.routes import blueprint as saved_replies_blueprint
+from baton.templates.routes import blueprint as templates_blueprint
 from baton.today.routes import blueprint as today_blueprint
 
 # Served under /api/v1.
@@ -36,6 +37,7 @@ API_BLUEPRINTS = [
     professionals_blueprint,
     results_blueprint,
     saved_replies_blueprint,
+    templates_blueprint,
     today_blueprint,
 ]
 
@@ -61,6 +63,7 @@ MODEL_MODULES = [
     "baton.messages.models",
     "baton.professionals.models",
     "baton.saved_replies.models",
+    "baton.templates.models",
     "baton.today.models",
 ]
 
@@ -71,6 +74,7 @@ TASK_MODULES = [
     "baton.conversations.tasks",
     "baton.media.tasks",
     "baton.messages.tasks",
+    "baton.templates.tasks",
 ]
 
 PERIODIC_TASK_INTERVALS = {
@@ -84,4 +88,5 @@ PERIODIC_TASK_INTERVALS = {
     "media.enqueue_due_cleanups": timedelta(minutes=5),
     "media.requeue_stale_media": timedelta(seconds=30),
     "messages.requeue_stale_messages": timedelta(seconds=15),
+    "templates.sync_all_templates": timedelta(minutes=15),
 }

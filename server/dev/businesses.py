@@ -16,6 +16,7 @@ from baton.core.encryption import hash_token
 from baton.core.i18n import Language
 from baton.core.settings import get_settings
 from baton.professionals.models import Professional, WorkInterval
+from baton.templates.synchronization import request_template_sync
 from dev.graph_api.records import ACCOUNT_ID_PREFIXES
 
 AgentMode = Literal["scripted", "manual"]
@@ -68,6 +69,8 @@ def create_business(name: str, timezone: str, country: str, agent_mode: AgentMod
     )
     db.session.add(business)
     db.session.flush()
+    for link in business.channel_links:
+        request_template_sync(link)
     return business
 
 

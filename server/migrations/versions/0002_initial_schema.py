@@ -501,6 +501,38 @@ def upgrade() -> None:
         postgresql_where="state = 'processing'",
     )
     op.create_table(
+        "message_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_link_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("header_text", sa.Text(), nullable=True),
+        sa.Column("body_text", sa.Text(), nullable=False),
+        sa.Column("footer_text", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_message_templates_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_link_id"],
+            ["channel_links.id"],
+            name=op.f("fk_message_templates_channel_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_templates")),
+        sa.UniqueConstraint(
+            "channel_link_id",
+            "name",
+            "language",
+            name=op.f("uq_message_templates_channel_link_id_name_language"),
+        ),
+    )
+    op.create_table(
         "time_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1120,6 +1152,7 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_time_blocks_business_id_ends_at"), table_name="time_blocks")
     op.drop_table("time_blocks")
+    op.drop_table("message_templates")
     op.drop_index(
         op.f("ix_media_next_attempt_at"),
         table_name="media",

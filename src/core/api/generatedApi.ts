@@ -359,6 +359,11 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.takeOverRequest,
       }),
     }),
+    listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/templates`,
+      }),
+    }),
     agentCloseConversation: build.mutation<
       AgentCloseConversationApiResponse,
       AgentCloseConversationApiArg
@@ -425,6 +430,16 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/conversations/${queryArg.conversationId}/return-to-agent`,
         method: 'POST',
         body: queryArg.returnToAgentRequest,
+      }),
+    }),
+    sendTemplateMessage: build.mutation<
+      SendTemplateMessageApiResponse,
+      SendTemplateMessageApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/conversations/${queryArg.conversationId}/template-messages`,
+        method: 'POST',
+        body: queryArg.newTemplateMessage,
       }),
     }),
     agentMarkNoReplyNeeded: build.mutation<
@@ -698,6 +713,11 @@ export type TakeOverConversationApiArg = {
   conversationId: string;
   takeOverRequest: TakeOverRequest;
 };
+export type ListTemplatesApiResponse =
+  /** status 200 Successful response */ MessageTemplateList;
+export type ListTemplatesApiArg = {
+  conversationId: string;
+};
 export type AgentCloseConversationApiResponse =
   /** status 200 Successful response */ AgentConversation;
 export type AgentCloseConversationApiArg = {
@@ -737,6 +757,12 @@ export type ReturnConversationToAgentApiResponse =
 export type ReturnConversationToAgentApiArg = {
   conversationId: string;
   returnToAgentRequest: ReturnToAgentRequest;
+};
+export type SendTemplateMessageApiResponse =
+  /** status 201 Successful response */ Message;
+export type SendTemplateMessageApiArg = {
+  conversationId: string;
+  newTemplateMessage: NewTemplateMessage;
 };
 export type AgentMarkNoReplyNeededApiResponse =
   /** status 200 Successful response */ AgentConversation;
@@ -1299,6 +1325,24 @@ export type NewMessage = {
 export type TakeOverRequest = {
   force?: boolean;
 };
+export type TemplateVariable = {
+  name: string;
+  suggestedValue: string | null;
+};
+export type MessageTemplate = {
+  id: string;
+  name: string;
+  /** Meta's language code, such as pt_BR. */
+  language: string;
+  isBusinessLanguage: boolean;
+  category: string;
+  /** The whole message, with {{name}} in place of each variable. */
+  text: string;
+  variables: TemplateVariable[];
+};
+export type MessageTemplateList = {
+  items: MessageTemplate[];
+};
 export type AgentMessage = {
   id: string;
   conversationId: string;
@@ -1357,6 +1401,14 @@ export type ReturnToAgentRequest = {
   force?: boolean;
   instruction?: string | null;
 };
+export type NewTemplateMessage = {
+  idempotencyKey: string;
+  templateId: string;
+  /** By variable name. */
+  values?: {
+    [key: string]: string;
+  };
+};
 export type SlotInput = {
   date: string;
   startTime: string;
@@ -1410,6 +1462,7 @@ export const {
   useListMessagesQuery,
   useSendMessageMutation,
   useTakeOverConversationMutation,
+  useListTemplatesQuery,
   useAgentCloseConversationMutation,
   useAgentListMessagesQuery,
   useAgentSendMessageMutation,
@@ -1417,6 +1470,7 @@ export const {
   useAgentListBookingsQuery,
   useAgentCreateBookingMutation,
   useReturnConversationToAgentMutation,
+  useSendTemplateMessageMutation,
   useAgentMarkNoReplyNeededMutation,
   useDeleteMessageMutation,
   useRetryMessageMutation,
