@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {CONTROL_SIZES, SPACING_SCALE} from '@shared/constants';
@@ -7,14 +7,17 @@ interface ChipRowProps {
   /** Horizontal padding of the parent. The row cancels it so that chips scroll to the parent's edge. */
   parentPadding?: number;
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
 export function ChipRow({
   parentPadding = SPACING_SCALE.lg,
   children,
+  ref,
 }: ChipRowProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -6,15 +6,18 @@ import {ELEVATIONS, MOTION, RADII, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook, useReducedMotion} from '@shared/theme';
 
 import {MaterialIcon} from './MaterialIcon';
+import {PillButton} from './PillButton';
 import {ThemedText} from './ThemedText';
 
 export interface ToastProps {
   message: string;
   kind: 'success' | 'error';
+  /** An optional next step. It must also be reachable after the toast is gone. */
+  action?: {label: string; onPress: () => void};
 }
 
 /** Placed at the top, where no keyboard, footer or tab bar covers it. */
-export function Toast({message, kind}: ToastProps) {
+export function Toast({message, kind, action}: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -30,7 +33,12 @@ export function Toast({message, kind}: ToastProps) {
   }, [opacity]);
 
   return (
-    <View style={[styles.container, {top: insets.top + SPACING_SCALE.xs}]}>
+    <View
+      style={[
+        styles.container,
+        action && styles.interactive,
+        {top: insets.top + SPACING_SCALE.xs},
+      ]}>
       <Animated.View style={[styles.toast, isError && styles.error, {opacity}]}>
         <MaterialIcon
           name={isError ? 'alert-circle' : 'check-circle'}
@@ -44,6 +52,9 @@ export function Toast({message, kind}: ToastProps) {
           style={styles.message}>
           {message}
         </ThemedText>
+        {action && (
+          <PillButton size="small" style={styles.action} {...action} />
+        )}
       </Animated.View>
     </View>
   );
@@ -57,6 +68,7 @@ const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  interactive: {pointerEvents: 'box-none'},
   toast: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -70,4 +82,9 @@ const useStyles = createStylesHook(({colors}) => ({
   },
   error: {backgroundColor: colors.destructive},
   message: {flexShrink: 1},
+  action: {
+    marginVertical: -SPACING_SCALE.xs,
+    marginLeft: SPACING_SCALE.xs,
+    marginRight: -SPACING_SCALE.sm,
+  },
 }));

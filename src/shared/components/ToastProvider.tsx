@@ -11,9 +11,13 @@ import {AccessibilityInfo} from 'react-native';
 import {Toast} from './Toast';
 import type {ToastProps} from './Toast';
 
-export const TOAST_DURATIONS_MS = {success: 2500, error: 5000};
+export const TOAST_DURATIONS_MS = {success: 2500, error: 5000, action: 8000};
 
-type ShowToast = (message: string, kind?: ToastProps['kind']) => void;
+type ShowToast = (
+  message: string,
+  kind?: ToastProps['kind'],
+  action?: ToastProps['action'],
+) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -24,16 +28,27 @@ interface ToastProviderProps {
 export function ToastProvider({children}: ToastProviderProps) {
   const [toast, setToast] = useState<ToastProps | null>(null);
 
-  const showToast = useCallback<ShowToast>((message, kind = 'success') => {
-    setToast({message, kind});
-    AccessibilityInfo.announceForAccessibility(message);
-  }, []);
+  const showToast = useCallback<ShowToast>(
+    (message, kind = 'success', action) => {
+      const handleActionPress = () => {
+        setToast(null);
+        action?.onPress();
+      };
+      setToast({
+        message,
+        kind,
+        action: action && {...action, onPress: handleActionPress},
+      });
+      AccessibilityInfo.announceForAccessibility(message);
+    },
+    [],
+  );
 
   useEffect(() => {
     if (toast) {
       const timeoutId = setTimeout(
         () => setToast(null),
-        TOAST_DURATIONS_MS[toast.kind],
+        TOAST_DURATIONS_MS[toast.action ? 'action' : toast.kind],
       );
       return () => clearTimeout(timeoutId);
     }

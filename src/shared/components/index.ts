@@ -14,6 +14,7 @@ export * from './Divider';
 export * from './DottedTimeline';
 export * from './EmptyPlaceholder';
 export * from './ErrorPlaceholder';
+export * from './ExitConfirmationDialog';
 export * from './FeedbackPressable';
 export * from './FieldFrame';
 export * from './FloatingActionButton';
