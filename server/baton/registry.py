@@ -6,6 +6,7 @@ from baton.accounts.routes import blueprint as accounts_blueprint
 from baton.ads.commands import blueprint as ads_blueprint
 from baton.agent.pause_routes import blueprint as agent_pause_blueprint
 from baton.agent.routes import blueprint as agent_blueprint
+from baton.analyst.routes import blueprint as analyst_blueprint
 from baton.bookings.agent_routes import blueprint as agent_bookings_blueprint
 from baton.bookings.routes import blueprint as bookings_blueprint
 from baton.calendar.routes import blueprint as calendar_blueprint
@@ -28,6 +29,7 @@ API_BLUEPRINTS = [
     agent_blueprint,
     agent_bookings_blueprint,
     agent_pause_blueprint,
+    analyst_blueprint,
     bookings_blueprint,
     calendar_blueprint,
     clients_blueprint,
@@ -52,6 +54,7 @@ MODEL_MODULES = [
     "baton.accounts.models",
     "baton.ads.models",
     "baton.agent.models",
+    "baton.analyst.models",
     "baton.bookings.models",
     "baton.businesses.models",
     "baton.calendar.models",

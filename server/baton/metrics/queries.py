@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 from decimal import Decimal
+from typing import cast
 
 from baton.businesses.models import Business
 from baton.core.database import db
@@ -13,6 +14,8 @@ from baton.metrics.types import Dimension, Filters, Measurement, Metric, MetricU
 
 # Rows without a value for the dimension have the key `None`, as does an ungrouped total.
 Groups = dict[str | None, Measurement]
+# The numerator, the denominator and, in a grouped statement, the key.
+MetricRow = tuple[Decimal | float | None, int, *tuple[str | None, ...]]
 
 STATEMENT_BUILDERS = {
     Metric.LEAD_COUNT: statements.select_lead_count,
@@ -86,10 +89,10 @@ def _measure_cost_per_lead(
 
 def _fetch_groups(statement: Statement, unit: MetricUnit) -> Groups:
     groups: Groups = {}
-    for row in db.session.execute(statement).mappings():
-        numerator, denominator, *_ = row.values()
+    for row in db.session.execute(statement):
+        numerator, denominator, *group_key = cast(MetricRow, row)
         measurement = _build_measurement(Decimal(numerator or 0), denominator, unit)
-        groups[row.get("group_key")] = measurement
+        groups[group_key[0] if group_key else None] = measurement
     return groups
 
 

@@ -290,6 +290,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_business_id"), "users", ["business_id"], unique=False)
     op.create_table(
+        "analyst_queries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("question", sa.Text(), nullable=False),
+        sa.Column("answer", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "metric_query",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_analyst_queries_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_analyst_queries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_analyst_queries")),
+    )
+    op.create_index(
+        op.f("ix_analyst_queries_user_id_sequence_number"),
+        "analyst_queries",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1172,6 +1203,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_business_id_created_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_business_id_cancelled_at"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_analyst_queries_user_id_sequence_number"), table_name="analyst_queries")
+    op.drop_table("analyst_queries")
     op.drop_index(op.f("ix_users_business_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("services")

@@ -160,6 +160,19 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listAnalystQueries: build.query<
+      ListAnalystQueriesApiResponse,
+      ListAnalystQueriesApiArg
+    >({
+      query: () => ({url: `/api/v1/analyst/queries`}),
+    }),
+    askAnalyst: build.mutation<AskAnalystApiResponse, AskAnalystApiArg>({
+      query: queryArg => ({
+        url: `/api/v1/analyst/queries`,
+        method: 'POST',
+        body: queryArg.analystQuestion,
+      }),
+    }),
     listUpcomingBookings: build.query<
       ListUpcomingBookingsApiResponse,
       ListUpcomingBookingsApiArg
@@ -582,6 +595,14 @@ export type LookUpClientApiResponse =
   /** status 200 Successful response */ PhoneLookup;
 export type LookUpClientApiArg = {
   phone: string;
+};
+export type ListAnalystQueriesApiResponse =
+  /** status 200 Successful response */ AnalystHistory;
+export type ListAnalystQueriesApiArg = void;
+export type AskAnalystApiResponse =
+  /** status 201 Successful response */ AnalystQueryResult;
+export type AskAnalystApiArg = {
+  analystQuestion: AnalystQuestion;
 };
 export type ListUpcomingBookingsApiResponse =
   /** status 200 Successful response */ BookingList;
@@ -1136,6 +1157,83 @@ export type ClientSuggestion = {
 export type PhoneLookup = {
   suggestion: ClientSuggestion | null;
 };
+export type AnalystFigure = {
+  label: string;
+  value: number | null;
+  formattedValue: string;
+  caption: string | null;
+};
+export type DateRange = {
+  from: string;
+  to: string;
+};
+export type Metric =
+  | 'lead_count'
+  | 'created_booking_count'
+  | 'scheduled_booking_count'
+  | 'attended_booking_count'
+  | 'no_show_count'
+  | 'no_show_rate'
+  | 'cancellation_count'
+  | 'conversation_count'
+  | 'escalation_count'
+  | 'agent_resolution_rate'
+  | 'median_response_time'
+  | 'ad_spend'
+  | 'cost_per_lead'
+  | 'lead_conversion_rate';
+export type Dimension =
+  | 'source'
+  | 'campaign'
+  | 'channel'
+  | 'source_kind'
+  | 'professional'
+  | 'service'
+  | 'creator'
+  | 'weekday'
+  | 'hour'
+  | 'day'
+  | 'week'
+  | 'month';
+export type AnalystQuery = {
+  answer: string;
+  /** The part of `answer` to emphasize. */
+  highlight: string | null;
+  /** One per group with `groupBy`. */
+  figures: AnalystFigure[];
+  dateRange: DateRange | null;
+  metric: Metric | 'business_summary' | null;
+  groupBy: Dimension | null;
+  /** Questions to ask next. */
+  suggestions: string[];
+  id: string;
+  question: string;
+  askedAt: string;
+};
+export type AnalystHistory = {
+  items: AnalystQuery[];
+  nextCursor: null;
+  remainingQuestionCount: number;
+};
+export type AnalystQueryResult = {
+  answer: string;
+  /** The part of `answer` to emphasize. */
+  highlight: string | null;
+  /** One per group with `groupBy`. */
+  figures: AnalystFigure[];
+  dateRange: DateRange | null;
+  metric: Metric | 'business_summary' | null;
+  groupBy: Dimension | null;
+  /** Questions to ask next. */
+  suggestions: string[];
+  id: string;
+  question: string;
+  askedAt: string;
+  remainingQuestionCount: number;
+};
+export type AnalystQuestion = {
+  question: string;
+};
 export type BookingList = {
   items: Booking[];
   nextCursor: string | null;
@@ -1437,6 +1535,8 @@ export const {
   useCreateSavedReplyMutation,
   useAgentListServicesQuery,
   useLookUpClientQuery,
+  useListAnalystQueriesQuery,
+  useAskAnalystMutation,
   useListUpcomingBookingsQuery,
   useAgentGetAvailabilityQuery,
   useAgentListProfessionalsQuery,

@@ -1,0 +1,63 @@
+"""Selects the metrics that a question asks for, using `metric_rules.toml`."""
+
+import tomllib
+from dataclasses import dataclass
+from functools import cache
+from itertools import groupby
+from pathlib import Path
+
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
+from baton.metrics.types import Metric
+
+RULES_PATH = Path(__file__).with_suffix(".toml")
+SEPARATORS = {Concept.AND, Concept.COMPARE}
+
+
+@dataclass(frozen=True)
+class MetricSelection:
+    metrics: tuple[Metric, ...]
+    is_inverse: bool = False
+
+
+@dataclass(frozen=True)
+class MetricRule:
+    selection: MetricSelection
+    required_concepts: set[Concept]
+    allowed_subjects: set[Concept]
+
+    def matches(self, concepts: set[Concept]) -> bool:
+        other_subjects = concepts & SUBJECTS - self.required_concepts
+        return self.required_concepts <= concepts and other_subjects <= self.allowed_subjects
+
+
+def select_metrics(terms: list[Term]) -> MetricSelection | None:
+    """Return one metric per clause of "leads and cancellations", or else the question's metric."""
+    clauses = [
+        get_concepts(list(clause))
+        for is_separator, clause in groupby(terms, lambda term: term.concept in SEPARATORS)
+        if not is_separator
+    ]
+    selections = [_apply_rules(clause) for clause in clauses if clause & SUBJECTS]
+    metrics = [selection.metrics[0] for selection in selections if selection]
+    if len(set(metrics)) == len(selections) > 1:
+        return MetricSelection(tuple(metrics))
+    return _apply_rules(get_concepts(terms))
+
+
+def _apply_rules(concepts: set[Concept]) -> MetricSelection | None:
+    return next((rule.selection for rule in _load_rules() if rule.matches(concepts)), None)
+
+
+@cache
+def _load_rules() -> list[MetricRule]:
+    with RULES_PATH.open("rb") as file:
+        entries = tomllib.load(file)["rules"]
+    return [
+        MetricRule(
+            MetricSelection(tuple(map(Metric, entry["metrics"])), entry.get("is_inverse", False)),
+            required_concepts=set(map(Concept, requirement.split())),
+            allowed_subjects=set(map(Concept, entry["allows"].split())),
+        )
+        for entry in entries
+        for requirement in entry["requires"]
+    ]

@@ -1,0 +1,72 @@
+"""Matches the business's own professionals, services and campaigns by full or partial name."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from baton.analyst.parsing.terms import Concept, Term, get_concepts
+from baton.analyst.parsing.tokens import tokenize_text
+from baton.analyst.parsing.vocabulary import Phrase, Vocabulary
+from baton.analyst.types import RefusalReason, UnanswerableQuestionError
+
+MAX_NAME_WORD_COUNT = 8
+CAMPAIGN_NEIGHBORS = {Concept.CAMPAIGN, Concept.AD}
+CAMPAIGN_SUBJECTS = {Concept.LEAD, Concept.SPEND, Concept.COST, Concept.CONVERT}
+
+
+@dataclass(frozen=True)
+class NamedEntity:
+    concept: Concept
+    key: str
+    name: str
+
+
+@dataclass(frozen=True)
+class NameMatch:
+    entity: NamedEntity
+    is_full_name: bool
+
+
+NameIndex = dict[Phrase, list[NameMatch]]
+
+
+def build_name_index(entities: Sequence[NamedEntity], vocabulary: Vocabulary) -> NameIndex:
+    """Index each name, and each part of a name that has a word outside the vocabulary."""
+    index: NameIndex = defaultdict(list)
+    for entity in entities:
+        words = tuple(token.word for token in tokenize_text(entity.name))[:MAX_NAME_WORD_COUNT]
+        parts = {words[start:end] for end in range(len(words) + 1) for start in range(end)}
+        for part in parts:
+            is_distinctive = any(
+                word.isalpha() and (word,) not in vocabulary.terms_by_phrase for word in part
+            )
+            if part == words or is_distinctive:
+                index[part].append(NameMatch(entity, is_full_name=part == words))
+    return dict(index)
+
+
+def resolve_names(terms: list[Term], name_index: NameIndex) -> list[Term]:
+    """Replace each `NAME` term with a filter on the entity that it names."""
+    resolved_terms = list(terms)
+    for index, term in enumerate(terms):
+        if term.concept is Concept.NAME:
+            neighbors = get_concepts(terms[max(index - 1, 0) : index + 2])
+            prefers_campaign = bool(
+                neighbors & CAMPAIGN_NEIGHBORS or get_concepts(terms) & CAMPAIGN_SUBJECTS
+            )
+            entity = _select_entity(name_index[tuple(term.value.split())], prefers_campaign)
+            resolved_terms[index] = Term(entity.concept, entity.key, term.text)
+    return resolved_terms
+
+
+def _select_entity(matches: list[NameMatch], prefers_campaign: bool) -> NamedEntity:
+    def get_score(match: NameMatch) -> tuple[bool, bool]:
+        is_campaign = match.entity.concept is Concept.CAMPAIGN
+        return is_campaign == prefers_campaign, match.is_full_name
+
+    best_score = max(map(get_score, matches))
+    entities = [match.entity for match in matches if get_score(match) == best_score]
+    if len(entities) > 1:
+        names = ", ".join(sorted(entity.name for entity in entities))
+        raise UnanswerableQuestionError(RefusalReason.AMBIGUOUS_NAME, names)
+    return entities[0]

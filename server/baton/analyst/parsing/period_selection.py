@@ -1,0 +1,57 @@
+"""Chooses the period to measure and the period to compare it with."""
+
+from datetime import date
+
+from baton.analyst.parsing.terms import Concept, Term, get_concepts
+from baton.analyst.types import RefusalReason, UnanswerableQuestionError
+from baton.metrics.periods import (
+    CalendarUnit,
+    Period,
+    add_units,
+    get_calendar_period,
+)
+
+DEFAULT_DAY_COUNT = 30
+
+
+def select_periods(
+    periods: list[Period], terms: list[Term], today: date, first_activity_day: date
+) -> tuple[Period | None, Period | None]:
+    """Return the period and the comparison period; each is `None` if the question has none.
+
+    `terms` has a `PERIOD` term in the position of each of `periods`.
+    """
+    concepts = get_concepts(terms)
+    match sorted(set(periods), key=lambda period: (period.first_day, period.last_day)):
+        case [] if Concept.ALL_TIME in concepts:
+            return Period(first_activity_day, today), None
+        case [] if concepts & {Concept.UPCOMING, Concept.FUTURE}:
+            return Period(today, add_units(today, CalendarUnit.DAY, DEFAULT_DAY_COUNT - 1)), None
+        case []:
+            return None, None
+        case [period] if period.last_day < today and _is_comparison_baseline(terms):
+            return None, period
+        case [period]:
+            return period, None
+        case [earlier, later]:
+            return later, earlier
+    raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
+
+
+def get_current_counterpart(baseline: Period, today: date) -> Period:
+    """Return the period that "more than last month?" compares with `baseline`."""
+    if baseline.unit is None:
+        return Period(add_units(today, CalendarUnit.DAY, 1 - baseline.day_count), today)
+    return get_calendar_period(today, baseline.unit)
+
+
+def _is_comparison_baseline(terms: list[Term]) -> bool:
+    concepts = [term.concept for term in terms]
+    preceding = [
+        concept
+        for concept in concepts[: concepts.index(Concept.PERIOD)]
+        if concept is not Concept.TO
+    ]
+    # The "que" of "mais leads que ontem" is "than"; anywhere else it is "which".
+    has_comparative = Concept.RANK in preceding and preceding[-1] is Concept.WHICH
+    return has_comparative or Concept.THAN in preceding

@@ -1,0 +1,182 @@
+"""Turns a translated question into a `MetricQuery`."""
+
+from dataclasses import dataclass, replace
+from datetime import date
+from itertools import pairwise
+
+from baton.analyst.parsing import dimension_parser, scope_checks
+from baton.analyst.parsing.date_context import DateContext, DateOrder
+from baton.analyst.parsing.follow_ups import inherit_dimensions
+from baton.analyst.parsing.metric_rules import MetricSelection, select_metrics
+from baton.analyst.parsing.names import resolve_names
+from baton.analyst.parsing.period_parser import extract_periods
+from baton.analyst.parsing.period_selection import (
+    DEFAULT_DAY_COUNT,
+    get_current_counterpart,
+    select_periods,
+)
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
+from baton.analyst.parsing.translation import Translation
+from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
+from baton.metrics.definitions import METRIC_DEFINITIONS
+from baton.metrics.periods import Period, get_trailing_period
+from baton.metrics.types import Dimension, Metric
+
+TENSES = {Concept.PAST, Concept.PRESENT, Concept.FUTURE}
+SCHEDULED_METRICS = (Metric.SCHEDULED_BOOKING_COUNT,)
+# A question about these in the future is about scheduled bookings.
+BOOKING_METRICS = {Metric.CREATED_BOOKING_COUNT, Metric.ATTENDED_BOOKING_COUNT, *SCHEDULED_METRICS}
+SUMMARY_METRICS = (
+    Metric.LEAD_COUNT,
+    Metric.CREATED_BOOKING_COUNT,
+    Metric.ATTENDED_BOOKING_COUNT,
+    Metric.NO_SHOW_RATE,
+    Metric.CONVERSATION_COUNT,
+    Metric.AGENT_RESOLUTION_RATE,
+    Metric.AD_SPEND,
+    Metric.COST_PER_LEAD,
+)
+SOURCE_DIMENSIONS = {Dimension.SOURCE, Dimension.SOURCE_KIND, Dimension.CAMPAIGN, Dimension.CHANNEL}
+
+
+@dataclass(frozen=True)
+class QuestionContext:
+    today: date
+    date_order: DateOrder
+    first_activity_day: date
+    previous_query: MetricQuery | None = None
+
+
+def parse_question(translation: Translation, context: QuestionContext) -> MetricQuery:
+    """Raises `UnanswerableQuestionError` unless the whole question is understood."""
+    scope_checks.reject_unsupported_topics(translation.terms)
+    terms = _mark_target_dates(resolve_names(translation.terms, translation.name_index))
+    concepts = get_concepts(terms)
+    selection = select_metrics(terms)
+    previous = context.previous_query if _is_follow_up(concepts, selection) else None
+    if selection is None and concepts & SUBJECTS - {Concept.AD, Concept.AGENT, Concept.STAFF}:
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+    if selection is None and previous is not None:
+        selection = MetricSelection(previous.metrics)
+
+    query = _build_query(terms, selection or MetricSelection(()), context, previous)
+    if not query.metrics:
+        query = _apply_default_metrics(query, concepts)
+    if previous is not None:
+        query = inherit_dimensions(query, previous)
+    return _fit_dimensions(_fit_period(query, concepts, context.today))
+
+
+def _mark_target_dates(terms: list[Term]) -> list[Term]:
+    """Mark the "for" of "booked for Friday", which dates the appointment, not its booking."""
+    for term, following in pairwise(terms):
+        is_current_or_later = following.concept is Concept.OFFSET and int(following.value) >= 0
+        is_date = is_current_or_later or following.concept in {
+            Concept.DAY_NAME,
+            Concept.NUMERIC_DATE,
+        }
+        if term.concept is Concept.FOR and is_date:
+            return [*terms, Term(Concept.FOR_DATE)]
+    return terms
+
+
+def _is_follow_up(concepts: set[Concept], selection: MetricSelection | None) -> bool:
+    is_complete = selection is not None or Concept.SUMMARY in concepts
+    is_ranking_question = Concept.RANK in concepts and bool(
+        concepts & {*dimension_parser.DIMENSIONS_BY_CONCEPT, Concept.AD}
+    )
+    return Concept.FOLLOW_UP in concepts or not (is_complete or is_ranking_question or not concepts)
+
+
+def _build_query(
+    terms: list[Term],
+    selection: MetricSelection,
+    context: QuestionContext,
+    previous: MetricQuery | None,
+) -> MetricQuery:
+    concepts = get_concepts(terms)
+    metrics = selection.metrics
+    allows_future = metrics == SCHEDULED_METRICS and Concept.PAST not in concepts
+    date_context = DateContext(context.today, context.date_order, allows_future)
+
+    terms = [term for term in terms if term.concept not in TENSES]
+    group_limit, terms = dimension_parser.extract_group_limit(terms)
+    periods, terms = extract_periods(terms, date_context)
+    # A unit that is no grouping is a period: "for the month".
+    unit_periods, terms = extract_periods(
+        dimension_parser.resolve_dimension_words(terms), date_context
+    )
+    scope_checks.reject_unparsed_dates(terms)
+    period, baseline = select_periods(
+        periods + unit_periods, terms, context.today, context.first_activity_day
+    )
+
+    filters = dimension_parser.parse_filters(terms, metrics)
+    is_habitual = Concept.AVERAGE in concepts or (period is None and Concept.PAST not in concepts)
+    return MetricQuery(
+        metrics=metrics,
+        period=period or _get_implied_period(baseline, previous, context.today),
+        comparison_period=baseline,
+        filters=filters,
+        group_by=dimension_parser.parse_grouping(terms, filters, metrics, is_habitual=is_habitual),
+        ranking=dimension_parser.parse_ranking(terms, is_inverse=selection.is_inverse),
+        group_limit=group_limit,
+        is_summary=previous is not None and previous.is_summary and metrics == previous.metrics,
+        asks_comparison=baseline is not None or bool(concepts & {Concept.COMPARE, Concept.RANK}),
+        asks_share=Concept.RATE in concepts,
+        asks_average=Concept.AVERAGE in concepts,
+    )
+
+
+def _get_implied_period(
+    baseline: Period | None, previous: MetricQuery | None, today: date
+) -> Period:
+    if baseline is not None and (previous is None or previous.period.unit != baseline.unit):
+        return get_current_counterpart(baseline, today)
+    return previous.period if previous else get_trailing_period(today, DEFAULT_DAY_COUNT)
+
+
+def _apply_default_metrics(query: MetricQuery, concepts: set[Concept]) -> MetricQuery:
+    """Choose the metrics of "best campaign?" and "how are we doing?", which name none."""
+    if concepts & {Concept.AGENT, Concept.STAFF}:
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+    if query.group_by in SOURCE_DIMENSIONS:
+        return replace(query, metrics=(Metric.LEAD_COUNT,))
+    if query.group_by and concepts & {Concept.RANK, Concept.SUMMARY, Concept.COMPARE}:
+        return replace(query, metrics=SCHEDULED_METRICS)
+    if not query.group_by and concepts & {Concept.SUMMARY, Concept.COMPARE, Concept.RANK}:
+        return replace(query, metrics=SUMMARY_METRICS, is_summary=True)
+    is_about_business = concepts & {
+        *scope_checks.BUSINESS_CONCEPTS,
+        Concept.PERSON,
+        Concept.FOLLOW_UP,
+    }
+    reason = RefusalReason.NO_METRIC if is_about_business else RefusalReason.OUT_OF_SCOPE
+    raise UnanswerableQuestionError(reason)
+
+
+def _fit_period(query: MetricQuery, concepts: set[Concept], today: date) -> MetricQuery:
+    """Only scheduled bookings exist in the future; every other metric ends today."""
+    if query.period.first_day > today or Concept.FUTURE in concepts:
+        if not (query.is_summary or set(query.metrics) <= BOOKING_METRICS):
+            raise UnanswerableQuestionError(RefusalReason.FUTURE_PERIOD)
+        return replace(query, metrics=SCHEDULED_METRICS, is_summary=False)
+    if query.metrics == SCHEDULED_METRICS:
+        return query
+    return replace(query, period=query.period.truncate_to(today))
+
+
+def _fit_dimensions(query: MetricQuery) -> MetricQuery:
+    """Reject a filter or grouping that a metric lacks. A summary omits that metric instead."""
+    if query.is_summary and query.group_by:
+        query = _apply_default_metrics(replace(query, is_summary=False), {Concept.SUMMARY})
+    if query.group_by and len(query.metrics) > 1:
+        raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
+    metrics = query.metrics
+    for dimension in filter(None, [*query.filters, query.group_by]):
+        metrics = tuple(
+            metric for metric in metrics if dimension in METRIC_DEFINITIONS[metric].dimensions
+        )
+        if metrics != query.metrics and not query.is_summary:
+            raise UnanswerableQuestionError(RefusalReason.UNSUPPORTED_DIMENSION, dimension)
+    return replace(query, metrics=metrics)

@@ -1,0 +1,34 @@
+import re
+import unicodedata
+from dataclasses import dataclass
+
+from baton.core.text import fold_text
+
+NUMERIC_DATE_PATTERN = re.compile(r"\d{1,4}([-./])\d{1,2}\1\d{1,4}|\d{1,2}/\d{1,4}", re.ASCII)
+ORDINAL_NUMBER_PATTERN = re.compile(r"(\d{1,2})(?:st|nd|rd|th|ro|o|°)", re.ASCII)
+TOKEN_PATTERN = re.compile(
+    rf"""
+    {NUMERIC_DATE_PATTERN.pattern}
+    | \d+(?:(?:st|nd|rd|th|ro|o|º)\b|°)?
+    | (?<=\d)\s*[-–]\s*(?=\d|[^\W\d]+\s\d)  # A dash between two dates.
+    | [^\W\d_]+(?:['’][^\W\d_]+)?
+    | [%&+<>]
+    """,
+    re.VERBOSE | re.IGNORECASE,
+)
+
+
+@dataclass(frozen=True)
+class Token:
+    # Lower case, without accents or apostrophes.
+    word: str
+    text: str
+
+
+def tokenize_text(text: str) -> list[Token]:
+    matches = TOKEN_PATTERN.finditer(unicodedata.normalize("NFC", text))
+    return [Token(_normalize_word(match[0]), match[0].strip()) for match in matches]
+
+
+def _normalize_word(text: str) -> str:
+    return re.sub(r"['’\s]", "", fold_text(text)).replace("–", "-")

@@ -1,0 +1,61 @@
+"""Loads `vocabularies/<language>.toml`. docs/analyst.md describes the file format."""
+
+import re
+import tomllib
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+
+from baton.analyst.parsing.terms import Concept, Term
+from baton.core.i18n import Language
+
+VOCABULARY_DIRECTORY = Path(__file__).parent / "vocabularies"
+INNERMOST_GROUP_PATTERN = re.compile(r"\(([^()]*)\)")
+
+Phrase = tuple[str, ...]
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    language: Language
+    terms_by_phrase: dict[Phrase, tuple[Term, ...]]
+    # Each word with its priority for typo correction; the lowest number wins a tie.
+    word_priorities: dict[str, int]
+    # Each plural suffix with the singular suffix that replaces it, for matching names.
+    singular_suffixes: dict[str, str]
+
+
+def expand_pattern(pattern: str) -> list[Phrase]:
+    """Expand `(a|b)` alternatives and `[a]` options into every phrase they describe."""
+    pattern = pattern.replace("[", "(|").replace("]", ")")
+    group = INNERMOST_GROUP_PATTERN.search(pattern)
+    if group is None:
+        return [tuple(pattern.split())]
+    prefix, suffix = pattern[: group.start()], pattern[group.end() :]
+    return [
+        phrase
+        for alternative in group[1].split("|")
+        for phrase in expand_pattern(prefix + alternative + suffix)
+    ]
+
+
+@cache
+def load_vocabulary(language: Language) -> Vocabulary:
+    with (VOCABULARY_DIRECTORY / f"{language}.toml").open("rb") as file:
+        document = tomllib.load(file)
+
+    terms_by_phrase: dict[Phrase, tuple[Term, ...]] = {}
+    for key, patterns in document["phrases"].items():
+        terms = tuple(_parse_term(term_key) for term_key in key.split())
+        for pattern in patterns.format_map(document["macros"]).split(","):
+            for phrase in expand_pattern(pattern):
+                terms_by_phrase.setdefault(phrase, terms)
+
+    words = dict.fromkeys(word for phrase in sorted(terms_by_phrase, key=len) for word in phrase)
+    word_priorities = {word: index for index, word in enumerate(words)}
+    return Vocabulary(language, terms_by_phrase, word_priorities, document["singular_suffixes"])
+
+
+def _parse_term(key: str) -> Term:
+    concept, _, value = key.partition(":")
+    return Term(Concept(concept), value)
