@@ -18,6 +18,7 @@ from baton.media.file_routes import blueprint as media_files_blueprint
 from baton.media.routes import blueprint as media_blueprint
 from baton.messages.routes import blueprint as messages_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
+from baton.reminders.routes import blueprint as reminders_blueprint
 from baton.results.routes import blueprint as results_blueprint
 from baton.saved_replies.routes import blueprint as saved_replies_blueprint
 from baton.templates.routes import blueprint as templates_blueprint
@@ -37,6 +38,7 @@ API_BLUEPRINTS = [
     media_blueprint,
     messages_blueprint,
     professionals_blueprint,
+    reminders_blueprint,
     results_blueprint,
     saved_replies_blueprint,
     templates_blueprint,
@@ -77,6 +79,7 @@ TASK_MODULES = [
     "baton.conversations.tasks",
     "baton.media.tasks",
     "baton.messages.tasks",
+    "baton.reminders.tasks",
     "baton.templates.tasks",
 ]
 
@@ -91,5 +94,6 @@ PERIODIC_TASK_INTERVALS = {
     "media.enqueue_due_cleanups": timedelta(minutes=5),
     "media.requeue_stale_media": timedelta(seconds=30),
     "messages.requeue_stale_messages": timedelta(seconds=15),
+    "reminders.enqueue_due_reminders": timedelta(minutes=5),
     "templates.sync_all_templates": timedelta(minutes=15),
 }

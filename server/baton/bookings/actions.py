@@ -68,7 +68,7 @@ def cancel_booking(actor: Actor, booking_id: UUID, reason: str | None) -> Bookin
     booking.status = BookingStatus.CANCELLED
     booking.cancel_reason = reason or None
     booking.cancelled_at = get_current_time()
-    booking.notice_sent_at = None
+    booking.notice_message_id = None
     record_booking_change(actor, booking, BookingChange(kind=BookingChangeKind.CANCELLED))
     return booking
 
@@ -110,5 +110,5 @@ def move_booking(booking: Booking, professional: Professional, slot: Interval) -
     booking.professional = professional
     booking.start = slot.start
     booking.end = slot.end
-    booking.notice_sent_at = None
+    booking.notice_message_id = None
     return change

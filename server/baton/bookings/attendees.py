@@ -22,14 +22,16 @@ def resolve_staff_client(
     An unknown phone is saved on the client `client_id` if that client has none. Otherwise it
     creates a client, so a booking never replaces a stored phone.
     """
-    phone = parse_typed_phone(typed_phone, business.country)
     if client_id is not None:
         client = get_business_entity(Client, business.id, client_id, for_update=True)
+        # A phone that came from a channel can fail validation, so an unchanged one is not parsed.
+        if client.phone == typed_phone:
+            return client
         if client.phone is None:
             with suppress(PhoneInUseError):
-                set_client_phone(client, phone)
+                set_client_phone(client, parse_typed_phone(typed_phone, business.country))
                 publish_client_updated(client)
-    return upsert_client(business, name, phone)
+    return upsert_client(business, name, parse_typed_phone(typed_phone, business.country))
 
 
 def resolve_agent_client(business: Business, client_id: UUID, typed_phone: str | None) -> Client:

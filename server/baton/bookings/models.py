@@ -80,8 +80,9 @@ class Booking(BusinessEntity):
     idempotency_key: Mapped[str | None]
     # Distinguishes a retry of the creating request from another request with the same key.
     request_hash: Mapped[str | None]
-    # A reschedule resets both, and a cancellation resets `notice_sent_at`.
-    notice_sent_at: Mapped[datetime | None]
+    # The message that told the client the current state. No foreign key: staff can delete it.
+    notice_message_id: Mapped[UUID | None]
+    # Reset when `start` changes.
     reminder_sent_at: Mapped[datetime | None]
     # Lets the app discard an event that arrives after a newer one.
     updated_at: Mapped[datetime] = mapped_column(

@@ -12,7 +12,7 @@ class Client(BusinessEntity):
     __tablename__ = "clients"
     __table_args__ = (
         UniqueConstraint("business_id", "phone"),
-        Index(None, "business_id", "search_name", "id"),
+        Index(None, "business_id", "created_at", "id"),
         Index(None, "business_id", "created_at", postgresql_where=text("is_lead")),
         Index(
             None,

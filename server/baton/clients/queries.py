@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import select, tuple_
 
 from baton.businesses.models import Business
@@ -11,7 +11,7 @@ from baton.conversations.models import Conversation
 from baton.core.database import db
 from baton.core.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 
-CLIENT_SORT_KEY = TypeAdapter(tuple[str, UUID])
+CLIENT_SORT_KEY = TypeAdapter(tuple[AwareDatetime, UUID])
 
 
 def find_client_by_phone(
@@ -26,22 +26,25 @@ def find_client_by_phone(
 def search_clients(
     business: Business, search: str, cursor: str | None
 ) -> tuple[Sequence[Client], str | None]:
-    """Return one page of clients in alphabetical order, and the cursor of the next page."""
+    """Return one page of clients, newest first, and the cursor of the next page.
+
+    In alphabetical order, a common name would be found only after scanning all names before it.
+    """
     statement = (
         select(Client)
         .where(Client.business_id == business.id)
         .where(build_client_search_condition(search, business.country))
-        .order_by(Client.search_name, Client.id)
+        .order_by(Client.created_at.desc(), Client.id.desc())
         .limit(PAGE_SIZE + 1)
     )
     if cursor:
         sort_key = decode_cursor(cursor, CLIENT_SORT_KEY)
-        statement = statement.where(tuple_(Client.search_name, Client.id) > sort_key)
+        statement = statement.where(tuple_(Client.created_at, Client.id) < sort_key)
     clients = db.session.scalars(statement).all()
     if len(clients) <= PAGE_SIZE:
         return clients, None
     last_client = clients[PAGE_SIZE - 1]
-    return clients[:PAGE_SIZE], encode_cursor(last_client.search_name, last_client.id)
+    return clients[:PAGE_SIZE], encode_cursor(last_client.created_at, last_client.id)
 
 
 def get_client_conversations(client: Client) -> Sequence[Conversation]:

@@ -187,9 +187,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_lead"),
     )
     op.create_index(
-        op.f("ix_clients_business_id_search_name_id"),
+        op.f("ix_clients_business_id_created_at_id"),
         "clients",
-        ["business_id", "search_name", "id"],
+        ["business_id", "created_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -354,7 +354,7 @@ def upgrade() -> None:
         sa.Column("rescheduled_from", sa.DateTime(timezone=True), nullable=True),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("request_hash", sa.Text(), nullable=True),
-        sa.Column("notice_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notice_message_id", sa.Uuid(), nullable=True),
         sa.Column("reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1224,7 +1224,7 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"phone": "gin_trgm_ops"},
     )
-    op.drop_index(op.f("ix_clients_business_id_search_name_id"), table_name="clients")
+    op.drop_index(op.f("ix_clients_business_id_created_at_id"), table_name="clients")
     op.drop_index(
         op.f("ix_clients_business_id_created_at"),
         table_name="clients",

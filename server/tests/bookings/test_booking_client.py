@@ -75,3 +75,13 @@ def test_booking_never_replaces_a_stored_phone(staff_client, business, professio
 
     assert response.json["client"]["phone"] == MARINA_PHONE
     assert client.phone == "+5511955500142"
+
+
+def test_stored_phone_that_fails_validation_can_be_booked(staff_client, business, professional):
+    client = ClientFactory(business=business, phone="+15550001234")
+
+    response = post_booking(
+        staff_client, professional, "10:00", clientId=str(client.id), clientPhone=client.phone
+    )
+
+    assert response.json["clientId"] == str(client.id)

@@ -199,6 +199,16 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    updateReminderSettings: build.mutation<
+      UpdateReminderSettingsApiResponse,
+      UpdateReminderSettingsApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/reminders/settings`,
+        method: 'PUT',
+        body: queryArg.reminderSettings,
+      }),
+    }),
     agentListProfessionals: build.query<
       AgentListProfessionalsApiResponse,
       AgentListProfessionalsApiArg
@@ -257,6 +267,23 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/api/v1/bookings/${queryArg.bookingId}/cancel`,
         method: 'POST',
         body: queryArg.cancelInput,
+      }),
+    }),
+    getBookingNotice: build.query<
+      GetBookingNoticeApiResponse,
+      GetBookingNoticeApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/bookings/${queryArg.bookingId}/notice`,
+      }),
+    }),
+    sendBookingNotice: build.mutation<
+      SendBookingNoticeApiResponse,
+      SendBookingNoticeApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/bookings/${queryArg.bookingId}/notice`,
+        method: 'POST',
       }),
     }),
     markBookingNoShow: build.mutation<
@@ -618,6 +645,11 @@ export type AgentGetAvailabilityApiArg = {
   durationMinutes: number;
   excludedBookingId?: string | null;
 };
+export type UpdateReminderSettingsApiResponse =
+  /** status 200 Successful response */ Business;
+export type UpdateReminderSettingsApiArg = {
+  reminderSettings: ReminderSettings;
+};
 export type AgentListProfessionalsApiResponse =
   /** status 200 Successful response */ ProfessionalList;
 export type AgentListProfessionalsApiArg = void;
@@ -663,6 +695,16 @@ export type CancelBookingApiResponse =
 export type CancelBookingApiArg = {
   bookingId: string;
   cancelInput: CancelInput;
+};
+export type GetBookingNoticeApiResponse =
+  /** status 200 Successful response */ BookingNotice;
+export type GetBookingNoticeApiArg = {
+  bookingId: string;
+};
+export type SendBookingNoticeApiResponse =
+  /** status 200 Successful response */ BookingNotice;
+export type SendBookingNoticeApiArg = {
+  bookingId: string;
 };
 export type MarkBookingNoShowApiResponse =
   /** status 200 Successful response */ BookingDetail;
@@ -1238,6 +1280,9 @@ export type BookingList = {
   items: Booking[];
   nextCursor: string | null;
 };
+export type ReminderSettings = {
+  enabled: boolean;
+};
 export type ChannelId = {
   channel: Channel;
   externalId: string;
@@ -1271,6 +1316,20 @@ export type ClientMerge = {
 };
 export type CancelInput = {
   reason?: string | null;
+};
+export type NoticeMethod = 'message' | 'template';
+export type NoticeUnavailableReason =
+  | 'no_conversation'
+  | 'reply_window_closed'
+  | 'no_approved_template'
+  | 'channel_disconnected';
+export type BookingNotice = {
+  method: NoticeMethod | null;
+  channel: Channel | null;
+  conversationId: string | null;
+  text: string | null;
+  sentAt: string | null;
+  unavailableReason: NoticeUnavailableReason | null;
 };
 export type ConversationDetail = {
   id: string;
@@ -1539,6 +1598,7 @@ export const {
   useAskAnalystMutation,
   useListUpcomingBookingsQuery,
   useAgentGetAvailabilityQuery,
+  useUpdateReminderSettingsMutation,
   useAgentListProfessionalsQuery,
   usePauseAgentMutation,
   useResumeAgentMutation,
@@ -1549,6 +1609,8 @@ export const {
   useDeleteTimeBlockMutation,
   useMarkBookingAttendedMutation,
   useCancelBookingMutation,
+  useGetBookingNoticeQuery,
+  useSendBookingNoticeMutation,
   useMarkBookingNoShowMutation,
   useUpdateSavedReplyMutation,
   useDeleteSavedReplyMutation,
