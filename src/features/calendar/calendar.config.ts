@@ -5,7 +5,7 @@ export const GRID_LAYOUT = {
   dayHourHeight: 88,
   weekHourHeight: 60,
   /** Gives a 15-minute booking two lines of text. */
-  expandedHourHeight: 124,
+  expandedHourHeight: 140,
   minProfessionalColumnWidth: 88,
   minWeekColumnWidth: 44,
   /** From this width a block shows the full name and the status label. */

@@ -26,7 +26,7 @@ interface AvatarProps {
 /** The same `name` has the same tint on every screen. */
 function getAvatarTint({avatarTints}: Theme, name: string): ToneColors {
   const checksum = [...name].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+    (sum, character, index) => sum + (index + 1) * character.charCodeAt(0),
     0,
   );
   return avatarTints[checksum % avatarTints.length];

@@ -5,7 +5,8 @@ import {ShimmerBlock} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
 
-const BLOCK_HEIGHTS = [88, 44, 66, 110, 44, 88];
+const ROW_HEIGHT = 100;
+const HEIGHT_FACTORS = [2, 1, 1.5, 2.5, 1, 2, 1.5, 1, 2.5];
 
 interface CalendarSkeletonProps {
   columnCount: number;
@@ -23,8 +24,10 @@ export function CalendarSkeleton({columnCount}: CalendarSkeletonProps) {
       style={[StyleSheet.absoluteFill, styles.skeleton]}>
       {Array.from({length: columnCount}, (_, columnIndex) => (
         <View key={columnIndex} style={styles.column}>
-          {BLOCK_HEIGHTS.slice(columnIndex % 3).map((height, blockIndex) => (
-            <ShimmerBlock key={blockIndex} height={height} />
+          {HEIGHT_FACTORS.slice(columnIndex % 3).map((factor, blockIndex) => (
+            <View key={blockIndex} style={styles.row}>
+              <ShimmerBlock height={(factor * ROW_HEIGHT) / columnCount} />
+            </View>
           ))}
         </View>
       ))}
@@ -35,10 +38,16 @@ export function CalendarSkeleton({columnCount}: CalendarSkeletonProps) {
 const useStyles = createStylesHook(({colors}) => ({
   skeleton: {
     flexDirection: 'row',
-    gap: SPACING_SCALE.xs,
     overflow: 'hidden',
-    padding: SPACING_SCALE.lg,
+    paddingHorizontal: SPACING_SCALE.sm,
     backgroundColor: colors.card,
   },
-  column: {flex: 1, gap: SPACING_SCALE.xl},
+  column: {flex: 1},
+  row: {
+    height: ROW_HEIGHT,
+    paddingHorizontal: SPACING_SCALE.xxs,
+    paddingTop: SPACING_SCALE.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
 }));

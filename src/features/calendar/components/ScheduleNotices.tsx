@@ -4,13 +4,12 @@ import {View} from 'react-native';
 
 import {
   BottomSheet,
-  Card,
-  Chip,
+  FeedbackPressable,
   FLOATING_BUTTON_CLEARANCE,
-  IconTile,
+  MaterialIcon,
   ThemedText,
 } from '@shared/components';
-import {CONTROL_SIZES, ELEVATIONS, SPACING_SCALE} from '@shared/constants';
+import {CONTROL_SIZES, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
 
 import {useCalendarActions} from '../hooks/useCalendarActions';
@@ -22,7 +21,7 @@ interface ScheduleNoticesProps {
   schedule: Schedule;
 }
 
-/** The empty state and the cancelled bookings. They float, so that every slot stays bookable. */
+/** The empty state and the cancelled bookings, in bars under the calendar so that they hide no slot. */
 export function ScheduleNotices({
   schedule: {entries, cancelledBookings},
 }: ScheduleNoticesProps) {
@@ -37,22 +36,27 @@ export function ScheduleNotices({
   };
 
   return (
-    <View style={styles.notices}>
-      {cancelledBookings.length > 0 && (
-        <Chip
-          icon="cancel"
-          label={t('cancelled.count', {count: cancelledBookings.length})}
-          style={ELEVATIONS.raised}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      )}
+    <>
       {!entries.some(isBookingEntry) && (
-        <Card isPadded={false} style={styles.emptyNotice}>
-          <IconTile icon="calendar-plus" tone="info" />
-          <ThemedText variant="label" style={styles.emptyText}>
+        <View style={[styles.bar, styles.emptyBar]}>
+          <MaterialIcon name="calendar-plus" size={20} tone="info" />
+          <ThemedText variant="label" tone="info" style={styles.text}>
             {t('empty')}
           </ThemedText>
-        </Card>
+        </View>
+      )}
+      {cancelledBookings.length > 0 && (
+        <FeedbackPressable
+          style={styles.bar}
+          onPress={() => setIsSheetOpen(true)}>
+          <MaterialIcon name="cancel" size={18} color="textSecondary" />
+          <ThemedText variant="label" color="textSecondary" style={styles.text}>
+            {t('cancelled.count', {count: cancelledBookings.length})}
+          </ThemedText>
+          <ThemedText variant="small" weight="semibold" color="link">
+            {t('cancelled.show')}
+          </ThemedText>
+        </FeedbackPressable>
       )}
       <BottomSheet
         isVisible={isSheetOpen}
@@ -63,32 +67,22 @@ export function ScheduleNotices({
           onPress={handleBookingPress}
         />
       </BottomSheet>
-    </View>
+    </>
   );
 }
 
-const useStyles = createStylesHook(({colors}) => ({
-  notices: {
-    position: 'absolute',
-    left: SPACING_SCALE.lg,
-    right: FLOATING_BUTTON_CLEARANCE,
-    bottom: SPACING_SCALE.lg,
-    minHeight: CONTROL_SIZES.floatingButton,
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-    gap: SPACING_SCALE.sm,
-    pointerEvents: 'box-none',
-  },
-  emptyNotice: {
-    maxWidth: '100%',
+const useStyles = createStylesHook(({colors, tones}) => ({
+  bar: {
+    minHeight: CONTROL_SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING_SCALE.sm,
-    padding: 9,
-    borderWidth: 1,
+    paddingLeft: SPACING_SCALE.lg,
+    paddingRight: FLOATING_BUTTON_CLEARANCE,
+    paddingVertical: SPACING_SCALE.xs,
+    borderTopWidth: 1,
     borderColor: colors.border,
-    pointerEvents: 'none',
-    ...ELEVATIONS.raised,
   },
-  emptyText: {flexShrink: 1},
+  emptyBar: {backgroundColor: tones.info.background},
+  text: {flexShrink: 1},
 }));

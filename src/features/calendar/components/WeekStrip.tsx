@@ -21,7 +21,7 @@ interface WeekStripProps {
   onDateChange: (date: string) => void;
 }
 
-/** In Day, a press selects the day. In Week the days head the columns, and a press starts a booking. */
+/** Pressing a day starts a booking. In Day, the first press selects it. */
 export function WeekStrip({
   layout,
   selectedDate,
@@ -48,23 +48,24 @@ export function WeekStrip({
         onDateChange(shiftPeriod('week', selectedDate, offset))
       }>
       <View style={[styles.dates, styles[layout]]}>
-        {getLoadedDates('week', selectedDate).map(date => (
-          <FeedbackPressable
-            key={date}
-            aria-label={
-              isDayLayout
-                ? formatDate(date, 'long')
-                : t('bookDay', {date: formatDate(date)})
-            }
-            aria-selected={isDayLayout && date === selectedDate}
-            style={styles.date}
-            onPress={() =>
-              isDayLayout ? onDateChange(date) : startBooking({date})
-            }>
-            <WeekdayLabel date={date} />
-            <DayNumber date={date} emphasis={getEmphasis(date)} />
-          </FeedbackPressable>
-        ))}
+        {getLoadedDates('week', selectedDate).map(date => {
+          const isSelected = isDayLayout && date === selectedDate;
+          const startsBooking = isSelected || !isDayLayout;
+          return (
+            <FeedbackPressable
+              key={date}
+              aria-label={formatDate(date, 'long')}
+              aria-selected={isSelected}
+              accessibilityHint={startsBooking ? t('newBooking') : undefined}
+              style={styles.date}
+              onPress={() =>
+                startsBooking ? startBooking({date}) : onDateChange(date)
+              }>
+              <WeekdayLabel date={date} />
+              <DayNumber date={date} emphasis={getEmphasis(date)} />
+            </FeedbackPressable>
+          );
+        })}
       </View>
     </SwipeArea>
   );
