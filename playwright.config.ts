@@ -1,7 +1,7 @@
 import {defineConfig} from '@playwright/test';
-import {createBaseConfig} from './e2e/support/createBaseConfig';
+import {BASE_CONFIG} from './e2e/support/baseConfig';
 
-export default defineConfig(createBaseConfig({seedDemoData: false}), {
+export default defineConfig(BASE_CONFIG, {
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
 });

@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {createBaseConfig} from '../support/createBaseConfig';
+import {BASE_CONFIG} from '../support/baseConfig';
 import type {PhoneOptions} from '../support/fixtures';
 
 const SMALL_PHONE = {
@@ -7,18 +7,15 @@ const SMALL_PHONE = {
   safeAreaInsets: {top: 20, bottom: 0},
 };
 
-export default defineConfig<PhoneOptions>(
-  createBaseConfig({seedDemoData: true}),
-  {
-    testMatch: '**/*.scenes.ts',
-    projects: [
-      {name: 'light'},
-      {name: 'dark', use: {colorScheme: 'dark'}},
-      {name: 'small-es', use: {...SMALL_PHONE, locale: 'es'}},
-      {
-        name: 'small-pt-dark',
-        use: {...SMALL_PHONE, locale: 'pt-BR', colorScheme: 'dark'},
-      },
-    ],
-  },
-);
+export default defineConfig<PhoneOptions>(BASE_CONFIG, {
+  testMatch: '**/*.scenes.ts',
+  projects: [
+    {name: 'light'},
+    {name: 'dark', use: {colorScheme: 'dark'}},
+    {name: 'small-es', use: {...SMALL_PHONE, locale: 'es'}},
+    {
+      name: 'small-pt-dark',
+      use: {...SMALL_PHONE, locale: 'pt-BR', colorScheme: 'dark'},
+    },
+  ],
+});
