@@ -108,10 +108,14 @@ def get_node(node_id: str) -> JsonObject:
 
 @root_blueprint.get("/cdn/<file_id>")
 def download_file(file_id: str) -> Response:
-    file = get_fake().files.get(file_id) or abort(404)
+    file = get_hosted_file(file_id)
     if file.requires_token:
         validate_access_token()
     return build_file_response(file)
+
+
+def get_hosted_file(file_id: str) -> HostedFile:
+    return get_fake().files.get(file_id) or abort(404)
 
 
 def build_file_response(file: HostedFile) -> Response:

@@ -54,7 +54,10 @@ def build_messenger_content(message: ChannelMessage) -> JsonObject:
 def build_client_message_webhook(message: ChannelMessage, client_name: str) -> JsonObject:
     thread = message.thread
     if thread.channel is not Channel.WHATSAPP:
-        return build_messenger_webhook(thread, {"message": build_messenger_content(message)})
+        return build_messenger_webhook(
+            thread,
+            {"timestamp": get_timestamp_ms(message), "message": build_messenger_content(message)},
+        )
 
     content: JsonObject = {"body": message.text}
     if message.file is not None:
@@ -100,7 +103,7 @@ def build_status_webhook(
     return build_whatsapp_webhook(message.thread.account_id, {"statuses": [item]})
 
 
-def get_watermark(message: ChannelMessage) -> int:
+def get_timestamp_ms(message: ChannelMessage) -> int:
     return int(message.sent_at.timestamp() * 1000)
 
 
@@ -112,7 +115,7 @@ def build_delivery_webhooks(message: ChannelMessage) -> list[JsonObject]:
         case Channel.INSTAGRAM:
             return [build_echo_webhook(message)]
         case Channel.MESSENGER:
-            delivery: JsonObject = {"mids": [message.id], "watermark": get_watermark(message)}
+            delivery: JsonObject = {"mids": [message.id], "watermark": get_timestamp_ms(message)}
             receipt = build_messenger_webhook(message.thread, {"delivery": delivery})
             return [build_echo_webhook(message), receipt]
 
@@ -125,7 +128,9 @@ def build_read_webhook(message: ChannelMessage) -> JsonObject:
         case Channel.INSTAGRAM:
             return build_messenger_webhook(thread, {"read": {"mid": message.id}})
         case Channel.MESSENGER:
-            return build_messenger_webhook(thread, {"read": {"watermark": get_watermark(message)}})
+            return build_messenger_webhook(
+                thread, {"read": {"watermark": get_timestamp_ms(message)}}
+            )
 
 
 def build_webhook_headers(app_secret: str, body: bytes) -> dict[str, str]:

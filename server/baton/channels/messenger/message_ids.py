@@ -26,6 +26,7 @@ def normalize_message_id(message_id: str) -> str:
         content = decode_message_id(message_id)
     except ValueError:
         return message_id
-    if content.startswith((RESPONSE_PREFIX, WEBHOOK_PREFIX)):
-        return encode_message_id(content.replace(RESPONSE_PREFIX, WEBHOOK_PREFIX, 1))
+    for prefix in (RESPONSE_PREFIX, WEBHOOK_PREFIX):
+        if content.startswith(prefix):
+            return encode_message_id(WEBHOOK_PREFIX + content.removeprefix(prefix))
     return message_id

@@ -23,8 +23,9 @@ def convert_audio(source: Path, output_directory: Path) -> ConvertedFile:
         input_stream = find_audio_stream(container)
         if input_stream is None:
             raise UnsupportedMediaError("file has no audio stream")
-        stream = output.add_stream("aac", SAMPLE_RATE, {"aac_coder": "fast"}, layout="mono")
-        stream.bit_rate = BIT_RATE
+        stream = output.add_stream(
+            "aac", SAMPLE_RATE, {"aac_coder": "fast"}, layout="mono", bit_rate=BIT_RATE
+        )
         resampler = av.AudioResampler("fltp", "mono", SAMPLE_RATE)
         for input_frame in container.decode(input_stream):
             # Recorders leave gaps and overlaps in timestamps, so the samples are counted instead.

@@ -91,8 +91,7 @@ def transcode_streams(
     video.set_display_rotation(rotation)
     audio = None
     if containers.find_audio_stream(container):
-        audio = output.add_stream("aac", AUDIO_SAMPLE_RATE, layout="mono")
-        audio.bit_rate = AUDIO_BIT_RATE
+        audio = output.add_stream("aac", AUDIO_SAMPLE_RATE, layout="mono", bit_rate=AUDIO_BIT_RATE)
 
     for frame in container.decode(*get_input_streams(container)):
         if isinstance(frame, av.VideoFrame):
@@ -118,10 +117,16 @@ def add_h264_stream(
         "maxrate": bit_rate,
         "bufsize": bit_rate,
     }
-    stream = output.add_stream("h264", source.average_rate, options, time_base=VIDEO_TIME_BASE)
-    scale = min(1, MAX_SIDE_PIXELS / max(source.width, source.height))
+    size = (source.codec_context.width, source.codec_context.height)
+    scale = min(1, MAX_SIDE_PIXELS / max(size))
     # 4:2:0 subsampling needs even dimensions.
-    stream.width = max(2, round(source.width * scale) // 2 * 2)
-    stream.height = max(2, round(source.height * scale) // 2 * 2)
-    stream.pix_fmt = "yuv420p"
-    return stream
+    width, height = (max(2, round(side * scale) // 2 * 2) for side in size)
+    return output.add_stream(
+        "h264",
+        source.average_rate,
+        options,
+        width=width,
+        height=height,
+        pix_fmt="yuv420p",
+        time_base=VIDEO_TIME_BASE,
+    )

@@ -1,0 +1,78 @@
+from datetime import timedelta
+
+import pytest
+
+from baton.channels.models import Channel
+from baton.media.processing import ATTEMPT_TIMEOUT, start_attempt
+from dev.graph_api.webhooks import build_status_webhook
+from tests.support import media_files
+
+
+@pytest.mark.parametrize("channel", Channel)
+def test_recording_reaches_the_channel_as_aac_in_mp4(
+    send_staff_file, fake_graph_api, task_queue, channel
+):
+    send_staff_file(media_files.create_audio(6, "webm"), channel)
+
+    task_queue.run_due_tasks()
+
+    [sent_message] = fake_graph_api.get_sent_messages()
+    assert sent_message.file.mime_type == "audio/mp4"
+    assert media_files.get_codec_names(sent_message.file.content) == ["aac"]
+
+
+@pytest.mark.parametrize("channel", Channel)
+@pytest.mark.parametrize(
+    ("create_file", "expected_type"),
+    [
+        (lambda: media_files.create_image(image_format="WEBP"), "image/jpeg"),
+        (lambda: media_files.create_video("mov"), "video/mp4"),
+    ],
+)
+def test_photo_and_video_reach_the_channel_converted(
+    send_staff_file, fake_graph_api, task_queue, channel, create_file, expected_type
+):
+    send_staff_file(create_file(), channel)
+
+    task_queue.run_due_tasks()
+
+    assert fake_graph_api.get_sent_messages()[0].file.mime_type == expected_type
+
+
+def test_caption_is_sent_with_a_whatsapp_photo(send_staff_file, fake_graph_api, task_queue):
+    send_staff_file(media_files.create_image(), text="Our entrance")
+
+    task_queue.run_due_tasks()
+
+    assert [message.text for message in fake_graph_api.get_sent_messages()] == ["Our entrance"]
+
+
+def test_failure_receipt_fails_an_accepted_video(
+    send_staff_file, fake_graph_api, task_queue, webhooks
+):
+    message = send_staff_file(media_files.create_video())
+    task_queue.run_due_tasks()
+
+    webhooks.send(build_status_webhook(fake_graph_api.get_sent_messages()[0], "failed", 131053))
+
+    assert (message.delivery_state, message.failure_reason) == ("failed", "media_rejected")
+
+
+def test_corrupt_upload_fails_its_message(send_staff_file, task_queue):
+    message = send_staff_file(media_files.create_image((800, 600))[:1000])
+
+    task_queue.run_due_tasks()
+
+    assert (message.failure_reason, message.media.failure_reason) == ("media_rejected", "corrupt")
+
+
+def test_conversion_restarts_after_its_worker_is_lost(send_staff_file, task_queue, clock):
+    message = send_staff_file(media_files.create_image())
+    start_attempt(message.media_id)
+    task_queue.queued_tasks.clear()
+
+    clock.shift(ATTEMPT_TIMEOUT + timedelta(minutes=1))
+    task_queue.run_task("media.requeue_stale_media")
+    task_queue.run_due_tasks()
+
+    assert message.delivery_state == "sent"
