@@ -11,6 +11,7 @@ from baton.gateways import Gateways
 from baton.gateways.agent import HttpAgentGateway
 from baton.gateways.graph_api import HttpGraphApi
 from dev.agent.routes import blueprint as agent_blueprint
+from dev.client_simulator.routes import blueprint as client_simulator_blueprint
 from dev.file_storage import LocalFileStorage
 from dev.graph_api.app import API_VERSION, create_graph_api_app
 from dev.graph_api.state import FakeGraphApi
@@ -48,6 +49,7 @@ def create_development_app() -> APIFlask:
     app = create_app(settings, gateways)
     app.register_blueprint(dev_blueprint)
     app.register_blueprint(agent_blueprint)
+    app.register_blueprint(client_simulator_blueprint)
     mount_fake_graph_api(app, settings)
     CORS(app, origins=[PREVIEW_ORIGIN_PATTERN], max_age=600)
     return app
