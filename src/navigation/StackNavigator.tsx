@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {AnalystScreen} from '@features/analyst';
 import {SignInScreen} from '@features/auth';
 import {ConversationScreen} from '@features/conversations';
 import {SavedRepliesScreen} from '@features/savedReplies';
@@ -22,6 +23,7 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
+          <Stack.Screen name="Analyst" component={AnalystScreen} />
         </Stack.Group>
       ) : (
         <Stack.Group>

@@ -4,7 +4,9 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {CalendarScreen} from '@features/calendar';
 import {ConversationListScreen, useWaitingCount} from '@features/conversations';
+import {ResultsScreen} from '@features/results';
 import {TodayScreen} from '@features/today';
+import {useCurrentUser} from '@shared/hooks';
 import type {TabRouteParams} from '@shared/types';
 import {WaveTabBar} from './WaveTabBar';
 
@@ -16,6 +18,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function TabNavigator() {
   const waitingCount = useWaitingCount();
+  const isOwner = useCurrentUser().role === 'owner';
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
@@ -26,6 +29,7 @@ export function TabNavigator() {
         options={{tabBarBadge: waitingCount}}
       />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
+      {isOwner && <Tab.Screen name="Results" component={ResultsScreen} />}
     </Tab.Navigator>
   );
 }

@@ -45,3 +45,4 @@ export * from './TextField';
 export * from './ThemedText';
 export * from './TimeField';
 export * from './ToastProvider';
+export * from './useLayoutWidth';

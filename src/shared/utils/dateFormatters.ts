@@ -1,4 +1,9 @@
-import {differenceInCalendarDays, format, parseISO} from 'date-fns';
+import {
+  differenceInCalendarDays,
+  format,
+  isSameMonth,
+  parseISO,
+} from 'date-fns';
 import {formatInTimeZone} from 'date-fns-tz';
 import {minutesInDay, minutesInHour} from 'date-fns/constants';
 import {enUS} from 'date-fns/locale/en-US';
@@ -58,6 +63,21 @@ export function createDateFormatters({
       {locale: DATE_LOCALES[language]},
     );
     return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+
+  /** "2 – 8 Jan" or "28 Dec 2026 – 3 Jan 2027", from two `yyyy-MM-dd` dates. */
+  function formatDateRange(
+    firstDate: string,
+    lastDate: string,
+    style: 'short' | 'full' = 'short',
+  ): string {
+    if (firstDate === lastDate) {
+      return formatDate(lastDate, style);
+    }
+    const start = isSameMonth(parseISO(firstDate), parseISO(lastDate))
+      ? parseISO(firstDate).getDate()
+      : formatDate(firstDate, style);
+    return `${start} – ${formatDate(lastDate, style)}`;
   }
 
   /** "Mon 11 Jan, 09:30" */
@@ -127,6 +147,7 @@ export function createDateFormatters({
     getLocalDate,
     formatZonedTime,
     formatDate,
+    formatDateRange,
     formatDateTime,
     formatRelativeDay,
     formatRelativeDateTime,

@@ -1,0 +1,16 @@
+import {StyleSheet, type ViewProps} from 'react-native';
+import {Card} from '@shared/components';
+import {RADII} from '@shared/constants';
+
+export function AnswerFrame(viewProps: Omit<ViewProps, 'style'>) {
+  return <Card {...viewProps} style={styles.frame} />;
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '90%',
+    gap: 10,
+    borderRadius: RADII.bubble,
+    borderBottomLeftRadius: RADII.bubbleCorner,
+  },
+});

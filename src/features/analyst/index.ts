@@ -1,0 +1,1 @@
+export {AnalystScreen} from './screens/AnalystScreen';
