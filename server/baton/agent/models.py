@@ -28,7 +28,7 @@ class AgentEvent(BusinessEntity):
     """An event for the business's agent. Its payload is built at each delivery attempt."""
 
     __tablename__ = "agent_events"
-    __table_args__ = (Index(None, "state", "next_attempt_at"),)
+    __table_args__ = (Index(None, "state", "next_attempt_at"), Index(None, "created_at"))
 
     kind: Mapped[AgentEventKind]
     conversation_id: Mapped[UUID] = mapped_column(

@@ -60,8 +60,8 @@ def requeue_stale_events() -> None:
 def delete_expired_events() -> None:
     db.session.execute(
         delete(AgentEvent).where(
-            AgentEvent.state.in_([AgentEventState.DELIVERED, AgentEventState.FAILED]),
-            AgentEvent.next_attempt_at <= get_current_time() - EVENT_RETENTION,
+            AgentEvent.state != AgentEventState.PENDING,
+            AgentEvent.created_at <= get_current_time() - EVENT_RETENTION,
         )
     )
 

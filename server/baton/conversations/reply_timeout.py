@@ -16,7 +16,7 @@ def start_reply_timeout(conversation: Conversation) -> None:
 def restart_reply_timeout(conversation: Conversation) -> None:
     """Give a new handler the full timeout."""
     # The agent's "someone will be with you" does not answer a client who waits for a person.
-    if conversation.needs_attention:
+    if conversation.needs_attention or conversation.is_missed:
         start_reply_timeout(conversation)
     conversation.reply_timeout_started_at = get_current_time()
 

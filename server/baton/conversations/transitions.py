@@ -27,9 +27,9 @@ def assign_to_human(conversation: Conversation, user: User | None) -> None:
         create_agent_event(conversation, AgentEventKind.CONVERSATION_TAKEN_OVER)
     conversation.handler = ConversationHandler.HUMAN
     conversation.assigned_user = user
-    conversation.is_missed = False
     reopen_conversation(conversation)
     restart_reply_timeout(conversation)
+    conversation.is_missed = False
     stop_waiting(conversation)
     fail_queued_agent_replies(conversation)
     record_event(conversation, ConversationEvent(kind=ConversationEventKind.TAKEN_OVER, user=user))

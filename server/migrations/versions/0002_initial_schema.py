@@ -1109,6 +1109,9 @@ def upgrade() -> None:
         op.f("ix_agent_events_conversation_id"), "agent_events", ["conversation_id"], unique=False
     )
     op.create_index(
+        op.f("ix_agent_events_created_at"), "agent_events", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_agent_events_message_id"), "agent_events", ["message_id"], unique=False
     )
     op.create_index(
@@ -1122,6 +1125,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_agent_events_state_next_attempt_at"), table_name="agent_events")
     op.drop_index(op.f("ix_agent_events_message_id"), table_name="agent_events")
+    op.drop_index(op.f("ix_agent_events_created_at"), table_name="agent_events")
     op.drop_index(op.f("ix_agent_events_conversation_id"), table_name="agent_events")
     op.drop_table("agent_events")
     op.drop_index(

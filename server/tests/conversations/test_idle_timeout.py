@@ -47,6 +47,16 @@ def test_opening_conversation_clears_missed(driver):
     assert driver.post_as_staff("read").json["isMissed"] is False
 
 
+def test_take_over_of_missed_conversation_starts_staff_timeout(driver):
+    driver.escalate_conversation()
+    driver.advance_time(IDLE_TIMEOUT)
+
+    driver.post_as_staff("take-over")
+    driver.advance_time(timedelta(minutes=5))
+
+    assert driver.get_conversation()["status"] == "waiting"
+
+
 def test_take_over_of_closed_conversation_restarts_idle_timeout(driver):
     driver.advance_time(IDLE_TIMEOUT)
 

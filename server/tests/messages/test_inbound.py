@@ -1,20 +1,17 @@
 from datetime import timedelta
 from functools import partial
 
-from baton.core.clock import get_current_time
 from tests.support.api_client import get_event_payloads
 from tests.support.clock import NOW
 from tests.support.concurrency import run_concurrently
-from tests.support.conversation_driver import build_whatsapp_text
 from tests.support.graph_api import post_webhook
+from tests.support.webhooks import build_whatsapp_message
 
 
-def receive_echo(driver, sent_at=None):
-    echo = build_whatsapp_text("From my phone", (sent_at or get_current_time()).timestamp())
-    echo.update({"from": "551130000000", "to": driver.conversation.client_identity.external_id})
-    driver.process_webhook(
-        driver.build_whatsapp_webhook("smb_message_echoes", message_echoes=[echo])
-    )
+def receive_echo(driver, sent_at=NOW):
+    timestamp = str(int(sent_at.timestamp()))
+    echo = build_whatsapp_message(sender="551130000000", to=driver.external_id, timestamp=timestamp)
+    driver.webhooks.send_whatsapp("smb_message_echoes", message_echoes=[echo])
 
 
 def test_client_message_is_published(driver, staff_socket):
@@ -107,15 +104,9 @@ def test_future_timestamp_is_clamped_to_current_time(driver):
 def test_reaction_needs_no_answer(driver, task_queue, fake_graph_api):
     driver.send_agent_text()
     task_queue.run_due_tasks()
-    reaction = {
-        "id": "wamid.reaction",
-        "from": driver.conversation.client_identity.external_id,
-        "timestamp": str(int(NOW.timestamp())),
-        "type": "reaction",
-        "reaction": {"message_id": fake_graph_api.get_sent_messages()[0].id, "emoji": "👍"},
-    }
+    reaction = {"message_id": fake_graph_api.get_sent_messages()[0].id, "emoji": "👍"}
 
-    driver.process_webhook(driver.build_whatsapp_webhook(messages=[reaction]))
+    driver.webhooks.send_whatsapp_message("reaction", reaction, sender=driver.external_id)
     driver.advance_time(timedelta(minutes=10))
 
     assert driver.get_last_message()["reaction"] == "👍"

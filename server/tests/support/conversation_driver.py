@@ -7,7 +7,7 @@ from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.media.models import Media, MediaKind, MediaState
 from tests.support.api_client import create_user_client
-from tests.support.graph_api import post_webhook
+from tests.support.webhooks import WebhookClient, build_whatsapp_message
 
 
 class ConversationDriver:
@@ -19,6 +19,8 @@ class ConversationDriver:
         self.agent_client = agent_client
         self.task_queue = task_queue
         self.clock = clock
+        self.external_id = conversation.client_identity.external_id
+        self.webhooks = WebhookClient(conversation.business, task_queue)
 
     @property
     def staff_client(self):
@@ -56,21 +58,17 @@ class ConversationDriver:
         return self.post_as_agent("escalate", reason="Asks about a refund", summary="Charged twice")
 
     def receive_client_text(self, text="Oi", *, sent_at=None):
-        self.process_webhook(self.build_text_webhook(text, sent_at=sent_at))
+        self.webhooks.send(self.build_text_webhook(text, sent_at=sent_at))
 
     def receive_whatsapp_status(self, channel_message_id, status, **fields):
         receipt = {
             "id": channel_message_id,
             "status": status,
             "timestamp": str(int(get_current_time().timestamp())),
-            "recipient_id": self.conversation.client_identity.external_id,
+            "recipient_id": self.external_id,
             **fields,
         }
-        self.process_webhook(self.build_whatsapp_webhook(statuses=[receipt]))
-
-    def process_webhook(self, webhook):
-        assert post_webhook(webhook).status_code == 200
-        self.task_queue.run_due_tasks()
+        self.webhooks.send(self.webhooks.build_whatsapp(statuses=[receipt]))
 
     def advance_time(self, duration):
         """Shift the clock, then apply the timeouts as the scheduler would."""
@@ -79,40 +77,18 @@ class ConversationDriver:
         self.task_queue.run_task("conversations.close_idle_conversations")
 
     def build_text_webhook(self, text, *, sent_at=None):
-        sender_id = self.conversation.client_identity.external_id
         timestamp = (sent_at or get_current_time()).timestamp()
         if self.conversation.channel == Channel.WHATSAPP:
-            message = {**build_whatsapp_text(text, timestamp), "from": sender_id}
-            return self.build_whatsapp_webhook(messages=[message])
-
-        account_id = self.conversation.channel_link.account_id
-        event = {
-            "sender": {"id": sender_id},
-            "recipient": {"id": account_id},
-            "timestamp": int(timestamp * 1000),
-            "message": {"mid": str(uuid4()), "text": text},
-        }
-        object_name = "page" if self.conversation.channel == Channel.MESSENGER else "instagram"
-        return {"object": object_name, "entry": [{"id": account_id, "messaging": [event]}]}
-
-    def build_whatsapp_webhook(self, field="messages", **items):
-        value = {
-            "metadata": {"phone_number_id": self.conversation.channel_link.account_id},
-            **items,
-        }
-        return {
-            "object": "whatsapp_business_account",
-            "entry": [{"id": "1", "changes": [{"field": field, "value": value}]}],
-        }
-
-
-def build_whatsapp_text(text, timestamp):
-    return {
-        "id": f"wamid.{uuid4()}",
-        "timestamp": str(int(timestamp)),
-        "type": "text",
-        "text": {"body": text},
-    }
+            message = build_whatsapp_message(
+                "text", {"body": text}, sender=self.external_id, timestamp=str(int(timestamp))
+            )
+            return self.webhooks.build_whatsapp(messages=[message])
+        return self.webhooks.build_messenger(
+            self.conversation.channel,
+            self.external_id,
+            timestamp=int(timestamp * 1000),
+            message={"mid": str(uuid4()), "text": text},
+        )
 
 
 def create_media(business, kind=MediaKind.IMAGE, state=MediaState.PROCESSING):
