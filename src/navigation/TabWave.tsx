@@ -3,7 +3,7 @@ import {Animated, StyleSheet} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {MOTION} from '@shared/constants';
 import {useReducedMotion, useTheme} from '@shared/theme';
-import {TAB_BAR_LAYOUT} from './tabBar.config';
+import {MAX_WAVE_WIDTH, TAB_BAR_LAYOUT} from './tabBar.config';
 
 interface TabWaveProps {
   tabIndex: number;
@@ -12,20 +12,20 @@ interface TabWaveProps {
 }
 
 /**
- * Returns a bell centered on x = 0. It is one tab wide beside the labels and
- * widens only below them, so it covers no neighboring label.
+ * Returns a bell centered on x = 0. It is at most one tab wide beside the labels
+ * and widens only below them, so it covers no neighboring label.
  */
 function buildWavePath(tabWidth: number, height: number): string {
-  const waistX = tabWidth * 0.51;
+  const waistX = Math.min(tabWidth, MAX_WAVE_WIDTH) / 2;
   const waistY = (TAB_BAR_LAYOUT.labelTop + TAB_BAR_LAYOUT.labelBottom) / 2;
   const skirtHeight = height - waistY;
   const baseX = Math.min(waistX + skirtHeight, tabWidth);
-  const skirtX = waistX + skirtHeight * 0.14;
+  const skirtX = waistX + skirtHeight * 0.15;
   const skirtY = waistY + skirtHeight * 0.65;
   const footX = waistX + skirtHeight * 0.4;
-  const shoulderX = waistX - waistY * 0.13;
+  const shoulderX = waistX - waistY * 0.14;
   const shoulderY = waistY * 0.4;
-  const crownX = tabWidth * 0.31;
+  const crownX = waistX * 0.58;
 
   return [
     `M ${-baseX} ${height}`,

@@ -8,3 +8,5 @@ export const TAB_BAR_LAYOUT = {
 
 /** Tabs narrower than this use a smaller label. */
 export const COMPACT_TAB_WIDTH = 92;
+
+export const MAX_WAVE_WIDTH = 96;

@@ -56,6 +56,19 @@ describe('at launch', () => {
     expect(screen.getByText('Sign in to Baton')).toBeOnTheScreen();
   });
 
+  it('shows Sign in when the tokens cannot be read', async () => {
+    const app = await renderApp({api: createInboxApi()});
+    await screen.findByText('Waiting for team');
+    await advanceTime(100);
+    jest
+      .spyOn(app.dependencies.tokenStore, 'getTokens')
+      .mockRejectedValueOnce(new Error('Decryption failed'));
+
+    await app.restartApp();
+
+    expect(screen.getByText('Sign in to Baton')).toBeOnTheScreen();
+  });
+
   it('discards tokens left by a previous installation', async () => {
     const {dependencies, restartApp} = await renderApp({isSignedIn: false});
     await dependencies.tokenStore.saveTokens(TOKENS);

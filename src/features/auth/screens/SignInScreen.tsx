@@ -1,15 +1,27 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {BatonLogo, ScreenContainer, ThemedText} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {SignInForm} from '../components/SignInForm';
 
 export function SignInScreen() {
   const {t} = useTranslation('auth');
+  const scrollView = useRef<ScrollView>(null);
+  const formTop = useRef(0);
+
+  // On a small phone, the keyboard would otherwise cover the Sign in button.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollTo({y: formTop.current - SPACING_SCALE.md}),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <ScreenContainer background="card">
       <ScrollView
+        ref={scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
         <View style={styles.topSpacer} />
@@ -20,7 +32,12 @@ export function SignInScreen() {
           </ThemedText>
           <ThemedText color="textSecondary">{t('signIn.subtitle')}</ThemedText>
         </View>
-        <SignInForm />
+        <View
+          onLayout={event => {
+            formTop.current = event.nativeEvent.layout.y;
+          }}>
+          <SignInForm />
+        </View>
         <View style={styles.footer}>
           <ThemedText variant="small" color="textSecondary" align="center">
             {t('signIn.footer')}

@@ -78,7 +78,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
       // The app can stop before the cache is rewritten, and the iOS keychain outlives an uninstall.
       dispatch(util.resetApiState());
       await tokenStore.clearTokens();
-    } else if (!(await tokenStore.getTokens())) {
+      return;
+    }
+    // Android cannot decrypt the tokens after its keystore key is invalidated.
+    const tokens = await tokenStore.getTokens().catch(() => null);
+    if (!tokens) {
       await dispatch(endSession('expired'));
     }
   };

@@ -42,7 +42,7 @@ export function ActivityTile({
       <View style={styles.figure}>
         <IconTile icon={icon} tone={tone} />
         <ThemedText
-          variant="figure"
+          variant={count < 100 ? 'figure' : 'title'}
           maxFontSizeMultiplier={FIXED_CONTAINER_MAX_FONT_SCALE}>
           {count}
         </ThemedText>

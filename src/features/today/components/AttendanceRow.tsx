@@ -71,6 +71,7 @@ export function AttendanceRow({booking, onPin}: AttendanceRowProps) {
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING_SCALE.sm,
@@ -80,5 +81,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING_SCALE.md,
     paddingHorizontal: SPACING_SCALE.lg,
   },
-  markButton: {flex: 1},
+  markButton: {flexGrow: 1},
 });
