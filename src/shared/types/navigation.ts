@@ -8,7 +8,8 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 export type TabRouteParams = {
   Today: undefined;
   Conversations: undefined;
-  Calendar: {date: string} | undefined;
+  Calendar:
+    {date: string; startTime?: string; professionalId?: string} | undefined;
   Results: undefined;
 };
 

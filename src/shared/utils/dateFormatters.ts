@@ -4,7 +4,7 @@ import {
   isSameMonth,
   parseISO,
 } from 'date-fns';
-import {formatInTimeZone} from 'date-fns-tz';
+import {formatInTimeZone, getTimezoneOffset} from 'date-fns-tz';
 import {minutesInDay, minutesInHour} from 'date-fns/constants';
 import {enUS} from 'date-fns/locale/en-US';
 import {es} from 'date-fns/locale/es';
@@ -34,6 +34,19 @@ export function getZonedDate(value: DateInput, timezone: string): string {
     : formatInTimeZone(value, timezone, 'yyyy-MM-dd');
 }
 
+/**
+ * Returns the `HH:mm` time of `instant` in `timezone`. It applies the UTC offset itself,
+ * because `formatInTimeZone` shifts a time that daylight saving skips on the device.
+ */
+export function getZonedTime(instant: DateInput, timezone: string): string {
+  const offsetMs = getTimezoneOffset(
+    formatInTimeZone(instant, timezone, 'xxx'),
+  );
+  return new Date(new Date(instant).getTime() + offsetMs)
+    .toISOString()
+    .slice(11, 16);
+}
+
 export function createDateFormatters({
   timezone,
   language,
@@ -52,7 +65,7 @@ export function createDateFormatters({
 
   /** "09:30" */
   function formatZonedTime(instant: DateInput): string {
-    return formatInTimeZone(instant, timezone, 'HH:mm');
+    return getZonedTime(instant, timezone);
   }
 
   /** "Mon 11 Jan". `dateFormats` in common.json lists the styles. */

@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Professional} from '@core/api/generatedApi';
@@ -8,6 +7,8 @@ import {
   ConfirmationDialog,
   InlineNotice,
   PillButton,
+  RequestNotice,
+  useNestedConfirmation,
   useToast,
 } from '@shared/components';
 import {useIsOffline} from '@shared/hooks';
@@ -17,14 +18,12 @@ import {useTimeBlockForm} from '../hooks/useTimeBlockForm';
 import {getConflictingBookings} from '../services/timeBlockForm';
 import type {TimeBlockPrefill} from '../services/timeBlockForm';
 import {BookingRows} from './BookingRows';
-import {RequestNotice} from './RequestNotice';
 import {TimeBlockFields} from './TimeBlockFields';
 
 interface BlockTimeSheetProps {
   prefill: TimeBlockPrefill;
   professionals: Professional[];
-  /** Receives the first date of the new block. */
-  onSaved: (date: string) => void;
+  onSaved: (start: TimeBlockPrefill) => void;
   onClose: () => void;
 }
 
@@ -40,17 +39,17 @@ export function BlockTimeSheet({
   const {openBooking} = useCalendarActions();
   // While a conflicting booking is open, the sheet is hidden and keeps its values.
   const isScreenFocused = useIsFocused();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const form = useTimeBlockForm(prefill, date => {
+  const {requestConfirmation, dialogProps} = useNestedConfirmation(onClose);
+  const form = useTimeBlockForm(prefill, start => {
     showToast(t('blockTime.saved'));
-    onSaved(date);
+    onSaved(start);
     onClose();
   });
   const conflictingBookings = getConflictingBookings(form.saveError);
 
   const handleClose = () => {
     if (form.noteRef.current.trim()) {
-      setIsConfirmingDiscard(true);
+      requestConfirmation();
     } else {
       onClose();
     }
@@ -112,14 +111,12 @@ export function BlockTimeSheet({
       onClose={handleClose}>
       <TimeBlockFields form={form} professionals={professionals} />
       <ConfirmationDialog
-        isVisible={isConfirmingDiscard}
+        {...dialogProps}
         isDestructive
         title={t('blockTime.discard.title')}
         message={t('blockTime.discard.message')}
         confirmLabel={t('blockTime.discard.confirm')}
         cancelLabel={t('blockTime.discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {EmptyPlaceholder} from '@shared/components';
 
 import type {CalendarLayout} from '../hooks/useCalendarLayout';
+import type {ScrollRequest} from '../hooks/useCalendarSelection';
 import type {Schedule} from '../hooks/useSchedule';
 import type {PeriodOffset} from '../services/periods';
 import {CalendarSkeleton} from './CalendarSkeleton';
@@ -18,6 +19,7 @@ const DAY_SKELETON_COLUMN_COUNT = 3;
 interface CalendarBodyProps {
   layout: CalendarLayout;
   schedule: Schedule;
+  scrollRequest: ScrollRequest;
   selectedDate: string;
   today: string;
   onSwipe: (offset: PeriodOffset) => void;
@@ -26,6 +28,7 @@ interface CalendarBodyProps {
 export function CalendarBody({
   layout,
   schedule,
+  scrollRequest,
   selectedDate,
   today,
   onSwipe,
@@ -44,9 +47,15 @@ export function CalendarBody({
     }
     switch (layout) {
       case 'day':
-        return <TimeGrid view="day" schedule={schedule} onSwipe={onSwipe} />;
       case 'weekGrid':
-        return <TimeGrid view="week" schedule={schedule} onSwipe={onSwipe} />;
+        return (
+          <TimeGrid
+            view={layout === 'day' ? 'day' : 'week'}
+            schedule={schedule}
+            scrollRequest={scrollRequest}
+            onSwipe={onSwipe}
+          />
+        );
       case 'weekList':
         return (
           <SwipeArea

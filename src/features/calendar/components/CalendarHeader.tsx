@@ -11,7 +11,8 @@ import {
 import {SPACING_SCALE} from '@shared/constants';
 
 import type {CalendarLayout} from '../hooks/useCalendarLayout';
-import type {CalendarSelection, Schedule} from '../hooks/useSchedule';
+import type {CalendarSelection} from '../hooks/useCalendarSelection';
+import type {Schedule} from '../hooks/useSchedule';
 import {CALENDAR_VIEWS} from '../services/periods';
 import {PeriodNavigator} from './PeriodNavigator';
 import {ProfessionalPicker} from './ProfessionalPicker';

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -12,7 +11,9 @@ import {
   FieldFrame,
   ListRow,
   PillButton,
+  RequestNotice,
   ThemedText,
+  useNestedConfirmation,
   useToast,
 } from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
@@ -20,7 +21,6 @@ import {useAppDispatch, useIsOffline} from '@shared/hooks';
 
 import {useTimeBlockPeriod} from '../hooks/useTimeBlockPeriod';
 import {removeCachedTimeBlock} from '../services/calendarCache';
-import {RequestNotice} from './RequestNotice';
 
 interface TimeBlockDetailSheetProps {
   timeBlock: TimeBlock;
@@ -39,13 +39,11 @@ export function TimeBlockDetailSheet({
   const isOffline = useIsOffline();
   const period = useTimeBlockPeriod(timeBlock);
   const [deleteTimeBlock, {error, isLoading}] = useDeleteTimeBlockMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const professional = professionals.find(
     ({id}) => id === timeBlock.professionalId,
   );
 
   const handleConfirm = async () => {
-    setIsConfirming(false);
     const result = await deleteTimeBlock({timeBlockId: timeBlock.id});
     // `not_found` means that another user, or a request whose response was lost, deleted it.
     if (!result.error || getErrorCode(result.error) === 'not_found') {
@@ -54,6 +52,8 @@ export function TimeBlockDetailSheet({
       onClose();
     }
   };
+  const {requestConfirmation, dialogProps} =
+    useNestedConfirmation(handleConfirm);
 
   return (
     <BottomSheet
@@ -71,7 +71,7 @@ export function TimeBlockDetailSheet({
             label={t('timeBlock.delete')}
             disabled={isOffline}
             isLoading={isLoading}
-            onPress={() => setIsConfirming(true)}
+            onPress={requestConfirmation}
           />
         </>
       }
@@ -89,13 +89,11 @@ export function TimeBlockDetailSheet({
         </FieldFrame>
       ) : null}
       <ConfirmationDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         isDestructive
         title={t('timeBlock.confirmation.title')}
         message={t('timeBlock.confirmation.message')}
         confirmLabel={t('timeBlock.confirmation.confirm')}
-        onConfirm={handleConfirm}
-        onCancel={() => setIsConfirming(false)}
       />
     </BottomSheet>
   );

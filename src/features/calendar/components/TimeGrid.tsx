@@ -4,6 +4,7 @@ import {Animated, ScrollView, StyleSheet, View} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
 
 import {GRID_LAYOUT} from '../calendar.config';
+import type {ScrollRequest} from '../hooks/useCalendarSelection';
 import {useGridScroll} from '../hooks/useGridScroll';
 import {useGridSize} from '../hooks/useGridSize';
 import type {Schedule} from '../hooks/useSchedule';
@@ -22,10 +23,16 @@ interface TimeGridProps {
   /** Day has a column per professional. Week has a column per day, for one professional. */
   view: 'day' | 'week';
   schedule: Schedule;
+  scrollRequest: ScrollRequest;
   onSwipe: (offset: PeriodOffset) => void;
 }
 
-export function TimeGrid({view, schedule, onSwipe}: TimeGridProps) {
+export function TimeGrid({
+  view,
+  schedule,
+  scrollRequest,
+  onSwipe,
+}: TimeGridProps) {
   const {dates, professionals, entries} = schedule;
   const columns = useMemo(
     () =>
@@ -45,7 +52,7 @@ export function TimeGrid({view, schedule, onSwipe}: TimeGridProps) {
     minColumnWidth,
   );
   const hourHeight = Math.round(getHourHeight(view, columns) * scale);
-  const scrollProps = useGridScroll(columns, hourHeight);
+  const scrollProps = useGridScroll(columns, hourHeight, scrollRequest);
   const [scrollX] = useState(() => new Animated.Value(0));
 
   const grid = (
@@ -85,7 +92,11 @@ export function TimeGrid({view, schedule, onSwipe}: TimeGridProps) {
         <View style={styles.row}>
           <HourGutter hourHeight={hourHeight} />
           {isScrollable ? (
-            <ColumnScroller columnWidth={columnWidth} scrollX={scrollX}>
+            <ColumnScroller
+              columns={columns}
+              scrollRequest={scrollRequest}
+              columnWidth={columnWidth}
+              scrollX={scrollX}>
               {grid}
             </ColumnScroller>
           ) : (

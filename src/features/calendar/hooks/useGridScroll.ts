@@ -1,60 +1,84 @@
 import {minutesInHour} from 'date-fns/constants';
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {useWindowDimensions} from 'react-native';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 
 import {useBusiness} from '@shared/hooks';
 
 import type {Column} from '../services/columnLayout';
-import {convertMinutesToPoints, getActiveSpan} from '../services/gridMetrics';
-import {getWallClockTime} from '../services/wallClock';
+import {
+  convertMinutesToPoints,
+  convertPointsToMinutes,
+  getActiveSpan,
+} from '../services/gridMetrics';
+import {getWallClockTime, parseMinuteOfDay} from '../services/wallClock';
+import type {ScrollRequest} from './useCalendarSelection';
 
-/** Today opens one whole hour before the current hour, and another day at its first working hour. */
-function getInitialTopMinute(columns: Column[], timezone: string): number {
-  const now = getWallClockTime(new Date(), timezone);
-  if (columns.some(column => column.date === now.date)) {
-    return (
-      Math.max(Math.floor(now.minute / minutesInHour) - 1, 0) * minutesInHour
-    );
-  }
-  return getActiveSpan(columns).startMinute;
-}
+/** The largest share of the window's height between the top of the grid and the time that it scrolls to. */
+const MAX_LEAD_FRACTION = 0.2;
 
 /** Returns the props of the grid's vertical ScrollView. The time at its top survives a change of `hourHeight`. */
-export function useGridScroll(columns: Column[], hourHeight: number) {
+export function useGridScroll(
+  columns: Column[],
+  hourHeight: number,
+  scrollRequest: ScrollRequest,
+) {
   const {timezone} = useBusiness();
+  const {height: windowHeight} = useWindowDimensions();
   const ref = useRef<ScrollView>(null);
-  const topMinute = useRef<number | null>(null);
+  const topMinute = useRef(0);
 
-  const scrollToMinute = (minute: number) => {
-    topMinute.current = minute;
+  const restoreTopMinute = () =>
     ref.current?.scrollTo({
-      y: convertMinutesToPoints(minute, hourHeight),
+      y: convertMinutesToPoints(topMinute.current, hourHeight),
       animated: false,
     });
-  };
 
-  // The position carries over to another date, unless it would show only hours off.
+  /** Prefers the start of the hour before `minute`. */
+  const getTopMinuteAbove = (minute: number) =>
+    Math.max(
+      minute - (minute % minutesInHour) - minutesInHour,
+      minute -
+        convertPointsToMinutes(windowHeight * MAX_LEAD_FRACTION, hourHeight),
+      0,
+    );
+
+  const scrollToTime = useEffectEvent(({startTime}: ScrollRequest) => {
+    const now = getWallClockTime(new Date(), timezone);
+    if (startTime) {
+      topMinute.current = getTopMinuteAbove(parseMinuteOfDay(startTime));
+    } else if (columns.some(column => column.date === now.date)) {
+      topMinute.current = getTopMinuteAbove(now.minute);
+    } else {
+      topMinute.current = getActiveSpan(columns).startMinute;
+    }
+    restoreTopMinute();
+  });
+
+  // The position carries over to another date, unless it would show mostly hours off.
   const handleDateChange = useEffectEvent(() => {
     const {startMinute, endMinute} = getActiveSpan(columns);
-    const minute = topMinute.current;
-    if (
-      minute !== null &&
-      (minute < startMinute - minutesInHour ||
-        minute >= endMinute - minutesInHour)
-    ) {
-      scrollToMinute(getInitialTopMinute(columns, timezone));
+    const visibleMinute = topMinute.current + minutesInHour;
+    if (visibleMinute < startMinute || visibleMinute >= endMinute) {
+      scrollToTime({});
     }
   });
+
   const firstDate = columns[0].date;
   useEffect(() => handleDateChange(), [firstDate]);
-
-  const onContentSizeChange = () =>
-    scrollToMinute(topMinute.current ?? getInitialTopMinute(columns, timezone));
+  useEffect(() => scrollToTime(scrollRequest), [scrollRequest]);
 
   const onScroll: ScrollViewProps['onScroll'] = ({nativeEvent}) => {
-    topMinute.current =
-      (nativeEvent.contentOffset.y / hourHeight) * minutesInHour;
+    topMinute.current = convertPointsToMinutes(
+      nativeEvent.contentOffset.y,
+      hourHeight,
+    );
   };
 
-  return {ref, scrollEventThrottle: 50, onContentSizeChange, onScroll};
+  return {
+    ref,
+    scrollEventThrottle: 50,
+    onContentSizeChange: restoreTopMinute,
+    onScroll,
+  };
 }

@@ -16,14 +16,7 @@ import {
 } from '../services/entries';
 import type {CalendarEntry} from '../services/entries';
 import {getLoadedDates} from '../services/periods';
-import type {CalendarView} from '../services/periods';
-
-export interface CalendarSelection {
-  view: CalendarView;
-  date: string;
-  /** Null selects all professionals. */
-  professionalId: string | null;
-}
+import type {CalendarSelection} from './useCalendarSelection';
 
 /** The content of a CalendarSelection. */
 export interface Schedule {

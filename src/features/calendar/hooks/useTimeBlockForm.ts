@@ -16,7 +16,7 @@ import type {
 
 export function useTimeBlockForm(
   prefill: TimeBlockPrefill,
-  onSaved: (date: string) => void,
+  onSaved: (start: TimeBlockPrefill) => void,
 ) {
   const dispatch = useAppDispatch();
   const [
@@ -44,7 +44,7 @@ export function useTimeBlockForm(
     });
     if (timeBlock) {
       dispatch(cacheTimeBlock(timeBlock));
-      onSaved(values.date);
+      onSaved(values);
     }
   };
 

@@ -1,5 +1,5 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {TimeBlock} from '@core/api/generatedApi';
@@ -7,9 +7,9 @@ import {
   ErrorPlaceholder,
   FloatingActionButton,
   ScreenContainer,
+  ScreenScrollView,
 } from '@shared/components';
 import {useBusiness, useErrorMessage, useNow} from '@shared/hooks';
-import type {TabScreenProps} from '@shared/types';
 
 import {BlockTimeSheet} from '../components/BlockTimeSheet';
 import {CalendarBody} from '../components/CalendarBody';
@@ -19,8 +19,8 @@ import {TimeBlockDetailSheet} from '../components/TimeBlockDetailSheet';
 import {CalendarActionsContext} from '../hooks/useCalendarActions';
 import type {CalendarActions} from '../hooks/useCalendarActions';
 import {useCalendarLayout} from '../hooks/useCalendarLayout';
+import {useCalendarSelection} from '../hooks/useCalendarSelection';
 import {useSchedule} from '../hooks/useSchedule';
-import type {CalendarSelection} from '../hooks/useSchedule';
 import {shiftPeriod} from '../services/periods';
 import {getDefaultStart} from '../services/timeBlockForm';
 import type {TimeBlockPrefill} from '../services/timeBlockForm';
@@ -29,38 +29,20 @@ import {getWallClockTime} from '../services/wallClock';
 export function CalendarScreen() {
   const {t} = useTranslation('calendar');
   const navigation = useNavigation();
-  const {params} = useRoute<TabScreenProps<'Calendar'>['route']>();
   const getErrorMessage = useErrorMessage();
   const now = getWallClockTime(useNow(), useBusiness().timezone);
   const today = now.date;
 
-  const [selection, setSelection] = useState<CalendarSelection>({
-    view: 'day',
-    date: params?.date ?? today,
-    professionalId: null,
-  });
+  const {selection, scrollRequest, changeSelection, showTime} =
+    useCalendarSelection(today);
   const [timeBlockPrefill, setTimeBlockPrefill] =
     useState<TimeBlockPrefill | null>(null);
   const [openedTimeBlock, setOpenedTimeBlock] = useState<TimeBlock | null>(
     null,
   );
-  // A new key remounts the body, which scrolls it to the current time.
-  const [bodyKey, setBodyKey] = useState(0);
   const {view, date, professionalId} = selection;
   const {schedule, error, refetch} = useSchedule(selection);
   const layout = useCalendarLayout(view, schedule.professionals.length);
-
-  const changeSelection = useCallback(
-    (changes: Partial<CalendarSelection>) =>
-      setSelection(current => ({...current, ...changes})),
-    [],
-  );
-
-  useEffect(() => {
-    if (params) {
-      changeSelection({date: params.date});
-    }
-  }, [changeSelection, params]);
 
   const actions = useMemo(
     (): CalendarActions => ({
@@ -77,11 +59,6 @@ export function CalendarScreen() {
     }),
     [changeSelection, navigation, professionalId],
   );
-
-  const handleTodayPress = () => {
-    changeSelection({date: today});
-    setBodyKey(bodyKey + 1);
-  };
 
   const handleBlockTimePress = () =>
     setTimeBlockPrefill({
@@ -101,21 +78,23 @@ export function CalendarScreen() {
             schedule={schedule}
             today={today}
             onSelectionChange={changeSelection}
-            onTodayPress={handleTodayPress}
+            onTodayPress={() => showTime()}
             onBlockTimePress={handleBlockTimePress}
           />
         }>
         {error && !schedule.isLoaded ? (
-          <ErrorPlaceholder
-            title={t('loadError')}
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-          />
+          <ScreenScrollView>
+            <ErrorPlaceholder
+              title={t('loadError')}
+              message={getErrorMessage(error)}
+              onRetry={refetch}
+            />
+          </ScreenScrollView>
         ) : (
           <CalendarBody
-            key={bodyKey}
             layout={layout}
             schedule={schedule}
+            scrollRequest={scrollRequest}
             selectedDate={date}
             today={today}
             onSwipe={offset =>
@@ -139,7 +118,7 @@ export function CalendarScreen() {
         <BlockTimeSheet
           prefill={timeBlockPrefill}
           professionals={schedule.activeProfessionals}
-          onSaved={savedDate => changeSelection({date: savedDate})}
+          onSaved={showTime}
           onClose={() => setTimeBlockPrefill(null)}
         />
       )}

@@ -45,6 +45,13 @@ export function convertMinutesToPoints(
   return (minutes * hourHeight) / minutesInHour;
 }
 
+export function convertPointsToMinutes(
+  points: number,
+  hourHeight: number,
+): number {
+  return (points * minutesInHour) / hourHeight;
+}
+
 export function getSpanFrame(
   {startMinute, endMinute}: MinuteSpan,
   hourHeight: number,

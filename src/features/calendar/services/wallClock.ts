@@ -1,8 +1,10 @@
 /** The grid is drawn in the business's wall-clock time, as minutes since midnight. */
 
 import {differenceInMinutes, subMinutes} from 'date-fns';
-import {formatInTimeZone, fromZonedTime} from 'date-fns-tz';
+import {fromZonedTime} from 'date-fns-tz';
 import {minutesInDay, minutesInHour} from 'date-fns/constants';
+
+import {getZonedDate, getZonedTime} from '@shared/utils/dateFormatters';
 
 import {addLocalDays} from './periods';
 
@@ -48,12 +50,10 @@ export function getWallClockTime(
   instant: Date | string,
   timezone: string,
 ): WallClockTime {
-  const [date, time] = formatInTimeZone(
-    instant,
-    timezone,
-    'yyyy-MM-dd HH:mm',
-  ).split(' ');
-  return {date, minute: parseMinuteOfDay(time)};
+  return {
+    date: getZonedDate(instant, timezone),
+    minute: parseMinuteOfDay(getZonedTime(instant, timezone)),
+  };
 }
 
 /** Like `getWallClockTime`, but midnight is minute 1440 of the day that it ends. */

@@ -1,5 +1,6 @@
-import {InlineNotice} from '@shared/components';
 import {useErrorMessage, useIsOffline} from '@shared/hooks';
+
+import {InlineNotice} from './InlineNotice';
 
 interface RequestNoticeProps {
   error: unknown;
