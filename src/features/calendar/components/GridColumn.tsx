@@ -48,13 +48,14 @@ export const GridColumn = memo(function GridColumnContent({
 
   const renderEntry = (position: PositionedEntry) => {
     const {entry, laneIndex, laneCount, freeMinutesAfter} = position;
-    const {top, height} = getSpanFrame(position, hourHeight);
+    const frame = getSpanFrame(position, hourHeight);
+    const height = frame.height - BLOCK_INSET;
     const laneWidth = width / laneCount;
     const style = [
       styles.entry,
       {
-        top: top + BLOCK_INSET,
-        height: height - BLOCK_INSET,
+        top: frame.top + BLOCK_INSET,
+        height,
         left: laneIndex * laneWidth + BLOCK_INSET,
         width: laneWidth - 2 * BLOCK_INSET,
       },
