@@ -6,6 +6,7 @@ from pathlib import Path
 import jwt
 from apiflask import APIFlask
 from flask_jwt_extended import JWTManager
+from flask_mail import Mail
 from flask_migrate import Migrate
 
 from baton import registry
@@ -35,6 +36,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
         RATELIMIT_STORAGE_URI=settings.redis_url,
     )
     JWTManager(app)
+    Mail(app)
     rate_limiter.init_app(app)
     configure_database(app, settings)
     configure_tasks(app, settings)

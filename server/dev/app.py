@@ -16,6 +16,8 @@ from dev.file_storage import LocalFileStorage
 from dev.graph_api.app import API_VERSION, create_graph_api_app
 from dev.graph_api.state import FakeGraphApi
 from dev.graph_api.webhooks import HttpWebhookSender
+from dev.mailbox.gateway import FakeMailGateway
+from dev.mailbox.routes import blueprint as mailbox_blueprint
 from dev.routes import blueprint as dev_blueprint
 from dev.settings import ACTIVE_PROFILE, DATA_DIRECTORY, build_development_settings
 
@@ -45,11 +47,13 @@ def create_development_app() -> APIFlask:
             f"{settings.public_url}{GRAPH_API_PATH}/{API_VERSION}", [settings.public_url]
         ),
         file_storage=LocalFileStorage(DATA_DIRECTORY / f"{ACTIVE_PROFILE}-media"),
+        mail=FakeMailGateway(settings.redis_url),
     )
     app = create_app(settings, gateways)
     app.register_blueprint(dev_blueprint)
     app.register_blueprint(agent_blueprint)
     app.register_blueprint(client_simulator_blueprint)
+    app.register_blueprint(mailbox_blueprint)
     mount_fake_graph_api(app, settings)
     CORS(app, origins=[PREVIEW_ORIGIN_PATTERN], max_age=600)
     return app

@@ -45,6 +45,7 @@ def prepare_database(settings: Settings, *, reset: bool) -> None:
 def print_instructions(settings: Settings) -> None:
     click.echo(f"App preview        http://127.0.0.1:{METRO_PORT}/dev/preview.html")
     click.echo(f"Write as a client  {settings.public_url}/dev/client")
+    click.echo(f"Sent e-mail        {settings.public_url}/dev/mail")
     click.echo(f"API                {settings.public_url}/api/v1")
     for account in ACCOUNTS.values():
         click.echo(f"  {account['email']:24}{account['password']:13}{account['description']}")

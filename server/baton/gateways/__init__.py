@@ -8,6 +8,7 @@ from socketio import Manager
 
 from baton.gateways.agent import AgentGateway
 from baton.gateways.graph_api import GraphApi
+from baton.gateways.mail import MailGateway
 from baton.gateways.storage import FileStorage
 
 
@@ -17,6 +18,7 @@ class Gateways:
     agent: AgentGateway
     graph_api: GraphApi
     file_storage: FileStorage
+    mail: MailGateway
 
 
 def get_gateways() -> Gateways:

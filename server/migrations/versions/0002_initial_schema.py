@@ -32,6 +32,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("agent_api_key_hash", name=op.f("uq_businesses_agent_api_key_hash")),
     )
     op.create_table(
+        "emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "sent", "failed", name="emailstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emails")),
+    )
+    op.create_index(op.f("ix_emails_created_at"), "emails", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_emails_state_next_attempt_at"),
+        "emails",
+        ["state", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "webhook_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1246,4 +1271,7 @@ def downgrade() -> None:
         postgresql_where="contact_id IS NOT NULL",
     )
     op.drop_table("webhook_events")
+    op.drop_index(op.f("ix_emails_state_next_attempt_at"), table_name="emails")
+    op.drop_index(op.f("ix_emails_created_at"), table_name="emails")
+    op.drop_table("emails")
     op.drop_table("businesses")
