@@ -1,0 +1,94 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, type ScrollView} from 'react-native';
+
+import type {ClientSummary, ProfessionalSummary} from '@core/api/generatedApi';
+import {Card, ScreenContainer, ScreenScrollView} from '@shared/components';
+import {SPACING_SCALE} from '@shared/constants';
+import type {StackRouteParams} from '@shared/types';
+
+import {useExitAfterSave} from '../hooks/useExitAfterSave';
+import {useNewBooking} from '../hooks/useNewBooking';
+import {ContactFields} from './ContactFields';
+import {DiscardDialog} from './DiscardDialog';
+import {ServiceField} from './ServiceField';
+import {SlotFields} from './SlotFields';
+import {SlotFooter} from './SlotFooter';
+
+interface NewBookingFormProps {
+  header: ReactNode;
+  prefill: StackRouteParams['NewBooking'];
+  professionals: ProfessionalSummary[];
+  client: ClientSummary | undefined;
+}
+
+export function NewBookingForm({
+  header,
+  prefill,
+  professionals,
+  client,
+}: NewBookingFormProps) {
+  const {t} = useTranslation('bookings');
+  const navigation = useNavigation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const {slotForm, ...form} = useNewBooking({
+    prefill,
+    professionals,
+    client,
+    onInvalidContact: () => scrollViewRef.current?.scrollTo({y: 0}),
+  });
+
+  usePreventRemove(form.hasTypedText && !form.savedBooking, ({data}) =>
+    setBlockedAction(data.action),
+  );
+  useExitAfterSave(form.savedBooking, prefill);
+
+  return (
+    <ScreenContainer
+      header={header}
+      footer={
+        <SlotFooter
+          form={slotForm}
+          professionals={professionals}
+          saveLabel={t('newBooking.save')}
+          onSave={form.saveBooking}
+        />
+      }>
+      <ScreenScrollView ref={scrollViewRef} keyboardDismissMode="on-drag">
+        <Card style={styles.card}>
+          <ContactFields
+            client={client}
+            wasSubmitted={slotForm.wasSubmitted}
+            saveError={slotForm.error}
+            onChange={form.changeContact}
+          />
+        </Card>
+        <Card style={styles.card}>
+          <SlotFields
+            form={slotForm}
+            professionals={professionals}
+            serviceField={
+              <ServiceField service={form.service} onChange={form.changeService} />
+            }
+          />
+        </Card>
+      </ScreenScrollView>
+      <DiscardDialog
+        subject="booking"
+        isVisible={blockedAction !== undefined}
+        onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
+        onKeepEditing={() => setBlockedAction(undefined)}
+      />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING_SCALE.md},
+});

@@ -1,0 +1,88 @@
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {getErrorCode} from '@core/api/apiError';
+import type {ProfessionalSummary} from '@core/api/generatedApi';
+import {
+  ExitConfirmationDialog,
+  PillButton,
+  RequestNotice,
+} from '@shared/components';
+import {useFormatters, useIsOffline} from '@shared/hooks';
+import {getShortName} from '@shared/utils/personNames';
+
+import type {SaveOptions, SlotForm} from '../hooks/useSlotForm';
+import {getAlternativeTimes, getRejectedField} from '../services/slot';
+import {SlotSummary} from './SlotSummary';
+import {SlotTakenNotice} from './SlotTakenNotice';
+
+interface SlotFooterProps {
+  form: SlotForm;
+  professionals: ProfessionalSummary[];
+  saveLabel: string;
+  onSave: (options: SaveOptions) => void;
+}
+
+/** The save button, with the chosen slot or the reason why it cannot be saved. */
+export function SlotFooter({
+  form,
+  professionals,
+  saveLabel,
+  onSave,
+}: SlotFooterProps) {
+  const {t} = useTranslation('bookings');
+  const isOffline = useIsOffline();
+  const {formatDate} = useFormatters();
+  const {slot, error} = form;
+  const professional = professionals.find(({id}) => id === slot.professionalId);
+  const professionalName = getShortName(professional?.name ?? '');
+  const isOutsideHours = getErrorCode(error) === 'outside_working_hours';
+
+  const renderStatus = () => {
+    const alternativeTimes = getAlternativeTimes(error);
+    if (alternativeTimes && !isOffline) {
+      return (
+        <SlotTakenNotice
+          requestedDate={slot.date}
+          freeTimes={alternativeTimes}
+          onSelect={form.changeSlot}
+        />
+      );
+    }
+    const isErrorShownElsewhere = isOutsideHours || getRejectedField(error);
+    if (isOffline || (error && !isErrorShownElsewhere)) {
+      return <RequestNotice error={error} offlineMessage={t('slot.offline')} />;
+    }
+    return <SlotSummary slot={slot} professionalName={professionalName} />;
+  };
+
+  const handleSavePress = () => {
+    Keyboard.dismiss();
+    onSave({allowOutsideHours: false});
+  };
+
+  return (
+    <>
+      {renderStatus()}
+      <PillButton
+        label={saveLabel}
+        disabled={isOffline}
+        isLoading={form.isSaving}
+        onPress={handleSavePress}
+      />
+      <ExitConfirmationDialog
+        isVisible={isOutsideHours}
+        title={t('outsideHours.title')}
+        message={t('outsideHours.message', {
+          professional: professionalName,
+          date: formatDate(slot.date),
+          startTime: slot.startTime,
+        })}
+        confirmLabel={t('outsideHours.confirm')}
+        cancelLabel={t('outsideHours.cancel')}
+        onConfirm={() => onSave({allowOutsideHours: true})}
+        onCancel={form.clearError}
+      />
+    </>
+  );
+}

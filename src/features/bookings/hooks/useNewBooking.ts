@@ -1,0 +1,101 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {useRef, useState} from 'react';
+
+import {
+  useCreateBookingMutation,
+  type ClientSummary,
+  type ProfessionalSummary,
+  type Service,
+} from '@core/api/generatedApi';
+import {parseContact, type Contact} from '@features/clients';
+import {useAppDispatch, useBusiness, useFormatters} from '@shared/hooks';
+import type {StackRouteParams} from '@shared/types';
+
+import {cacheBookingDetail} from '../services/bookingCache';
+import {resolveContact} from '../services/contact';
+import {buildInitialSlot, getRejectedField} from '../services/slot';
+import {useSlotForm, type SaveOptions} from './useSlotForm';
+
+interface NewBookingOptions {
+  prefill: StackRouteParams['NewBooking'];
+  professionals: ProfessionalSummary[];
+  client: ClientSummary | undefined;
+  onInvalidContact: () => void;
+}
+
+export function useNewBooking({
+  prefill,
+  professionals,
+  client,
+  onInvalidContact,
+}: NewBookingOptions) {
+  const dispatch = useAppDispatch();
+  const {country} = useBusiness();
+  const today = useFormatters().getLocalDate();
+  const [createBooking, request] = useCreateBookingMutation();
+  const slotForm = useSlotForm(
+    buildInitialSlot(prefill, professionals, today),
+    request,
+  );
+  const [service, setService] = useState<Service>();
+  // One key for the form's lifetime: saving again after a lost response never adds a second booking.
+  const [idempotencyKey] = useState(() => nanoid());
+  // A ref, so that a keystroke does not re-render the whole form.
+  const typedContact = useRef<Partial<Contact>>({});
+  const [hasTypedText, setHasTypedText] = useState(false);
+
+  const changeContact = (contact: Partial<Contact>) => {
+    typedContact.current = contact;
+    setHasTypedText(Object.values(contact).some(text => text.trim() !== ''));
+    if (getRejectedField(request.error) === 'phone') {
+      slotForm.clearError();
+    }
+  };
+
+  const changeService = (nextService: Service | undefined) => {
+    setService(nextService);
+    if (nextService) {
+      slotForm.changeSlot({durationMinutes: nextService.durationMinutes});
+    }
+  };
+
+  const saveBooking = async ({allowOutsideHours}: SaveOptions) => {
+    const slot = slotForm.validateSlot();
+    const contact = parseContact(
+      resolveContact(typedContact.current, client, country),
+      {country, storedPhone: client?.phone},
+    );
+    if (!contact) {
+      onInvalidContact();
+      return;
+    }
+    if (!slot) {
+      return;
+    }
+    const {data: booking} = await createBooking({
+      bookingInput: {
+        ...slot,
+        idempotencyKey,
+        clientName: contact.name,
+        clientPhone: contact.phone,
+        clientId: prefill.clientId,
+        conversationId: prefill.conversationId,
+        service: service?.name,
+        allowOutsideHours,
+      },
+    });
+    if (booking) {
+      dispatch(cacheBookingDetail(booking));
+    }
+  };
+
+  return {
+    slotForm,
+    service,
+    hasTypedText,
+    savedBooking: request.data,
+    changeContact,
+    changeService,
+    saveBooking,
+  };
+}

@@ -1,0 +1,2 @@
+export {BookingDetailScreen} from './screens/BookingDetailScreen';
+export {NewBookingScreen} from './screens/NewBookingScreen';
