@@ -15,7 +15,10 @@ import {useFormatters, useOpenUrl} from '@shared/hooks';
 
 type BookingClientRowProps = Pick<BookingDetail, 'client' | 'conversation'>;
 
-export function BookingClientRow({client, conversation}: BookingClientRowProps) {
+export function BookingClientRow({
+  client,
+  conversation,
+}: BookingClientRowProps) {
   const {t} = useTranslation('bookings');
   const navigation = useNavigation();
   const {formatPhone} = useFormatters();
@@ -29,7 +32,11 @@ export function BookingClientRow({client, conversation}: BookingClientRowProps) 
         aria-label={t('detail.openClient', {name})}
         style={styles.client}
         onPress={() => navigation.navigate('Client', {clientId: id})}>
-        <Avatar name={name} channel={conversation?.channel} size={CONTROL_SIZES.iconTile} />
+        <Avatar
+          name={name}
+          channel={conversation?.channel}
+          size={CONTROL_SIZES.iconTile}
+        />
         <View style={styles.texts}>
           <ThemedText weight="medium" numberOfLines={3}>
             {name}

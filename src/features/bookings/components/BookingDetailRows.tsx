@@ -34,7 +34,11 @@ export function BookingDetailRows({booking}: BookingDetailRowsProps) {
       {service ? (
         <ListRow icon="tag-outline" title={service} subtitle={duration} />
       ) : (
-        <ListRow icon="timer-outline" title={duration} subtitle={t('slot.duration')} />
+        <ListRow
+          icon="timer-outline"
+          title={duration}
+          subtitle={t('slot.duration')}
+        />
       )}
     </RowGroup>
   );

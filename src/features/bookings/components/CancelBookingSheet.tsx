@@ -18,7 +18,11 @@ import {cacheBookingDetail} from '../services/bookingCache';
 import {DiscardDialog} from './DiscardDialog';
 import type {BookingSheetProps} from './RescheduleSheet';
 
-export function CancelBookingSheet({booking, onChanged, onClose}: BookingSheetProps) {
+export function CancelBookingSheet({
+  booking,
+  onChanged,
+  onClose,
+}: BookingSheetProps) {
   const {t} = useTranslation('bookings');
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -62,7 +66,11 @@ export function CancelBookingSheet({booking, onChanged, onClose}: BookingSheetPr
             isLoading={isLoading}
             onPress={handleConfirm}
           />
-          <PillButton variant="neutral" label={t('cancel.keep')} onPress={handleClose} />
+          <PillButton
+            variant="neutral"
+            label={t('cancel.keep')}
+            onPress={handleClose}
+          />
         </>
       }
       onClose={handleClose}>

@@ -71,4 +71,5 @@ const useStyles = createStylesHook(({tones}) => ({
     borderRadius: RADII.input,
     backgroundColor: tones.info.background,
   },
+  texts: {flex: 1},
 }));

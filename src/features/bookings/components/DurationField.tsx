@@ -16,7 +16,8 @@ export function DurationField({minutes, onChange}: DurationFieldProps) {
   const {t} = useTranslation('bookings');
   const {formatDuration} = useFormatters();
   const [isOtherPressed, setIsOtherPressed] = useState(false);
-  const isCustom = isOtherPressed || !PRESET_DURATIONS_MINUTES.includes(minutes);
+  const isCustom =
+    isOtherPressed || !PRESET_DURATIONS_MINUTES.includes(minutes);
 
   const handlePresetPress = (presetMinutes: number) => {
     setIsOtherPressed(false);

@@ -2,12 +2,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {
-  Chip,
-  FieldFrame,
-  ShimmerBlock,
-  ThemedText,
-} from '@shared/components';
+import {Chip, FieldFrame, ShimmerBlock, ThemedText} from '@shared/components';
 import {CONTROL_SIZES, RADII} from '@shared/constants';
 
 import {useFreeTimes} from '../hooks/useFreeTimes';
@@ -61,7 +56,11 @@ export function FreeTimesField({
             {t(startTimes ? 'slot.noFreeTimes' : 'slot.freeTimesFailed')}
           </ThemedText>
           {!startTimes && (
-            <Chip icon="refresh" label={t('components:retry')} onPress={refetch} />
+            <Chip
+              icon="refresh"
+              label={t('components:retry')}
+              onPress={refetch}
+            />
           )}
         </View>
       );

@@ -74,7 +74,10 @@ export function NewBookingForm({
             form={slotForm}
             professionals={professionals}
             serviceField={
-              <ServiceField service={form.service} onChange={form.changeService} />
+              <ServiceField
+                service={form.service}
+                onChange={form.changeService}
+              />
             }
           />
         </Card>

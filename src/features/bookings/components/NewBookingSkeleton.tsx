@@ -15,7 +15,10 @@ export function NewBookingSkeleton() {
           {Array.from({length: fieldCount}, (_, index) => (
             <View key={index} style={styles.field}>
               <ShimmerBlock width="30%" height={14} />
-              <ShimmerBlock height={CONTROL_SIZES.input} borderRadius={RADII.input} />
+              <ShimmerBlock
+                height={CONTROL_SIZES.input}
+                borderRadius={RADII.input}
+              />
             </View>
           ))}
         </Card>

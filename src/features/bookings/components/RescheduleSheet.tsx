@@ -22,7 +22,11 @@ export interface BookingSheetProps {
   onClose: () => void;
 }
 
-export function RescheduleSheet({booking, onChanged, onClose}: BookingSheetProps) {
+export function RescheduleSheet({
+  booking,
+  onChanged,
+  onClose,
+}: BookingSheetProps) {
   const {t} = useTranslation('bookings');
   const dispatch = useAppDispatch();
   const showToast = useToast();

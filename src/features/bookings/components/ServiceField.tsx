@@ -22,7 +22,9 @@ export function ServiceField({service, onChange}: ServiceFieldProps) {
       options={services.map(({id, name}) => ({value: id, label: name}))}
       value={service?.id ?? null}
       disabled={services.length === 0}
-      onChange={serviceId => onChange(services.find(({id}) => id === serviceId))}
+      onChange={serviceId =>
+        onChange(services.find(({id}) => id === serviceId))
+      }
     />
   );
 }

@@ -38,7 +38,10 @@ export function SlotFields({
       <FieldRow>
         <SelectField
           label={t('slot.professional')}
-          options={professionals.map(({id, name}) => ({value: id, label: name}))}
+          options={professionals.map(({id, name}) => ({
+            value: id,
+            label: name,
+          }))}
           value={slot.professionalId}
           error={professionalError}
           onChange={professionalId =>

@@ -27,7 +27,9 @@ export function useSlotForm(initialSlot: Slot, request: SaveRequest) {
   /** Shows the validation errors, and returns the slot if it is complete. */
   const validateSlot = () => {
     setWasSubmitted(true);
-    return slot.startTime === null ? null : {...slot, startTime: slot.startTime};
+    return slot.startTime === null
+      ? null
+      : {...slot, startTime: slot.startTime};
   };
 
   return {

@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
 
-import {ScreenContainer, ScreenScrollView, StackHeader} from '@shared/components';
+import {
+  ScreenContainer,
+  ScreenScrollView,
+  StackHeader,
+} from '@shared/components';
 import {usePullToRefresh} from '@shared/hooks';
 import type {StackScreenProps} from '@shared/types';
 
@@ -15,7 +19,7 @@ import {CancelBookingSheet} from '../components/CancelBookingSheet';
 import {ClientNoticeCard} from '../components/ClientNoticeCard';
 import {RescheduleSheet} from '../components/RescheduleSheet';
 import {useBookingDetail} from '../hooks/useBookingDetail';
-import {canNotifyClient, getNoticeKey} from '../services/notice';
+import {canNotifyClient} from '../services/notice';
 
 export function BookingDetailScreen({
   route,
@@ -61,7 +65,8 @@ export function BookingDetailScreen({
         <BookingTimeCard booking={booking} />
         {canNotifyClient(booking) && (
           <ClientNoticeCard
-            key={getNoticeKey(booking)}
+            // Each change of the booking has its own message.
+            key={booking.updatedAt}
             booking={booking}
             isExpanded={isNoticeExpanded}
             onExpandedChange={isExpanded =>

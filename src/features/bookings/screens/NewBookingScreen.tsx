@@ -21,7 +21,10 @@ export function NewBookingScreen({route}: StackScreenProps<'NewBooking'>) {
   const {t} = useTranslation(['bookings', 'calendar']);
   const getErrorMessage = useErrorMessage();
   const {clientId} = route.params;
-  const professionalsQuery = useListProfessionalsQuery(undefined, REFETCH_OPTIONS);
+  const professionalsQuery = useListProfessionalsQuery(
+    undefined,
+    REFETCH_OPTIONS,
+  );
   const clientQuery = useGetClientQuery(
     clientId ? {clientId} : skipToken,
     REFETCH_OPTIONS,
@@ -47,7 +50,9 @@ export function NewBookingScreen({route}: StackScreenProps<'NewBooking'>) {
     );
   }
 
-  const professionals = professionalsQuery.data.items.filter(({active}) => active);
+  const professionals = professionalsQuery.data.items.filter(
+    ({active}) => active,
+  );
   if (professionals.length === 0) {
     return (
       <ScreenContainer header={header}>

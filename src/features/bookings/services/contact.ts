@@ -17,5 +17,7 @@ export function resolveContact(
 
 /** Ignores case, accents and surrounding spaces. */
 export function isSameName(name: string, otherName: string): boolean {
-  return name.trim().localeCompare(otherName, 'en', {sensitivity: 'base'}) === 0;
+  return (
+    name.trim().localeCompare(otherName, 'en', {sensitivity: 'base'}) === 0
+  );
 }

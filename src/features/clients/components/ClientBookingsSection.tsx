@@ -2,7 +2,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {ClientRecord} from '@core/api/generatedApi';
-import {ListRow, RowGroup, SectionHeading, TextButton} from '@shared/components';
+import {
+  ListRow,
+  RowGroup,
+  SectionHeading,
+  TextButton,
+} from '@shared/components';
 
 import {COLLAPSED_BOOKING_COUNT} from '../clients.config';
 import {ClientBookingRow} from './ClientBookingRow';

@@ -18,7 +18,10 @@ interface ClientProfileCardProps {
   onAddPhone: () => void;
 }
 
-export function ClientProfileCard({client, onAddPhone}: ClientProfileCardProps) {
+export function ClientProfileCard({
+  client,
+  onAddPhone,
+}: ClientProfileCardProps) {
   const {t} = useTranslation('clients');
   const navigation = useNavigation();
   const {formatPhone} = useFormatters();
@@ -29,7 +32,11 @@ export function ClientProfileCard({client, onAddPhone}: ClientProfileCardProps) 
   return (
     <Card style={styles.card}>
       <Avatar name={name} size={AVATAR_SIZE} />
-      <ThemedText role="heading" variant="header" align="center" style={styles.name}>
+      <ThemedText
+        role="heading"
+        variant="header"
+        align="center"
+        style={styles.name}>
         {name}
       </ThemedText>
       {phone ? (
@@ -64,7 +71,11 @@ export function ClientProfileCard({client, onAddPhone}: ClientProfileCardProps) 
         />
       </View>
       {conversations.length === 0 && (
-        <ThemedText variant="small" color="textSecondary" align="center" style={styles.hint}>
+        <ThemedText
+          variant="small"
+          color="textSecondary"
+          align="center"
+          style={styles.hint}>
           {t('record.noConversation')}
         </ThemedText>
       )}

@@ -26,7 +26,9 @@ interface EditClientSheetProps {
 
 /** Instagram and Messenger give no phone, so their clients can be duplicates of another record. */
 function isMergeCandidate({phone, channelIds}: ClientRecord): boolean {
-  return phone === null || channelIds.some(({channel}) => channel !== 'whatsapp');
+  return (
+    phone === null || channelIds.some(({channel}) => channel !== 'whatsapp')
+  );
 }
 
 export function EditClientSheet({

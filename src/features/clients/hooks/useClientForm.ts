@@ -49,7 +49,8 @@ export function useClientForm(client: ClientRecord, onSaved: () => void) {
     apiError?.code === 'phone_in_use'
       ? (apiError.details.client as ClientSummary)
       : undefined;
-  const isPhoneRejected = Boolean(phoneOwner) || apiError?.code === 'invalid_phone';
+  const isPhoneRejected =
+    Boolean(phoneOwner) || apiError?.code === 'invalid_phone';
   const phoneError = isPhoneRejected
     ? getErrorMessage(request.error)
     : contactErrors.phone;
