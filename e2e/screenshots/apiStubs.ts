@@ -1,0 +1,24 @@
+import type {Page} from '@playwright/test';
+
+/** The latest stub of a `path` answers. A `body` of null leaves the request pending. */
+export async function stubApi(
+  page: Page,
+  path: string,
+  body: object | null,
+  status = 200,
+): Promise<void> {
+  await page.route(
+    url => url.pathname === `/api/v1${path}`,
+    route => body && route.fulfill({status, json: body}),
+  );
+}
+
+export function stubApiError(
+  page: Page,
+  path: string,
+  status: number,
+  code: string,
+  details: object = {},
+): Promise<void> {
+  return stubApi(page, path, {code, message: code, details}, status);
+}
