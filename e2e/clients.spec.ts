@@ -29,10 +29,8 @@ test.describe("the agent's booking", () => {
     await page.getByText('Agent bookings').click();
 
     await page
-      .getByRole('heading', {name: 'Since your last visit'})
-      .locator('xpath=following::button')
-      .filter({hasText: 'Tomorrow, 10:00'})
-      .first()
+      .getByRole('region', {name: 'Since your last visit'})
+      .getByRole('button', {name: 'Tomorrow, 10:00'})
       .click();
 
     await expect(page.getByText('Booked by the agent')).toBeVisible();
