@@ -14,4 +14,5 @@ export {useLanguage} from './useLanguage';
 export {REFETCH_OPTIONS, useLiveQueryOptions} from './useLiveQueryOptions';
 export {useNow} from './useNow';
 export {useOfflineStatus} from './useOfflineStatus';
+export {useOpenUrl} from './useOpenUrl';
 export {usePullToRefresh} from './usePullToRefresh';

@@ -7,7 +7,7 @@ import {
   CONTROL_SIZES,
   SPACING_SCALE,
 } from '@shared/constants';
-import {useOpenUrl} from '../hooks/useOpenUrl';
+import {useOpenUrl} from '@shared/hooks';
 
 interface ClosedWindowNoticeProps {
   conversation: Conversation;

@@ -11,6 +11,7 @@ import type {Conversation} from '@core/api/generatedApi';
 import {
   Divider,
   ErrorPlaceholder,
+  PageLoader,
   ScreenScrollView,
   SkeletonRows,
 } from '@shared/components';
@@ -25,7 +26,6 @@ import type {ConversationListArgs} from '../services/conversationList';
 import {selectDrafts} from '../services/draftsSlice';
 import {ConversationRow} from './ConversationRow';
 import {EmptyConversations} from './EmptyConversations';
-import {PageLoader} from './PageLoader';
 
 export const ConversationResults = memo(function ConversationResults({
   filter,

@@ -1,7 +1,7 @@
 import {StyleSheet, Text} from 'react-native';
 import {ThemedText} from '@shared/components';
 import type {ColorName} from '@shared/constants';
-import {useOpenUrl} from '../hooks/useOpenUrl';
+import {useOpenUrl} from '@shared/hooks';
 import {splitLinks} from '../services/textLinks';
 
 interface MessageTextProps {

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {
   EmptyPlaceholder,
   ErrorPlaceholder,
+  PageLoader,
   ScreenScrollView,
 } from '@shared/components';
 import {useThread} from '../hooks/useThread';
-import {PageLoader} from './PageLoader';
 import {ThreadList} from './ThreadList';
 import {ThreadSkeleton} from './ThreadSkeleton';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {TextButton} from '@shared/components';
 import {CONTROL_SIZES} from '@shared/constants';
 import {useTheme} from '@shared/theme';
+import {TextButton} from './TextButton';
 
 interface PageLoaderProps {
   hasFailed: boolean;
@@ -11,7 +11,7 @@ interface PageLoaderProps {
 
 /** The end of a list that has another page. */
 export function PageLoader({hasFailed, onRetry}: PageLoaderProps) {
-  const {t} = useTranslation('conversations');
+  const {t} = useTranslation('components');
   const {colors} = useTheme();
 
   return hasFailed ? (
