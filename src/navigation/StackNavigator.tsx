@@ -1,6 +1,8 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {AnalystScreen} from '@features/analyst';
 import {SignInScreen} from '@features/auth';
+import {BookingDetailScreen, NewBookingScreen} from '@features/bookings';
+import {ClientScreen, ClientSearchScreen} from '@features/clients';
 import {ConversationScreen} from '@features/conversations';
 import {SavedRepliesScreen} from '@features/savedReplies';
 import type {StackRouteParams} from '@shared/types';
@@ -22,6 +24,14 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="Client" component={ClientScreen} />
+          <Stack.Screen name="ClientSearch" component={ClientSearchScreen} />
+          <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+          <Stack.Screen
+            name="NewBooking"
+            component={NewBookingScreen}
+            options={{presentation: 'fullScreenModal'}}
+          />
           <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
           <Stack.Screen name="Analyst" component={AnalystScreen} />
         </Stack.Group>

@@ -27,7 +27,7 @@ export type StackRouteParams = {
     clientId?: string;
     conversationId?: string;
   };
-  BookingDetail: {bookingId: string};
+  BookingDetail: {bookingId: string; isNoticeExpanded?: boolean};
   Analyst: undefined;
   Settings: undefined;
   SavedReplies: undefined;
