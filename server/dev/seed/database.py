@@ -3,16 +3,23 @@
 from baton.accounts.models import UserRole
 from dev.businesses import create_business, create_professional
 from dev.seed.accounts import seed_user
+from dev.seed.ads import seed_ads
+from dev.seed.clinic import MONDAY_TO_SATURDAY, create_demo_clinic
+from dev.seed.leads import seed_featured_leads, seed_routine_leads
+from dev.seed.schedule import DemoSchedule
 
-MONDAY_TO_SATURDAY = range(1, 7)
+
+def seed_demo_clinic() -> None:
+    clinic = create_demo_clinic()
+    schedule = DemoSchedule(clinic)
+    schedule.create_lunch_blocks()
+    seed_featured_leads(schedule)
+    seed_routine_leads(schedule, seed_ads(clinic))
+    schedule.create_staff_bookings()
 
 
 def seed_database() -> None:
-    clinic = create_business("Aurora Clinic", "America/Sao_Paulo", "BR", "scripted")
-    seed_user("owner", clinic, UserRole.OWNER)
-    seed_user("staff", clinic, UserRole.STAFF)
-    for name in ["Dr. Paula", "Dr. Ivan", "Bia Rocha"]:
-        create_professional(clinic, name, MONDAY_TO_SATURDAY)
+    seed_demo_clinic()
 
     empty_business = create_business("Studio Nova", "America/Sao_Paulo", "BR", "scripted")
     seed_user("emptyBusinessOwner", empty_business, UserRole.OWNER)
