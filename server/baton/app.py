@@ -16,12 +16,14 @@ from baton.core.error_handlers import register_error_handlers
 from baton.core.openapi import configure_openapi
 from baton.core.rate_limits import rate_limiter
 from baton.core.realtime import socket_server
+from baton.core.security_headers import add_security_headers
 from baton.core.settings import Settings
 from baton.core.tasks import create_celery_app
 from baton.core.transactions import finish_request_transaction
 from baton.gateways import Gateways
 
 API_PREFIX = "/api/v1"
+CONNECTION_TIMEOUT_SECONDS = 5
 MAX_JSON_BODY_BYTES = 256 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -34,6 +36,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
         JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={"socket_timeout": CONNECTION_TIMEOUT_SECONDS},
     )
     JWTManager(app)
     Mail(app)
@@ -44,6 +47,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     configure_openapi(app)
     register_error_handlers(app)
     register_blueprints(app)
+    app.after_request(add_security_headers)
     return app
 
 
@@ -55,7 +59,10 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
             "pool_pre_ping": True,
             # Keeps message text and phones out of logged exceptions.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC"},
+            "connect_args": {
+                "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+                "options": "-c timezone=UTC",
+            },
         },
     )
     for module_name in registry.MODEL_MODULES:

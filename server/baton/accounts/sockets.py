@@ -1,5 +1,6 @@
 """Socket.IO handshake: a token on connect, then a subscription to the user's business."""
 
+import structlog
 from flask import request
 from flask_socketio import join_room
 from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
@@ -11,6 +12,8 @@ from baton.core.database import db
 from baton.core.errors import ApiError
 from baton.core.realtime import get_business_room, get_user_room, socket_server
 from baton.core.transactions import commit_transaction
+
+logger = structlog.get_logger(__name__)
 
 
 def get_socket_id() -> str:
@@ -43,7 +46,14 @@ def handle_disconnect(_reason: object = None) -> None:
     commit_transaction()
 
 
+def handle_error(error: Exception) -> bool:
+    """Log `error`, which gevent would print unredacted. Returning False refuses a connection."""
+    logger.error("socket_handler_failed", exc_info=error)
+    return False
+
+
 def register_socket_handlers() -> None:
+    socket_server.on_error_default(handle_error)
     socket_server.on_event("connect", handle_connect)
     socket_server.on_event("subscribe", handle_subscribe)
     socket_server.on_event("disconnect", handle_disconnect)

@@ -33,6 +33,10 @@ class Settings(BaseSettings):
     meta_verify_token: RequiredSecret
     database_pool_size: int = Field(default=10, ge=1)
 
+    @property
+    def uses_https(self) -> bool:
+        return self.public_url.startswith("https://")
+
 
 def get_settings() -> Settings:
     return cast(Settings, current_app.extensions["settings"])

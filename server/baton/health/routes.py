@@ -1,4 +1,10 @@
 from apiflask import APIBlueprint
+from sqlalchemy import select
+from sqlalchemy.exc import SQLAlchemyError
+
+from baton.businesses.models import Business
+from baton.core.database import db
+from baton.core.rate_limits import rate_limiter
 
 blueprint = APIBlueprint("health", __name__, enable_openapi=False)
 
@@ -7,3 +13,19 @@ blueprint = APIBlueprint("health", __name__, enable_openapi=False)
 def get_health() -> dict[str, str]:
     """Report that the web process is running."""
     return {"status": "ok"}
+
+
+@blueprint.get("/health/ready")
+def get_readiness() -> tuple[dict[str, bool], int]:
+    """Report whether the process can use PostgreSQL and Redis."""
+    checks = {"database": check_database(), "redis": rate_limiter.storage.check()}
+    return checks, 200 if all(checks.values()) else 503
+
+
+def check_database() -> bool:
+    try:
+        # Reading a table also detects a database that was never migrated.
+        db.session.execute(select(Business.id).limit(1))
+    except SQLAlchemyError:
+        return False
+    return True

@@ -1,0 +1,57 @@
+"""The production app: the real outside services, at the addresses that the settings give."""
+
+from apiflask import APIFlask
+from pydantic import SecretStr
+from socketio import RedisManager
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from baton.app import create_app
+from baton.gateways import Gateways
+from baton.gateways.agent import HttpAgentGateway
+from baton.gateways.graph_api import HttpGraphApi
+from baton.gateways.mail import SmtpConfig, SmtpMailGateway
+from baton.gateways.storage import S3FileStorage
+from baton.production.logs import configure_logging
+from baton.production.request_logs import register_request_logs
+from baton.production.settings import ProductionSettings, load_production_settings
+
+
+def get_secret_value(secret: SecretStr | None) -> str | None:
+    return None if secret is None else secret.get_secret_value()
+
+
+def build_gateways(settings: ProductionSettings) -> Gateways:
+    return Gateways(
+        socket_manager=RedisManager(settings.redis_url),
+        agent=HttpAgentGateway(),
+        graph_api=HttpGraphApi(settings.graph_api_url, settings.graph_media_origins),
+        file_storage=S3FileStorage(
+            settings.s3_bucket,
+            endpoint_url=settings.s3_endpoint_url,
+            region=settings.s3_region,
+            access_key_id=settings.s3_access_key_id,
+            secret_access_key=get_secret_value(settings.s3_secret_access_key),
+        ),
+        mail=SmtpMailGateway(
+            SmtpConfig(
+                host=settings.smtp_host,
+                port=settings.smtp_port,
+                sender=str(settings.mail_sender),
+                security=settings.smtp_security,
+                username=settings.smtp_username,
+                password=get_secret_value(settings.smtp_password),
+            )
+        ),
+    )
+
+
+def create_production_app() -> APIFlask:
+    settings = load_production_settings()
+    configure_logging(settings.log_level)
+    app = create_app(settings, build_gateways(settings))
+    register_request_logs(app)
+    # Flask documents this assignment as the way to add middleware.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    return app

@@ -1,0 +1,43 @@
+"""Usage: `gunicorn --config python:baton.production.gunicorn_config`."""
+
+from gevent import monkey
+
+# The master imports the settings, and thereby `ssl`, which gevent must patch first.
+monkey.patch_all()
+
+from baton.production.logs import create_json_formatter  # noqa: E402
+from baton.production.settings import load_production_settings  # noqa: E402
+
+# Exits with a readable message before any worker starts.
+settings = load_production_settings()
+
+wsgi_app = "baton.wsgi:app"
+bind = settings.web_bind
+workers = settings.web_concurrency
+worker_class = "gevent"
+# Sockets are distributed unevenly, so one worker must be able to hold most of them.
+worker_connections = 5000
+# Preloaded workers would share one Socket.IO host id and ignore each other's events.
+preload_app = False
+# Longer than the 60 s idle timeout of common load balancers.
+keepalive = 75
+# Sockets never finish by themselves, so every stop takes this long.
+graceful_timeout = 10
+control_socket_disable = True
+
+logconfig_dict = {
+    "formatters": {"json": {"()": create_json_formatter}},
+    "handlers": {
+        "stdout": {
+            "class": "logging.StreamHandler",
+            "formatter": "json",
+            "stream": "ext://sys.stdout",
+        }
+    },
+    "root": {"level": settings.log_level, "handlers": ["stdout"]},
+    "loggers": {
+        "gunicorn.error": {"propagate": True},
+        # The access log has full URLs. The app logs each request without them.
+        "gunicorn.access": {"level": "WARNING", "propagate": False},
+    },
+}
