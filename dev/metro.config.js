@@ -33,7 +33,10 @@ function servePreviewPage(metroMiddleware) {
     if (!request.headers.accept?.includes('text/html')) {
       return metroMiddleware(request, response, next);
     }
-    const page = fs.readFileSync(path.join(__dirname, 'preview.html'), 'utf8');
+    const page = fs.readFileSync(
+      path.join(__dirname, 'preview/page.html'),
+      'utf8',
+    );
     response.setHeader('Content-Type', 'text/html');
     response.end(page.replace('%API_PORT%', API_PORT));
   };

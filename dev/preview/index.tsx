@@ -5,7 +5,7 @@ import {App} from '../../App';
 import {name as appName} from '../../app.json';
 import {createPreviewDependencies} from './createPreviewDependencies';
 
-/** Defined by preview.html. */
+/** Defined by page.html. */
 declare const API_URL: string;
 
 const dependencies = createPreviewDependencies(API_URL);

@@ -43,7 +43,7 @@ def prepare_database(settings: Settings, *, reset: bool) -> None:
 
 
 def print_instructions(settings: Settings) -> None:
-    click.echo(f"App preview        http://127.0.0.1:{METRO_PORT}/dev/preview.html")
+    click.echo(f"App preview        http://127.0.0.1:{METRO_PORT}/today")
     click.echo(f"Write as a client  {settings.public_url}/dev/client")
     click.echo(f"Sent e-mail        {settings.public_url}/dev/mail")
     click.echo(f"API                {settings.public_url}/api/v1")
