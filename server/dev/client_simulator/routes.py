@@ -80,7 +80,7 @@ def render_page(query: PageQuery) -> str:
         "client_simulator.html",
         businesses=db.session.scalars(statement).all(),
         channel_names=CHANNEL_NAMES,
-        preview_url=f"http://127.0.0.1:{METRO_PORT}/dev/preview.html",
+        preview_url=f"http://127.0.0.1:{METRO_PORT}/today",
     )
 
 
