@@ -1,7 +1,8 @@
 import {CHANNEL_PRESENTATION} from '@shared/constants';
+import {getShortName} from '@shared/utils/personNames';
 import {FIRST_NAME_VARIABLE} from '../savedReplies.config';
 
-const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’-]*/u;
+const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’-]*/gu;
 
 /** Returns '' for a client who is known only by a phone, a username or the channel. */
 export function getFirstName(clientName: string): string {
@@ -10,7 +11,9 @@ export function getFirstName(clientName: string): string {
     Object.values(CHANNEL_PRESENTATION).some(channel =>
       clientName.includes(channel.name),
     );
-  return isPlaceholder ? '' : (clientName.match(WORD_PATTERN)?.[0] ?? '');
+  // The short name is an optional honorific followed by the first name.
+  const words = getShortName(clientName).match(WORD_PATTERN);
+  return isPlaceholder ? '' : (words?.at(-1) ?? '');
 }
 
 /** Without a first name, "Hi, {firstName}!" becomes "Hi!". */
