@@ -1,3 +1,2 @@
 export {SavedReplyPicker} from './components/SavedReplyPicker';
 export {SavedRepliesScreen} from './screens/SavedRepliesScreen';
-export {getFirstName} from './services/firstName';

@@ -120,9 +120,7 @@ describe('after 40 minutes in the background', () => {
 
     await scrollToTop();
 
-    expect(getLoadedMessages(store)).toEqual(
-      buildMessageRange(1, 70),
-    );
+    expect(getLoadedMessages(store)).toEqual(buildMessageRange(1, 70));
   });
 
   it('shows the current handler', async () => {

@@ -57,7 +57,9 @@ it('deletes a reply after a confirmation', async () => {
   await pressButton(/Parking/);
 
   await pressButton('Delete');
-  await pressButton('Delete');
+  const [dialogButton] = screen.getAllByRole('button', {name: 'Delete'});
+  fireEvent.press(dialogButton);
+  await waitForResponses();
 
   expect(screen.getByText('No saved replies yet')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Conversation} from '@core/api/generatedApi';
@@ -8,6 +9,7 @@ import {
   SPACING_SCALE,
 } from '@shared/constants';
 import {useOpenUrl} from '@shared/hooks';
+import {TemplateSheet} from './TemplateSheet';
 
 interface ClosedWindowNoticeProps {
   conversation: Conversation;
@@ -16,6 +18,7 @@ interface ClosedWindowNoticeProps {
 export function ClosedWindowNotice({conversation}: ClosedWindowNoticeProps) {
   const {t} = useTranslation('conversations');
   const openUrl = useOpenUrl();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {channel, client} = conversation;
   const hasTemplates = channel === 'whatsapp';
 
@@ -43,7 +46,24 @@ export function ClosedWindowNotice({conversation}: ClosedWindowNoticeProps) {
               onPress={() => openUrl(`tel:${client.phone}`)}
             />
           )}
+          {hasTemplates && (
+            <PillButton
+              variant="outline"
+              size="small"
+              icon="text-box-check-outline"
+              label={t('replyWindow.sendTemplate')}
+              style={styles.action}
+              onPress={() => setIsSheetVisible(true)}
+            />
+          )}
         </View>
+      )}
+      {hasTemplates && (
+        <TemplateSheet
+          conversationId={conversation.id}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
       )}
     </InlineNotice>
   );

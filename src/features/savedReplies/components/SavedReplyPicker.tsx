@@ -1,17 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  BottomSheet,
-  FeedbackPressable,
-  SearchField,
-  TextButton,
-  ThemedText,
-} from '@shared/components';
-import {RADII, SPACING_SCALE} from '@shared/constants';
-import {createStylesHook} from '@shared/theme';
+import {BottomSheet, SearchField, TextButton} from '@shared/components';
 import {useSavedReplies} from '../hooks/useSavedReplies';
 import {fillFirstName} from '../services/firstName';
+import {ReplyOption} from './ReplyOption';
 import {SavedReplyResults} from './SavedReplyResults';
 
 interface SavedReplyPickerProps {
@@ -28,7 +21,6 @@ export function SavedReplyPicker({
   onSelect,
   onClose,
 }: SavedReplyPickerProps) {
-  const styles = useStyles();
   const {t} = useTranslation('savedReplies');
   const navigation = useNavigation();
   const query = useSavedReplies();
@@ -61,33 +53,15 @@ export function SavedReplyPicker({
       <SavedReplyResults query={query} search={search}>
         {matches =>
           matches.map(({id, title, text}) => (
-            <FeedbackPressable
+            <ReplyOption
               key={id}
-              style={styles.reply}
-              onPress={() => handleSelect(text)}>
-              <ThemedText weight="semibold" numberOfLines={1}>
-                {title}
-              </ThemedText>
-              <ThemedText
-                variant="small"
-                color="textSecondary"
-                numberOfLines={2}>
-                {fillFirstName(text, clientName)}
-              </ThemedText>
-            </FeedbackPressable>
+              title={title}
+              text={fillFirstName(text, clientName)}
+              onPress={() => handleSelect(text)}
+            />
           ))
         }
       </SavedReplyResults>
     </BottomSheet>
   );
 }
-
-const useStyles = createStylesHook(({colors}) => ({
-  reply: {
-    gap: SPACING_SCALE.xxs,
-    padding: SPACING_SCALE.md,
-    borderWidth: 1,
-    borderRadius: RADII.input,
-    borderColor: colors.border,
-  },
-}));

@@ -5,7 +5,7 @@ import {FIRST_NAME_VARIABLE} from '../savedReplies.config';
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}'’-]*/gu;
 
 /** Returns '' for a client who is known only by a phone, a username or the channel. */
-export function getFirstName(clientName: string): string {
+function getFirstName(clientName: string): string {
   const isPlaceholder =
     clientName.startsWith('@') ||
     Object.values(CHANNEL_PRESENTATION).some(channel =>

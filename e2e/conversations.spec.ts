@@ -1,0 +1,177 @@
+import type {Route} from '@playwright/test';
+import {subHours, subSeconds} from 'date-fns';
+import {
+  getButton,
+  getDeliveredTexts,
+  MARINA,
+  sendText,
+} from './support/conversations';
+import {expect, test} from './support/fixtures';
+
+test('acceptance 3: taking over and replying delivers the text and ends the wait', async ({
+  page,
+  business,
+  signIn,
+}) => {
+  const {id} = await business.receiveWhatsAppMessage({
+    ...MARINA,
+    text: 'I was charged twice',
+  });
+  await business.agentApi.post(`/agent/conversations/${id}/escalate`, {
+    reason: 'Asks about a refund',
+    summary: 'Her card was charged twice.',
+  });
+  await signIn(business.staff);
+  await page.getByRole('tab', {name: 'Conversations'}).click();
+  await getButton(page, 'Waiting 1').click();
+  await page.getByTestId('conversation-list').getByText(MARINA.name).click();
+
+  await getButton(page, 'Take over').click();
+  await sendText(page, 'Hello');
+
+  await expect(page.getByTestId('handler-badge')).toContainText('Human');
+  await expect(page.getByRole('img', {name: 'Delivered'})).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(
+    page.getByRole('heading', {name: 'Nobody is waiting'}),
+  ).toBeVisible();
+});
+
+test('acceptance 4: returning to the agent disables the composer and shows AI', async ({
+  page,
+  business,
+  staffApi,
+  signIn,
+}) => {
+  const {id} = await business.receiveWhatsAppMessage({
+    ...MARINA,
+    text: 'Thanks!',
+  });
+  await staffApi.post(`/conversations/${id}/take-over`);
+  await signIn(business.staff);
+  await page.goto(`/conversations/${id}`);
+
+  await getButton(page, 'Return to agent').click();
+
+  await expect(page.getByLabel('Message', {exact: true})).toBeDisabled();
+  await expect(page.getByTestId('handler-badge')).toContainText('AI');
+});
+
+test('a new client message moves its row to the top of the open list', async ({
+  page,
+  business,
+  signIn,
+}) => {
+  await business.receiveWhatsAppMessage({
+    ...MARINA,
+    text: 'Hi',
+    sentAt: subHours(new Date(), 2),
+  });
+  await business.receiveWhatsAppMessage({
+    name: 'Tom Becker',
+    phone: '+5511955500102',
+    text: 'Hi',
+    sentAt: subHours(new Date(), 1),
+  });
+  await signIn(business.staff);
+  await page.getByRole('tab', {name: 'Conversations'}).click();
+  const rows = page.getByTestId('conversation-list').getByRole('button');
+  const topRowBox = await rows.filter({hasText: 'Tom Becker'}).boundingBox();
+
+  await business.receiveWhatsAppMessage({...MARINA, text: 'Are you open?'});
+
+  await expect
+    .poll(() => rows.filter({hasText: 'Are you open?'}).boundingBox())
+    .toEqual(topRowBox);
+});
+
+test.describe('a thread of 70 messages', () => {
+  test.beforeEach(async ({page, business, signIn}) => {
+    const startTime = new Date();
+    let conversationId = '';
+    for (let number = 1; number <= 70; number++) {
+      const conversation = await business.receiveWhatsAppMessage({
+        ...MARINA,
+        text: `Message ${number}.${'\nAnother line'.repeat(number % 3)}`,
+        sentAt: subSeconds(startTime, 70 - number),
+      });
+      conversationId = conversation.id;
+    }
+    await expect
+      .poll(() => business.ownerApi.get(`/conversations/${conversationId}`))
+      .toMatchObject({unreadCount: 70});
+    await signIn(business.staff);
+    await page.goto(`/conversations/${conversationId}`);
+    await expect(
+      page.getByTestId('thread').getByText('Message 70.'),
+    ).toBeInViewport();
+  });
+
+  test('loads the older page without moving the visible messages', async ({
+    page,
+  }) => {
+    const thread = page.getByTestId('thread');
+    const oldestMessage = thread.getByText('Message 21.');
+    const pendingRoute = new Promise<Route>(resolve =>
+      page.route(/\/messages\?cursor=/, resolve),
+    );
+    await thread.evaluate(element => (element.scrollTop = 0));
+    const route = await pendingRoute;
+    // Measuring rows for the first time corrects the offset, so one scroll may stop short of the top.
+    await expect(async () => {
+      await thread.evaluate(element => (element.scrollTop = 0));
+      await expect(thread.getByRole('progressbar')).toBeInViewport({
+        ratio: 1,
+        timeout: 500,
+      });
+    }).toPass();
+    const boxBefore = await oldestMessage.boundingBox();
+
+    await route.continue();
+
+    await expect(thread.getByText('Message 20.')).toBeInViewport();
+    expect(await oldestMessage.boundingBox()).toEqual(boxBefore);
+  });
+
+  test('follows a new message at its end', async ({page, business}) => {
+    await business.receiveWhatsAppMessage({...MARINA, text: 'Still there?'});
+
+    await expect(
+      page.getByTestId('thread').getByText('Still there?'),
+    ).toBeInViewport({ratio: 1});
+  });
+
+  test('jumps to the latest message', async ({page}) => {
+    const thread = page.getByTestId('thread');
+    await thread.evaluate(element => (element.scrollTop -= 1500));
+
+    await getButton(page, 'Jump to latest').click();
+
+    await expect(thread.getByText('Message 70.')).toBeInViewport({ratio: 1});
+  });
+});
+
+test('a template reaches the client after the reply window has closed', async ({
+  page,
+  request,
+  business,
+  signIn,
+}) => {
+  const {id} = await business.receiveWhatsAppMessage({
+    ...MARINA,
+    text: 'Any news?',
+    sentAt: subHours(new Date(), 25),
+  });
+  await signIn(business.staff);
+  await page.goto(`/conversations/${id}`);
+
+  await getButton(page, 'Send template').click();
+  await getButton(page, /^Follow up/).click();
+  await page.getByLabel('Subject').fill('your refund');
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByRole('img', {name: 'Delivered'})).toBeVisible();
+  expect(await getDeliveredTexts(request, business)).toEqual([
+    expect.stringMatching(/^Hi Marina, .* about your refund\./),
+  ]);
+});

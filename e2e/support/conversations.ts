@@ -1,0 +1,39 @@
+import {randomUUID} from 'node:crypto';
+import type {APIRequestContext, Page} from '@playwright/test';
+import {API_URL} from './environment';
+import type {TestBusiness} from './TestBusiness';
+
+export const MARINA = {name: 'Marina Costa', phone: '+5511955500101'};
+
+/** The texts that the fake Graph API has delivered to the business's WhatsApp clients. */
+export async function getDeliveredTexts(
+  request: APIRequestContext,
+  business: TestBusiness,
+): Promise<string[]> {
+  const response = await request.get(`${API_URL}/dev/graph/control/messages`, {
+    params: {accountId: business.channelAccountIds.whatsapp},
+    failOnStatusCode: true,
+  });
+  const {items}: {items: {text: string}[]} = await response.json();
+  return items.map(item => item.text);
+}
+
+export async function sendAgentMessage(
+  business: TestBusiness,
+  conversationId: string,
+  text: string,
+): Promise<void> {
+  await business.agentApi.post(
+    `/agent/conversations/${conversationId}/messages`,
+    {idempotencyKey: randomUUID(), kind: 'text', text},
+  );
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
+export async function sendText(page: Page, text: string): Promise<void> {
+  await page.getByLabel('Message', {exact: true}).fill(text);
+  await getButton(page, 'Send').click();
+}
