@@ -1,2 +1,3 @@
+export {ReplyOption} from './components/ReplyOption';
 export {SavedReplyPicker} from './components/SavedReplyPicker';
 export {SavedRepliesScreen} from './screens/SavedRepliesScreen';
