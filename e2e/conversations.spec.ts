@@ -1,11 +1,7 @@
 import type {Route} from '@playwright/test';
 import {subHours, subSeconds} from 'date-fns';
-import {
-  getButton,
-  getDeliveredTexts,
-  MARINA,
-  sendText,
-} from './support/conversations';
+import {getButton} from './support/controls';
+import {getDeliveredTexts, MARINA, sendText} from './support/conversations';
 import {expect, test} from './support/fixtures';
 
 test('acceptance 3: taking over and replying delivers the text and ends the wait', async ({

@@ -1,12 +1,9 @@
 import type {Page} from '@playwright/test';
-import {
-  getButton,
-  getDeliveredTexts,
-  MARINA,
-  sendText,
-} from './support/conversations';
+import {getButton} from './support/controls';
+import {getDeliveredTexts, MARINA, sendText} from './support/conversations';
 import {API_URL} from './support/environment';
 import {expect, test as base} from './support/fixtures';
+import {waitForPersistedState} from './support/waitForPersistedState';
 
 const test = base.extend<{conversationId: string}>({
   /** A conversation that the signed-in user has taken over and opened. */
@@ -88,6 +85,7 @@ test('messages queued before a restart arrive once and in order', async ({
   await context.setOffline(true);
   await sendText(page, 'First');
   await sendText(page, 'Second');
+  await waitForPersistedState(page, /Second/);
   // The page needs the network to load its bundle, so only the API stays unreachable.
   await page.route(`${API_URL}/**`, route => route.abort());
   await context.setOffline(false);

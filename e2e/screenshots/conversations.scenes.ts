@@ -1,5 +1,6 @@
 import {subHours, subMinutes} from 'date-fns';
-import {getButton, MARINA, sendAgentMessage} from '../support/conversations';
+import {getButton} from '../support/controls';
+import {MARINA, sendAgentMessage} from '../support/conversations';
 import {accounts, expect, test} from '../support/sceneFixtures';
 
 const LONG_NAME =

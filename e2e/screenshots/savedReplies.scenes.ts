@@ -1,4 +1,5 @@
-import {getButton, MARINA} from '../support/conversations';
+import {getButton} from '../support/controls';
+import {MARINA} from '../support/conversations';
 import {expect, test} from '../support/sceneFixtures';
 
 const SAVED_REPLIES = [

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {APIRequestContext, Page} from '@playwright/test';
+import {getButton} from './controls';
 import {API_URL} from './environment';
 import type {TestBusiness} from './TestBusiness';
 
@@ -27,10 +28,6 @@ export async function sendAgentMessage(
     `/agent/conversations/${conversationId}/messages`,
     {idempotencyKey: randomUUID(), kind: 'text', text},
   );
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
 }
 
 export async function sendText(page: Page, text: string): Promise<void> {

@@ -1,14 +1,14 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FakeApi} from '../../support';
 import {buildConversation} from '../../support/fixtures/conversation';
+import {renderResponses} from '../../support/formControls';
 import {
   ASSIGNED_TO_USER,
   buildStoredMessage,
   POST_MESSAGE,
-  pressButton,
+  pressTopButton,
   renderConversationScreen,
   sendText,
-  waitForResponses,
 } from './renderConversations';
 
 function typeMessage(text: string) {
@@ -68,7 +68,7 @@ it('keeps a separate draft for each conversation', async () => {
     await act(async () =>
       navigation.navigate('Conversation', {conversationId}),
     );
-    await waitForResponses();
+    await renderResponses();
   };
   typeMessage('Let me check');
 
@@ -89,9 +89,9 @@ it("appends a searched saved reply with the client's first name", async () => {
   await renderConversationScreen({api, conversation: ASSIGNED_TO_USER});
   typeMessage('Done!');
 
-  await pressButton('Saved replies');
+  await pressTopButton('Saved replies');
   fireEvent.changeText(screen.getByLabelText('Search replies'), 'refund');
-  await pressButton(/^Marina, /);
+  await pressTopButton(/^Marina, /);
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue(
     'Done! Marina, it takes 3 days.',

@@ -9,14 +9,14 @@ import {
   buildMessage,
   getInstant,
 } from '../../support/fixtures/conversation';
+import {renderResponses} from '../../support/formControls';
 import {recordRenderedTexts} from '../../support/recordRenderedTexts';
 import {
   ASSIGNED_TO_COLLEAGUE,
-  pressButton,
+  pressTopButton,
   renderConversationList,
   scrollList,
   SENT_BY_USER,
-  waitForResponses,
 } from './renderConversations';
 
 const GET_LIST = 'GET /conversations';
@@ -50,7 +50,7 @@ function getMarinaRow() {
 async function typeSearch(text: string) {
   fireEvent.changeText(screen.getByLabelText('Search by name or phone'), text);
   await advanceTime(300);
-  await waitForResponses();
+  await renderResponses();
 }
 
 describe('a row', () => {
@@ -98,7 +98,7 @@ describe('a row', () => {
       createListApi([buildConversation()]),
     );
 
-    await pressButton(/Marina Costa/);
+    await pressTopButton(/Marina Costa/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Conversation',
@@ -116,7 +116,7 @@ describe('queries', () => {
       ]),
     );
 
-    await pressButton('Waiting 1');
+    await pressTopButton('Waiting 1');
 
     expect(getMarinaRow()).toBeOnTheScreen();
     expect(screen.queryByText('Client 0')).toBeNull();
@@ -178,7 +178,7 @@ describe('states', () => {
     expect(screen.getByText('Couldn’t load conversations')).toBeOnTheScreen();
     api.respond(GET_LIST, buildConversationPage([buildConversation()]));
 
-    await pressButton('Retry');
+    await pressTopButton('Retry');
 
     expect(getMarinaRow()).toBeOnTheScreen();
   });
@@ -190,7 +190,7 @@ describe('states', () => {
     await setNetworkConnected(false);
 
     fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
-    await waitForResponses();
+    await renderResponses();
 
     expect(screen.getAllByText(/^Client \d+$/)).toHaveLength(12);
     expect(screen.getAllByText(/You’re offline/)).toHaveLength(1);
@@ -206,7 +206,7 @@ describe('live updates', () => {
       'conversation.updated',
       buildConversation({status: 'waiting'}),
     );
-    await waitForResponses();
+    await renderResponses();
 
     expect(screen.getByRole('button', {name: 'Waiting 1'})).toBeOnTheScreen();
     expect(api.getRequests(GET_LIST)).toHaveLength(requestCount);
@@ -235,7 +235,7 @@ describe('live updates', () => {
     conversations[0] = buildConversation(ASSIGNED_TO_COLLEAGUE);
 
     await setAppState('active');
-    await waitForResponses();
+    await renderResponses();
 
     expect(getMarinaRow()).toHaveTextContent(/Human/);
   });
@@ -252,7 +252,7 @@ describe('live updates', () => {
         lastMessageAt: getInstant(0),
         unreadCount: 1,
       });
-      await waitForResponses();
+      await renderResponses();
     });
 
     expect(renderedTexts.filter(text => text.startsWith('Client'))).toEqual([

@@ -26,6 +26,7 @@ import {
   buildMessagePage,
   getInstant,
 } from '../../support/fixtures/conversation';
+import {renderResponses} from '../../support/formControls';
 
 export const GET_MESSAGES = 'GET /conversations/{id}/messages';
 export const POST_MESSAGE = 'POST /conversations/{id}/messages';
@@ -98,11 +99,6 @@ function SyncedConversationScreen(props: StackScreenProps<'Conversation'>) {
   );
 }
 
-export async function waitForResponses(): Promise<void> {
-  await advanceTime(50);
-  await advanceTime(50);
-}
-
 export async function renderConversationScreen(options: ThreadOptions = {}) {
   const result = await renderScreen(
     'Conversation',
@@ -110,7 +106,7 @@ export async function renderConversationScreen(options: ThreadOptions = {}) {
     {conversationId: 'conversation-marina'},
     {api: createThreadApi(options)},
   );
-  await waitForResponses();
+  await renderResponses();
   return result;
 }
 
@@ -122,20 +118,20 @@ export async function renderConversationList(api: FakeApi) {
     </>,
     {api},
   );
-  await waitForResponses();
+  await renderResponses();
   return result;
 }
 
 /** Presses the last match, which is the one in the topmost sheet or dialog. */
-export async function pressButton(name: string | RegExp): Promise<void> {
+export async function pressTopButton(name: string | RegExp): Promise<void> {
   const buttons = screen.getAllByRole('button', {name});
   fireEvent.press(buttons[buttons.length - 1]);
-  await waitForResponses();
+  await renderResponses();
 }
 
 export async function sendText(text: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await pressTopButton('Send');
 }
 
 /** In Jest, a list is 900 points high and each of its rows 100. */
@@ -150,5 +146,5 @@ export async function scrollList(
       layoutMeasurement: {width: 400, height: 900},
     },
   });
-  await waitForResponses();
+  await renderResponses();
 }

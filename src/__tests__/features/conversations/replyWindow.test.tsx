@@ -5,7 +5,7 @@ import {advanceTime, FakeApi} from '../../support';
 import {buildMessage, getInstant} from '../../support/fixtures/conversation';
 import {
   ASSIGNED_TO_USER,
-  pressButton,
+  pressTopButton,
   renderConversationScreen,
   SENT_BY_USER,
 } from './renderConversations';
@@ -64,7 +64,7 @@ describe('a closed reply window', () => {
     jest.mocked(Linking.openURL).mockResolvedValue(undefined);
     await renderWindow(-60);
 
-    await pressButton('Call');
+    await pressTopButton('Call');
 
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+5511955500101');
   });
@@ -92,13 +92,13 @@ describe('the template sheet', () => {
       POST_TEMPLATE,
       buildMessage({...SENT_BY_USER, id: 'message-2', text: 'Stored text'}),
     );
-    await pressButton('Send template');
+    await pressTopButton('Send template');
     return api;
   }
 
   it('previews the suggested and typed values', async () => {
     await openTemplateSheet();
-    await pressButton(/Follow up/);
+    await pressTopButton(/Follow up/);
 
     fireEvent.changeText(
       screen.getByLabelText('Field 1'),
@@ -112,9 +112,9 @@ describe('the template sheet', () => {
 
   it('does not send a blank value', async () => {
     const api = await openTemplateSheet();
-    await pressButton(/Follow up/);
+    await pressTopButton(/Follow up/);
 
-    await pressButton('Send');
+    await pressTopButton('Send');
 
     expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
     expect(api.getRequests(POST_TEMPLATE)).toEqual([]);
@@ -122,10 +122,10 @@ describe('the template sheet', () => {
 
   it('sends the values and shows the stored message', async () => {
     const api = await openTemplateSheet();
-    await pressButton(/Follow up/);
+    await pressTopButton(/Follow up/);
     fireEvent.changeText(screen.getByLabelText('Field 1'), 'the refund');
 
-    await pressButton('Send');
+    await pressTopButton('Send');
 
     expect(api.getRequests(POST_TEMPLATE)).toMatchObject([
       {
@@ -149,7 +149,7 @@ describe('the template sheet', () => {
       },
     ]);
 
-    await pressButton('Show other languages');
+    await pressTopButton('Show other languages');
 
     expect(screen.getByText('Follow up · pt-BR')).toBeOnTheScreen();
   });

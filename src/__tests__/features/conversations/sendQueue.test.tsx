@@ -6,6 +6,7 @@ import {draftChanged} from '@features/conversations/services/draftsSlice';
 import {messageQueued} from '@features/conversations/services/sendQueueSlice';
 import {advanceTime, FakeApi} from '../../support';
 import {buildMessagePage} from '../../support/fixtures/conversation';
+import {renderResponses} from '../../support/formControls';
 import {renderApp} from '../../support/renderApp';
 import {
   ASSIGNED_TO_COLLEAGUE,
@@ -14,10 +15,9 @@ import {
   createThreadApi,
   GET_MESSAGES,
   POST_MESSAGE,
-  pressButton,
+  pressTopButton,
   renderConversationScreen,
   sendText,
-  waitForResponses,
 } from './renderConversations';
 
 function renderComposer(
@@ -61,7 +61,7 @@ describe('offline', () => {
     await sendText('Second');
 
     await setNetworkConnected(true);
-    await waitForResponses();
+    await renderResponses();
 
     expect(getSentBodies(api).map(({text}) => text)).toEqual([
       'First',
@@ -138,7 +138,7 @@ describe('a failing request', () => {
     await act(async () =>
       store.dispatch(messageQueued('other', {kind: 'text', text: 'Second'})),
     );
-    await waitForResponses();
+    await renderResponses();
 
     expect(api.getRequests('POST /conversations/other/messages')).toHaveLength(
       1,
@@ -170,7 +170,7 @@ describe('a failing request', () => {
     await advanceThroughRetries();
     api.respond(POST_MESSAGE, buildStoredMessage);
 
-    await pressButton('Retry');
+    await pressTopButton('Retry');
 
     expect(getSentBodies(api)[3]).toEqual(getSentBodies(api)[0]);
     expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
@@ -181,8 +181,8 @@ describe('a failing request', () => {
     await sendText('Hello');
     await advanceThroughRetries();
 
-    await pressButton('Delete');
-    await pressButton('Delete');
+    await pressTopButton('Delete');
+    await pressTopButton('Delete');
 
     expect(selectUnsentMessageCount(store.getState())).toBe(0);
   });
@@ -227,7 +227,7 @@ describe('the session', () => {
       api,
       initialUrl: 'baton://conversations/conversation-marina',
     });
-    await waitForResponses();
+    await renderResponses();
     await setNetworkConnected(false);
     await sendText('Hello');
 

@@ -5,12 +5,12 @@ import {
   buildConversationEvent,
   buildMessage,
 } from '../../support/fixtures/conversation';
+import {renderResponses} from '../../support/formControls';
 import {
   GET_MESSAGES,
-  pressButton,
+  pressTopButton,
   renderConversationScreen,
   SENT_BY_USER,
-  waitForResponses,
 } from './renderConversations';
 
 const CHANGED_AT = '2027-01-08T13:30:00Z';
@@ -95,7 +95,7 @@ describe('a message that the channel did not deliver', () => {
     );
     await renderConversationScreen({api, messages: [failedMessage]});
 
-    await pressButton('Retry');
+    await pressTopButton('Retry');
 
     expect(screen.getByLabelText('Pending')).toBeOnTheScreen();
   });
@@ -107,8 +107,8 @@ describe('a message that the channel did not deliver', () => {
       messages: [failedMessage],
     });
 
-    await pressButton('Delete');
-    await pressButton('Delete');
+    await pressTopButton('Delete');
+    await pressTopButton('Delete');
 
     expect(api.getRequests(route)).toHaveLength(1);
     expect(screen.queryByText('Hello')).toBeNull();
@@ -151,7 +151,7 @@ describe('an event', () => {
       events: [BOOKING_EVENT],
     });
 
-    await pressButton(/Agent booked Cleaning/);
+    await pressTopButton(/Agent booked Cleaning/);
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'BookingDetail',
@@ -168,7 +168,7 @@ describe('an event', () => {
       'booking.updated',
       buildBooking({id: 'booking-1', status: 'cancelled'}),
     );
-    await waitForResponses();
+    await renderResponses();
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
   });
@@ -186,7 +186,7 @@ describe('the header', () => {
   it('opens the client record', async () => {
     const {navigation} = await renderConversationScreen();
 
-    await pressButton('Marina Costa, client record');
+    await pressTopButton('Marina Costa, client record');
 
     expect(navigation.getCurrentRoute()).toMatchObject({
       name: 'Client',

@@ -10,15 +10,15 @@ import {
   buildMessageRange,
   getInstant,
 } from '../../support/fixtures/conversation';
+import {renderResponses} from '../../support/formControls';
 import {recordRenderedTexts} from '../../support/recordRenderedTexts';
 import {
   ASSIGNED_TO_COLLEAGUE,
   ASSIGNED_TO_USER,
   GET_MESSAGES,
-  pressButton,
+  pressTopButton,
   renderConversationScreen,
   scrollList,
-  waitForResponses,
 } from './renderConversations';
 
 const POST_READ = 'POST /conversations/{id}/read';
@@ -61,7 +61,7 @@ describe('paging', () => {
     await scrollToTop();
     api.isReachable = true;
 
-    await pressButton('Couldn’t load more. Retry');
+    await pressTopButton('Couldn’t load more. Retry');
 
     expect(getLoadedMessages(store)).toHaveLength(60);
   });
@@ -88,7 +88,7 @@ describe('paging', () => {
     buildMessageRange(51, 52).forEach(message =>
       realtime.emit('message.created', message),
     );
-    await waitForResponses();
+    await renderResponses();
 
     expect(
       screen.getByRole('button', {name: 'Jump to latest'}),
@@ -111,7 +111,7 @@ describe('after 40 minutes in the background', () => {
       buildConversation(ASSIGNED_TO_COLLEAGUE),
     );
     await setAppState('active');
-    await waitForResponses();
+    await renderResponses();
     return result;
   }
 
@@ -158,7 +158,7 @@ describe('the unread count', () => {
     const {api, realtime} = await renderReadableThread();
 
     realtime.emit('conversation.updated', buildConversation({unreadCount: 1}));
-    await waitForResponses();
+    await renderResponses();
 
     expect(api.getRequests(POST_READ)).toHaveLength(1);
   });
@@ -168,7 +168,7 @@ describe('the unread count', () => {
     await setAppState('background');
 
     realtime.emit('conversation.updated', buildConversation({unreadCount: 2}));
-    await waitForResponses();
+    await renderResponses();
 
     expect(api.getRequests(POST_READ)).toEqual([]);
   });
@@ -178,7 +178,7 @@ describe('the unread count', () => {
     await act(async () => navigation.navigate('Settings'));
 
     realtime.emit('conversation.updated', buildConversation({unreadCount: 2}));
-    await waitForResponses();
+    await renderResponses();
 
     expect(api.getRequests(POST_READ)).toEqual([]);
   });
@@ -201,7 +201,7 @@ describe('rendering', () => {
 
     const renderedTexts = await recordRenderedTexts(async () => {
       realtime.emit('message.created', buildMessageRange(6, 6)[0]);
-      await waitForResponses();
+      await renderResponses();
     });
 
     expect(renderedTexts).toEqual(['Message 6', '10:00']);
@@ -222,7 +222,7 @@ describe('rendering', () => {
 
     const renderedTexts = await recordRenderedTexts(async () => {
       fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
-      await waitForResponses();
+      await renderResponses();
     });
 
     expect(renderedTexts).toEqual([expect.stringContaining('Hello')]);

@@ -1,10 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {SavedRepliesScreen} from '@features/savedReplies';
 import {FakeApi, renderWithProviders} from '../../support';
-import {
-  pressButton,
-  waitForResponses,
-} from '../conversations/renderConversations';
+import {renderResponses} from '../../support/formControls';
+import {pressTopButton} from '../conversations/renderConversations';
 
 const PARKING = {id: 'reply-1', title: 'Parking', text: 'Parking is free.'};
 
@@ -21,7 +19,7 @@ async function renderSavedReplies(items = [PARKING]) {
     }))
     .respond('DELETE /saved-replies/reply-1', null);
   const result = await renderWithProviders(<SavedRepliesScreen />, {api});
-  await waitForResponses();
+  await renderResponses();
   return result;
 }
 
@@ -31,21 +29,21 @@ function fillField(label: string, text: string) {
 
 it('lists a created reply', async () => {
   await renderSavedReplies([]);
-  await pressButton('New saved reply');
+  await pressTopButton('New saved reply');
   fillField('Title', 'Hours');
   fillField('Reply', 'We open at 8.');
 
-  await pressButton('Save');
+  await pressTopButton('Save');
 
   expect(screen.getByText('We open at 8.')).toBeOnTheScreen();
 });
 
 it('replaces an edited reply', async () => {
   await renderSavedReplies();
-  await pressButton(/Parking/);
+  await pressTopButton(/Parking/);
   fillField('Reply', 'Parking costs 10.');
 
-  await pressButton('Save');
+  await pressTopButton('Save');
 
   expect(screen.getByRole('button', {name: /Parking/})).toHaveTextContent(
     /Parking costs 10\./,
@@ -54,34 +52,34 @@ it('replaces an edited reply', async () => {
 
 it('deletes a reply after a confirmation', async () => {
   await renderSavedReplies();
-  await pressButton(/Parking/);
+  await pressTopButton(/Parking/);
 
-  await pressButton('Delete');
+  await pressTopButton('Delete');
   const [dialogButton] = screen.getAllByRole('button', {name: 'Delete'});
   fireEvent.press(dialogButton);
-  await waitForResponses();
+  await renderResponses();
 
   expect(screen.getByText('No saved replies yet')).toBeOnTheScreen();
 });
 
 it('inserts the first-name variable at the cursor', async () => {
   await renderSavedReplies();
-  await pressButton('New saved reply');
+  await pressTopButton('New saved reply');
   fillField('Reply', 'Hi !');
   fireEvent(screen.getByLabelText('Reply'), 'selectionChange', {
     nativeEvent: {selection: {start: 3, end: 3}},
   });
 
-  await pressButton('Insert first name');
+  await pressTopButton('Insert first name');
 
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('Hi {firstName}!');
 });
 
 it('names the blank fields instead of saving', async () => {
   const {api} = await renderSavedReplies();
-  await pressButton('New saved reply');
+  await pressTopButton('New saved reply');
 
-  await pressButton('Save');
+  await pressTopButton('Save');
 
   expect(screen.getAllByText(/^Enter (a title|the reply)\.$/)).toHaveLength(2);
   expect(api.getRequests('POST /saved-replies')).toEqual([]);
@@ -92,11 +90,11 @@ it('keeps the input when the server rejects it', async () => {
   api.reject('POST /saved-replies', 409, 'too_many_saved_replies', {
     limit: 200,
   });
-  await pressButton('New saved reply');
+  await pressTopButton('New saved reply');
   fillField('Title', 'Hours');
   fillField('Reply', 'We open at 8.');
 
-  await pressButton('Save');
+  await pressTopButton('Save');
 
   expect(screen.getByText(/up to 200 saved replies/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Reply')).toHaveDisplayValue('We open at 8.');
@@ -104,17 +102,17 @@ it('keeps the input when the server rejects it', async () => {
 
 it('asks before discarding changes', async () => {
   await renderSavedReplies();
-  await pressButton(/Parking/);
+  await pressTopButton(/Parking/);
   fillField('Title', 'Garage');
 
-  await pressButton('Close');
+  await pressTopButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('disables Save offline, with the reason', async () => {
   const {setNetworkConnected} = await renderSavedReplies();
-  await pressButton(/Parking/);
+  await pressTopButton(/Parking/);
 
   await setNetworkConnected(false);
 

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {BottomSheet, InlineNotice, PillButton} from '@shared/components';
+import {BottomSheet, PillButton, RequestNotice} from '@shared/components';
 import {useIsOffline} from '@shared/hooks';
 import {useTemplateForm} from '../hooks/useTemplateForm';
 import {formatIdentifier} from '../services/templates';
-import {OfflineHint} from './OfflineHint';
 import {TemplateFields} from './TemplateFields';
 import {TemplateList} from './TemplateList';
 import type {ConversationOverlayProps} from './TextPromptSheet';
@@ -25,10 +24,10 @@ export function TemplateSheet({
       footer={
         template && (
           <>
-            {isOffline && <OfflineHint />}
-            {!isOffline && form.requestError !== undefined && (
-              <InlineNotice tone="danger" title={form.requestError} />
-            )}
+            <RequestNotice
+              error={form.requestError}
+              offlineMessage={t('handover.offline')}
+            />
             <View style={styles.buttons}>
               <PillButton
                 variant="neutral"

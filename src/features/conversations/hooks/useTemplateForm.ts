@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import type {MessageTemplate} from '@core/api/generatedApi';
-import {useAppDispatch, useErrorMessage} from '@shared/hooks';
+import {useAppDispatch} from '@shared/hooks';
 import {cacheMessage} from '../services/cacheUpdates';
 import {conversationsApi} from '../services/conversationsApi';
 import {getSuggestedValues, type TemplateValues} from '../services/templates';
@@ -9,7 +9,6 @@ import {useIdempotencyKey} from './useIdempotencyKey';
 /** Typed values outlive a change of template, until a message is sent. */
 export function useTemplateForm(conversationId: string, onSent: () => void) {
   const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
   const {getKey, resetKey} = useIdempotencyKey();
   const [sendTemplate, request] =
     conversationsApi.useSendTemplateMessageMutation();
@@ -61,7 +60,7 @@ export function useTemplateForm(conversationId: string, onSent: () => void) {
     template,
     values,
     invalidNames: wasSubmitted ? blankNames : [],
-    requestError: request.isError ? getErrorMessage(request.error) : undefined,
+    requestError: request.error,
     isSubmitting: request.isLoading,
     selectTemplate,
     setValue: (name: string, value: string) =>

@@ -1,20 +1,18 @@
-import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {SavedReply} from '@core/api/generatedApi';
 import {
   BottomSheet,
   ConfirmationDialog,
-  InlineNotice,
   PillButton,
+  RequestNotice,
   TextField,
+  useNestedConfirmation,
 } from '@shared/components';
 import {useIsOffline} from '@shared/hooks';
 import {useSavedReplyForm} from '../hooks/useSavedReplyForm';
 import {MAX_TITLE_LENGTH} from '../savedReplies.config';
 import {ReplyTextField} from './ReplyTextField';
-
-type Confirmation = 'discard' | 'delete';
 
 interface SavedReplyEditorProps {
   isVisible: boolean;
@@ -31,32 +29,10 @@ export function SavedReplyEditor({
   const {t} = useTranslation('savedReplies');
   const isOffline = useIsOffline();
   const form = useSavedReplyForm(savedReply, onClose);
-  const [confirmation, setConfirmation] = useState<Confirmation>('discard');
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const isConfirmed = useRef(false);
-
-  const openDialog = (kind: Confirmation) => {
-    isConfirmed.current = false;
-    setConfirmation(kind);
-    setIsDialogVisible(true);
-  };
-
-  const handleConfirm = () => {
-    isConfirmed.current = true;
-    setIsDialogVisible(false);
-  };
-
-  // iOS cannot dismiss the sheet while the dialog is presented over it.
-  const handleDialogHidden = () => {
-    if (!isConfirmed.current) {
-      return;
-    }
-    if (confirmation === 'delete' && savedReply) {
-      form.submitDeletion(savedReply.id);
-    } else {
-      onClose();
-    }
-  };
+  const discard = useNestedConfirmation(onClose);
+  const deletion = useNestedConfirmation(
+    () => savedReply && form.submitDeletion(savedReply.id),
+  );
 
   return (
     <BottomSheet
@@ -64,16 +40,10 @@ export function SavedReplyEditor({
       title={t(savedReply ? 'editor.editTitle' : 'add')}
       footer={
         <>
-          {isOffline && (
-            <InlineNotice
-              tone="neutral"
-              icon="cloud-off-outline"
-              title={t('editor.offline')}
-            />
-          )}
-          {!isOffline && form.requestError !== undefined && (
-            <InlineNotice tone="danger" title={form.requestError} />
-          )}
+          <RequestNotice
+            error={form.requestError}
+            offlineMessage={t('editor.offline')}
+          />
           <View style={styles.buttons}>
             {savedReply && (
               <PillButton
@@ -82,7 +52,7 @@ export function SavedReplyEditor({
                 disabled={isOffline}
                 isLoading={form.isDeleting}
                 style={styles.button}
-                onPress={() => openDialog('delete')}
+                onPress={deletion.requestConfirmation}
               />
             )}
             <PillButton
@@ -95,7 +65,7 @@ export function SavedReplyEditor({
           </View>
         </>
       }
-      onClose={form.isDirty ? () => openDialog('discard') : onClose}>
+      onClose={form.isDirty ? discard.requestConfirmation : onClose}>
       <TextField
         label={t('editor.title')}
         placeholder={t('editor.titlePlaceholder')}
@@ -111,14 +81,18 @@ export function SavedReplyEditor({
         onChangeText={form.setText}
       />
       <ConfirmationDialog
+        {...discard.dialogProps}
         isDestructive
-        isVisible={isDialogVisible}
-        title={t(`${confirmation}.title`)}
-        message={t(`${confirmation}.message`)}
-        confirmLabel={t(`${confirmation}.confirm`)}
-        onConfirm={handleConfirm}
-        onCancel={() => setIsDialogVisible(false)}
-        onHidden={handleDialogHidden}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+      />
+      <ConfirmationDialog
+        {...deletion.dialogProps}
+        isDestructive
+        title={t('delete.title')}
+        message={t('delete.message')}
+        confirmLabel={t('delete.confirm')}
       />
     </BottomSheet>
   );

@@ -7,7 +7,7 @@ import {
   type SavedReply,
 } from '@core/api/generatedApi';
 import {useToast} from '@shared/components';
-import {useAppDispatch, useErrorMessage} from '@shared/hooks';
+import {useAppDispatch} from '@shared/hooks';
 import {cacheSavedReply, evictSavedReply} from '../services/cacheUpdates';
 
 /** Edits `savedReply`, or creates a reply if it is undefined. `onDone` follows a successful request. */
@@ -18,7 +18,6 @@ export function useSavedReplyForm(
   const {t} = useTranslation('savedReplies');
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const [createReply, createRequest] = useCreateSavedReplyMutation();
   const [updateReply, updateRequest] = useUpdateSavedReplyMutation();
   const [deleteReply, deleteRequest] = useDeleteSavedReplyMutation();
@@ -26,7 +25,7 @@ export function useSavedReplyForm(
   const [title, setTitle] = useState(initialValues.title);
   const [text, setText] = useState(initialValues.text);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const [requestError, setRequestError] = useState<string>();
+  const [requestError, setRequestError] = useState<unknown>();
   const savedReplyInput = {title: title.trim(), text: text.trim()};
 
   const submitForm = async () => {
@@ -38,7 +37,7 @@ export function useSavedReplyForm(
       ? await updateReply({savedReplyId: savedReply.id, savedReplyInput})
       : await createReply({savedReplyInput});
     if (!data) {
-      setRequestError(getErrorMessage(error));
+      setRequestError(error);
       return;
     }
     dispatch(cacheSavedReply(data));
@@ -49,7 +48,7 @@ export function useSavedReplyForm(
   const submitDeletion = async (savedReplyId: string) => {
     const {error} = await deleteReply({savedReplyId});
     if (error) {
-      setRequestError(getErrorMessage(error));
+      setRequestError(error);
       return;
     }
     dispatch(evictSavedReply(savedReplyId));
