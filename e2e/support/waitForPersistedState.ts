@@ -5,9 +5,7 @@ export async function waitForPersistedState(
   page: Page,
   pattern: RegExp,
 ): Promise<void> {
-  await expect
-    .poll(() =>
-      page.evaluate<string>("localStorage.getItem('persist:root') ?? ''"),
-    )
-    .toMatch(pattern);
+  const readStorage = async () =>
+    JSON.stringify(await page.context().storageState({indexedDB: true}));
+  await expect.poll(readStorage).toMatch(pattern);
 }
