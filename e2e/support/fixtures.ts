@@ -8,6 +8,7 @@ import {
   type AgentMode,
   type TestBusiness,
 } from './TestBusiness';
+import {waitForPersistedState} from './waitForPersistedState';
 
 export interface PhoneOptions {
   safeAreaInsets: {top: number; bottom: number};
@@ -61,6 +62,7 @@ export const test = base.extend<Fixtures>({
       await expect(
         page.getByRole('tab', {name: strings.common.tabs.Today}),
       ).toBeVisible();
+      await waitForPersistedState(page, /isSignedIn\W+true/);
     });
   },
 });
