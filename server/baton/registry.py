@@ -17,6 +17,8 @@ from baton.health.routes import blueprint as health_blueprint
 from baton.media.file_routes import blueprint as media_files_blueprint
 from baton.media.routes import blueprint as media_blueprint
 from baton.messages.routes import blueprint as messages_blueprint
+from baton.notifications.link_routes import blueprint as app_links_blueprint
+from baton.notifications.routes import blueprint as notifications_blueprint
 from baton.professionals.routes import blueprint as professionals_blueprint
 from baton.reminders.routes import blueprint as reminders_blueprint
 from baton.results.routes import blueprint as results_blueprint
@@ -37,6 +39,7 @@ API_BLUEPRINTS = [
     conversations_blueprint,
     media_blueprint,
     messages_blueprint,
+    notifications_blueprint,
     professionals_blueprint,
     reminders_blueprint,
     results_blueprint,
@@ -47,6 +50,7 @@ API_BLUEPRINTS = [
 
 ROOT_BLUEPRINTS = [
     ads_blueprint,
+    app_links_blueprint,
     health_blueprint,
     media_files_blueprint,
     webhooks_blueprint,
@@ -67,6 +71,7 @@ MODEL_MODULES = [
     "baton.mail.models",
     "baton.media.models",
     "baton.messages.models",
+    "baton.notifications.models",
     "baton.professionals.models",
     "baton.saved_replies.models",
     "baton.templates.models",
@@ -81,6 +86,7 @@ TASK_MODULES = [
     "baton.mail.tasks",
     "baton.media.tasks",
     "baton.messages.tasks",
+    "baton.notifications.tasks",
     "baton.reminders.tasks",
     "baton.templates.tasks",
 ]
@@ -98,6 +104,9 @@ PERIODIC_TASK_INTERVALS = {
     "media.enqueue_due_cleanups": timedelta(minutes=5),
     "media.requeue_stale_media": timedelta(seconds=30),
     "messages.requeue_stale_messages": timedelta(seconds=15),
+    "notifications.delete_expired_notifications": timedelta(hours=1),
+    "notifications.email_unacknowledged_waits": timedelta(seconds=15),
+    "notifications.enqueue_due_summaries": timedelta(seconds=30),
     "reminders.enqueue_due_reminders": timedelta(minutes=5),
     "templates.sync_all_templates": timedelta(minutes=15),
 }

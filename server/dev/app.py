@@ -10,6 +10,7 @@ from baton.core.settings import Settings
 from baton.gateways import Gateways
 from baton.gateways.agent import HttpAgentGateway
 from baton.gateways.graph_api import HttpGraphApi
+from baton.gateways.push import SocketPushGateway
 from dev.agent.routes import blueprint as agent_blueprint
 from dev.client_simulator.routes import blueprint as client_simulator_blueprint
 from dev.file_storage import LocalFileStorage
@@ -48,6 +49,7 @@ def create_development_app() -> APIFlask:
         ),
         file_storage=LocalFileStorage(DATA_DIRECTORY / f"{ACTIVE_PROFILE}-media"),
         mail=FakeMailGateway(settings.redis_url),
+        push=SocketPushGateway(),
     )
     app = create_app(settings, gateways)
     app.register_blueprint(dev_blueprint)

@@ -31,6 +31,7 @@ from tests.support.factories import (
 )
 from tests.support.fake_agent import RecordingAgentGateway
 from tests.support.fake_mail import InMemoryMailGateway
+from tests.support.fake_push import RecordingPushGateway
 from tests.support.graph_api import InProcessGraphApi
 from tests.support.task_queue import InMemoryTaskQueue
 from tests.support.webhooks import WebhookClient
@@ -54,6 +55,7 @@ def build_test_gateways(socket_manager, fake_graph_api):
         graph_api=fake_graph_api.client,
         file_storage=LocalFileStorage(MEDIA_DIRECTORY),
         mail=InMemoryMailGateway(),
+        push=RecordingPushGateway(),
     )
 
 

@@ -1,4 +1,5 @@
-from datetime import datetime
+from dataclasses import dataclass
+from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID
 
@@ -19,6 +20,14 @@ class UserRole(StrEnum):
     STAFF = "staff"
 
 
+@dataclass(frozen=True)
+class NotificationPreferences:
+    waiting: bool
+    agent_booking: bool
+    summary: bool
+    summary_time: time
+
+
 class User(Entity):
     __tablename__ = "users"
 
@@ -34,7 +43,24 @@ class User(Entity):
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
     last_seen_at: Mapped[datetime | None]
 
+    notify_waiting: Mapped[bool] = mapped_column(default=True)
+    notify_agent_booking: Mapped[bool] = mapped_column(default=True)
+    notify_summary: Mapped[bool] = mapped_column(default=True)
+    # A local time in the business's timezone.
+    summary_time: Mapped[time] = mapped_column(default=time(8))
+
     business: Mapped[Business | None] = relationship()
+    sessions: Mapped[list["UserSession"]] = relationship(viewonly=True)
+
+    @property
+    def notif_prefs(self) -> NotificationPreferences:
+        return NotificationPreferences(
+            self.notify_waiting, self.notify_agent_booking, self.notify_summary, self.summary_time
+        )
+
+    @property
+    def push_tokens(self) -> list[str]:
+        return [session.push_token for session in self.sessions if session.push_token]
 
     @validates("email")
     def validate_email(self, _key: str, email: str) -> str:
@@ -48,6 +74,8 @@ class UserSession(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime]
+    # The device registration. It is a column of the session so that it ends with the session.
+    push_token: Mapped[str | None] = mapped_column(unique=True)
 
     user: Mapped[User] = relationship()
 

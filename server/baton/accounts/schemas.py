@@ -7,7 +7,7 @@ from pydantic import Field, StringConstraints
 from baton.accounts.models import UserRole
 from baton.businesses.schemas import BusinessSchema
 from baton.core.i18n import Language
-from baton.core.schemas import RequestSchema, ResponseSchema
+from baton.core.schemas import LocalTime, RequestSchema, ResponseSchema
 
 
 class Credentials(RequestSchema):
@@ -22,6 +22,13 @@ class TokenPair(ResponseSchema):
     refresh_token: str
 
 
+class NotificationPreferencesSchema(ResponseSchema):
+    waiting: bool
+    agent_booking: bool
+    summary: bool
+    summary_time: LocalTime
+
+
 class UserSchema(ResponseSchema):
     id: UUID
     business_id: UUID
@@ -30,6 +37,8 @@ class UserSchema(ResponseSchema):
     role: UserRole
     language: Language
     last_seen_at: datetime | None
+    push_tokens: list[str]
+    notif_prefs: NotificationPreferencesSchema
 
 
 class AccountSchema(ResponseSchema):

@@ -10,8 +10,9 @@ from baton.accounts.authentication import authenticate_member
 from baton.accounts.models import SocketConnection
 from baton.core.database import db
 from baton.core.errors import ApiError
-from baton.core.realtime import get_business_room, get_user_room, socket_server
+from baton.core.realtime import get_business_room, get_session_room, socket_server
 from baton.core.transactions import commit_transaction
+from baton.notifications.delivery import push_missed_update
 
 logger = structlog.get_logger(__name__)
 
@@ -30,14 +31,17 @@ def handle_connect(auth: object = None) -> None:
 
     db.session.add(SocketConnection(socket_id=get_socket_id(), user_session=user_session))
     commit_transaction()
-    join_room(get_user_room(user_session.user_id))
+    join_room(get_session_room(user_session.id))
 
 
 def handle_subscribe(payload: object = None) -> dict[str, bool]:
-    user = db.session.get_one(SocketConnection, get_socket_id()).user_session.user
+    user_session = db.session.get_one(SocketConnection, get_socket_id()).user_session
+    user = user_session.user
     if user.business_id is None or payload != {"businessId": str(user.business_id)}:
         return {"ok": False}
     join_room(get_business_room(user.business_id))
+    push_missed_update(user_session)
+    commit_transaction()
     return {"ok": True}
 
 

@@ -6,6 +6,7 @@ from baton.bookings.models import Booking, BookingChange, BookingChangeKind
 from baton.conversations.history import record_booking_event
 from baton.conversations.models import ConversationEventKind
 from baton.core.database import db
+from baton.notifications.booking_alerts import notify_booking_change
 
 # The changes that can be made from a conversation.
 CONVERSATION_EVENT_KINDS = {
@@ -24,6 +25,7 @@ def record_booking_change(actor: Actor, booking: Booking, change: BookingChange)
     change.channel = conversation.channel if conversation else None
     db.session.add(change)
     publish_booking_updated(booking)
+    notify_booking_change(booking, change)
     if conversation is not None:
         event_kind = CONVERSATION_EVENT_KINDS[change.kind]
         record_booking_event(conversation, booking, actor.user, event_kind)

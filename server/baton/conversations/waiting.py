@@ -15,6 +15,10 @@ from baton.conversations.models import (
 )
 from baton.core.clock import get_current_time
 from baton.core.i18n import TextCatalog
+from baton.notifications.conversation_alerts import (
+    notify_client_waiting,
+    withdraw_conversation_notifications,
+)
 
 ESCALATION_REASONS = TextCatalog(Path(__file__).parent / "texts")
 
@@ -48,10 +52,13 @@ def start_waiting(
         escalation_cause=cause,
     )
     record_event(conversation, event)
+    notify_client_waiting(conversation)
 
 
 def stop_waiting(conversation: Conversation) -> None:
     """End the wait, if any. The last escalation's reason and summary stay readable."""
+    # A client message has a notification also when the conversation is not waiting.
+    withdraw_conversation_notifications(conversation)
     if not conversation.needs_attention:
         return
     conversation.status = ConversationStatus.OPEN

@@ -15,18 +15,15 @@ def get_business_room(business_id: UUID) -> str:
     return f"business:{business_id}"
 
 
-def get_user_room(user_id: UUID) -> str:
-    return f"user:{user_id}"
-
-
-def publish_room_event(room: str, event_name: str, payload: ResponseSchema) -> None:
-    run_after_commit(
-        partial(socket_server.emit, event_name, payload.model_dump(mode="json"), to=room)
-    )
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
 
 
 def publish_event(business_id: UUID, event_name: str, payload: ResponseSchema) -> None:
-    publish_room_event(get_business_room(business_id), event_name, payload)
+    room = get_business_room(business_id)
+    run_after_commit(
+        partial(socket_server.emit, event_name, payload.model_dump(mode="json"), to=room)
+    )
 
 
 def close_socket(socket_id: str) -> None:

@@ -9,6 +9,7 @@ from socketio import Manager
 from baton.gateways.agent import AgentGateway
 from baton.gateways.graph_api import GraphApi
 from baton.gateways.mail import MailGateway
+from baton.gateways.push import PushGateway
 from baton.gateways.storage import FileStorage
 
 
@@ -19,6 +20,7 @@ class Gateways:
     graph_api: GraphApi
     file_storage: FileStorage
     mail: MailGateway
+    push: PushGateway
 
 
 def get_gateways() -> Gateways:

@@ -16,6 +16,7 @@ from baton.messages.events import publish_message_state
 from baton.messages.models import DeliveryState, Message, MessageSender
 from baton.messages.queries import find_channel_message
 from baton.messages.thread import append_message
+from baton.notifications.conversation_alerts import notify_client_message
 
 WHATSAPP_TIMESTAMP_RESOLUTION = timedelta(seconds=1)
 
@@ -49,8 +50,8 @@ def receive_client_message(
 
 def route_client_message(conversation: Conversation, message: Message) -> None:
     if conversation.handler == ConversationHandler.HUMAN:
-        return
-    if conversation.business.agent_paused:
+        notify_client_message(conversation, message)
+    elif conversation.business.agent_paused:
         start_waiting(conversation, EscalationCause.AGENT_PAUSED)
     else:
         create_agent_event(conversation, AgentEventKind.MESSAGE_RECEIVED, message=message)

@@ -10,6 +10,7 @@ from baton.gateways import Gateways
 from baton.gateways.agent import HttpAgentGateway
 from baton.gateways.graph_api import HttpGraphApi
 from baton.gateways.mail import SmtpConfig, SmtpMailGateway
+from baton.gateways.push import SocketPushGateway
 from baton.gateways.storage import S3FileStorage
 from baton.production.logs import configure_logging
 from baton.production.request_logs import register_request_logs
@@ -42,6 +43,7 @@ def build_gateways(settings: ProductionSettings) -> Gateways:
                 password=get_secret_value(settings.smtp_password),
             )
         ),
+        push=SocketPushGateway(),
     )
 
 

@@ -303,6 +303,10 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notify_waiting", sa.Boolean(), nullable=False),
+        sa.Column("notify_agent_booking", sa.Boolean(), nullable=False),
+        sa.Column("notify_summary", sa.Boolean(), nullable=False),
+        sa.Column("summary_time", sa.Time(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"],
@@ -623,11 +627,13 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_user_sessions_push_token")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
@@ -1076,6 +1082,79 @@ def upgrade() -> None:
         postgresql_where="delivery_state = 'pending'",
     )
     op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "client_waiting",
+                "client_message",
+                "agent_booking",
+                "morning_summary",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("summary_date", sa.Date(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
+        sa.Column("acknowledged_session_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"],
+            ["bookings.id"],
+            name=op.f("fk_notifications_booking_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_notifications_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_notifications_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "summary_date", name=op.f("uq_notifications_user_id_summary_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_booking_id"), "notifications", ["booking_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_conversation_id_is_withdrawn"),
+        "notifications",
+        ["conversation_id", "is_withdrawn"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where="email_due_at IS NOT NULL",
+    )
+    op.create_index(
+        op.f("ix_notifications_expires_at"), "notifications", ["expires_at"], unique=False
+    )
+    op.create_table(
         "agent_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1153,6 +1232,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_agent_events_created_at"), table_name="agent_events")
     op.drop_index(op.f("ix_agent_events_conversation_id"), table_name="agent_events")
     op.drop_table("agent_events")
+    op.drop_index(op.f("ix_notifications_expires_at"), table_name="notifications")
+    op.drop_index(
+        op.f("ix_notifications_email_due_at"),
+        table_name="notifications",
+        postgresql_where="email_due_at IS NOT NULL",
+    )
+    op.drop_index(op.f("ix_notifications_conversation_id_is_withdrawn"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_booking_id"), table_name="notifications")
+    op.drop_table("notifications")
     op.drop_index(
         "ix_messages_pending", table_name="messages", postgresql_where="delivery_state = 'pending'"
     )

@@ -60,6 +60,16 @@ const injectedRtkApi = api.injectEndpoints({
     listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
       query: () => ({url: `/api/v1/services`}),
     }),
+    registerDevice: build.mutation<
+      RegisterDeviceApiResponse,
+      RegisterDeviceApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/me/device`,
+        method: 'PUT',
+        body: queryArg.deviceRegistration,
+      }),
+    }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
       query: queryArg => ({
         url: `/api/v1/auth/login`,
@@ -158,6 +168,16 @@ const injectedRtkApi = api.injectEndpoints({
         params: {
           phone: queryArg.phone,
         },
+      }),
+    }),
+    updateNotificationPreferences: build.mutation<
+      UpdateNotificationPreferencesApiResponse,
+      UpdateNotificationPreferencesApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/me/notif-prefs`,
+        method: 'PATCH',
+        body: queryArg.notificationPreferenceChanges,
       }),
     }),
     listAnalystQueries: build.query<
@@ -413,6 +433,15 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'POST',
       }),
     }),
+    acknowledgeNotification: build.mutation<
+      AcknowledgeNotificationApiResponse,
+      AcknowledgeNotificationApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/notifications/${queryArg.notificationId}/acknowledge`,
+        method: 'POST',
+      }),
+    }),
     agentListMessages: build.query<
       AgentListMessagesApiResponse,
       AgentListMessagesApiArg
@@ -570,6 +599,11 @@ export type GetCalendarApiArg = {
 export type ListServicesApiResponse =
   /** status 200 Successful response */ ServiceList;
 export type ListServicesApiArg = void;
+export type RegisterDeviceApiResponse =
+  /** status 200 Successful response */ NotificationUpdate;
+export type RegisterDeviceApiArg = {
+  deviceRegistration: DeviceRegistration;
+};
 export type SignInApiResponse = /** status 200 Successful response */ TokenPair;
 export type SignInApiArg = {
   credentials: Credentials;
@@ -622,6 +656,11 @@ export type LookUpClientApiResponse =
   /** status 200 Successful response */ PhoneLookup;
 export type LookUpClientApiArg = {
   phone: string;
+};
+export type UpdateNotificationPreferencesApiResponse =
+  /** status 200 Successful response */ NotificationPreferences;
+export type UpdateNotificationPreferencesApiArg = {
+  notificationPreferenceChanges: NotificationPreferenceChanges;
 };
 export type ListAnalystQueriesApiResponse =
   /** status 200 Successful response */ AnalystHistory;
@@ -786,6 +825,10 @@ export type AgentCloseConversationApiResponse =
 export type AgentCloseConversationApiArg = {
   conversationId: string;
 };
+export type AcknowledgeNotificationApiResponse = unknown;
+export type AcknowledgeNotificationApiArg = {
+  notificationId: string;
+};
 export type AgentListMessagesApiResponse =
   /** status 200 Successful response */ AgentMessagePage;
 export type AgentListMessagesApiArg = {
@@ -859,6 +902,12 @@ export type AgentRescheduleBookingApiArg = {
 };
 export type UserRole = 'owner' | 'staff';
 export type Language = 'en' | 'pt-BR' | 'es';
+export type NotificationPreferences = {
+  waiting: boolean;
+  agentBooking: boolean;
+  summary: boolean;
+  summaryTime: string;
+};
 export type User = {
   id: string;
   businessId: string;
@@ -867,6 +916,8 @@ export type User = {
   role: UserRole;
   language: Language;
   lastSeenAt: string | null;
+  pushTokens: string[];
+  notifPrefs: NotificationPreferences;
 };
 export type Channel = 'whatsapp' | 'instagram' | 'messenger';
 export type Business = {
@@ -1124,6 +1175,25 @@ export type ServiceList = {
   items: Service[];
   nextCursor: string | null;
 };
+export type NotificationKind =
+  'client_waiting' | 'client_message' | 'agent_booking' | 'morning_summary';
+export type PushNotification = {
+  id: string;
+  kind: NotificationKind;
+  title: string;
+  body: string;
+  conversationId: string | null;
+  bookingId: string | null;
+};
+export type NotificationUpdate = {
+  notifications: PushNotification[];
+  withdrawnIds: string[];
+};
+export type DeviceRegistration = {
+  token: string;
+  /** Becomes the language of notifications and e-mails. */
+  language: Language;
+};
 export type TokenPair = {
   accessToken: string;
   refreshToken: string;
@@ -1198,6 +1268,12 @@ export type ClientSuggestion = {
 };
 export type PhoneLookup = {
   suggestion: ClientSuggestion | null;
+};
+export type NotificationPreferenceChanges = {
+  waiting?: boolean | null;
+  agentBooking?: boolean | null;
+  summary?: boolean | null;
+  summaryTime?: string | null;
 };
 export type AnalystFigure = {
   label: string;
@@ -1582,6 +1658,7 @@ export const {
   useCreateBookingMutation,
   useGetCalendarQuery,
   useListServicesQuery,
+  useRegisterDeviceMutation,
   useSignInMutation,
   useSignOutMutation,
   useCreateTimeBlockMutation,
@@ -1594,6 +1671,7 @@ export const {
   useCreateSavedReplyMutation,
   useAgentListServicesQuery,
   useLookUpClientQuery,
+  useUpdateNotificationPreferencesMutation,
   useListAnalystQueriesQuery,
   useAskAnalystMutation,
   useListUpcomingBookingsQuery,
@@ -1626,6 +1704,7 @@ export const {
   useTakeOverConversationMutation,
   useListTemplatesQuery,
   useAgentCloseConversationMutation,
+  useAcknowledgeNotificationMutation,
   useAgentListMessagesQuery,
   useAgentSendMessageMutation,
   useAgentEscalateConversationMutation,
