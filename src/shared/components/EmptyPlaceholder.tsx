@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING_SCALE.sm,
-    padding: SPACING_SCALE.xxxl,
+    padding: SPACING_SCALE.xxl,
   },
   iconCircle: {
     width: 96,

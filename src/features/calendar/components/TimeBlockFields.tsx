@@ -15,7 +15,11 @@ import {useFormatters} from '@shared/hooks';
 
 import {TIME_BLOCK_LIMITS} from '../calendar.config';
 import type {useTimeBlockForm} from '../hooks/useTimeBlockForm';
-import {changeDate, changeStartTime} from '../services/timeBlockForm';
+import {
+  changeAllDay,
+  changeDate,
+  changeStartTime,
+} from '../services/timeBlockForm';
 
 interface TimeBlockFieldsProps {
   form: ReturnType<typeof useTimeBlockForm>;
@@ -40,7 +44,7 @@ export function TimeBlockFields({form, professionals}: TimeBlockFieldsProps) {
         <SwitchRow
           title={t('blockTime.allDay')}
           value={values.allDay}
-          onValueChange={allDay => changeValues({...values, allDay})}
+          onValueChange={allDay => changeValues(changeAllDay(values, allDay))}
         />
       </View>
       <View style={styles.row}>

@@ -99,6 +99,23 @@ export function changeStartTime(
   };
 }
 
+/** An end at midnight does not make the day that follows it a blocked day. */
+export function changeAllDay(
+  values: TimeBlockFormValues,
+  allDay: boolean,
+): TimeBlockFormValues {
+  const endsAtMidnight =
+    values.endTime === '00:00' && values.endDate > values.date;
+  return {
+    ...values,
+    allDay,
+    endDate:
+      allDay && endsAtMidnight
+        ? addLocalDays(values.endDate, -1)
+        : values.endDate,
+  };
+}
+
 export function validateTimeBlock(
   values: TimeBlockFormValues,
 ): TimeBlockFormErrors {

@@ -1,5 +1,6 @@
 import {
   buildInitialValues,
+  changeAllDay,
   changeDate,
   changeStartTime,
   getDefaultStart,
@@ -48,6 +49,14 @@ describe('changeDate', () => {
     expect(
       changeDate({...VALUES, endDate: '2027-01-15'}, '2027-01-11').endDate,
     ).toBe('2027-01-15');
+  });
+});
+
+describe('changeAllDay', () => {
+  it('does not add the day after an end at midnight', () => {
+    const values = changeStartTime(VALUES, '23:00');
+
+    expect(changeAllDay(values, true).endDate).toBe('2027-01-08');
   });
 });
 
