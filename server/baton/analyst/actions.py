@@ -52,7 +52,7 @@ def _answer_question(user: User, question: str) -> tuple[AnalystAnswer, MetricQu
     )
     try:
         metric_query = parse_question(translation, context)
-        return build_answer(metric_query, formatter), metric_query
+        return build_answer(metric_query, translation.corrections, formatter), metric_query
     except UnanswerableQuestionError as error:
         return build_refusal(error, formatter), None
 

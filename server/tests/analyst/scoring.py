@@ -48,7 +48,7 @@ def describe_question(question):
         f"{dimension}={'+'.join(sorted(keys))}" for dimension, keys in query.filters.items()
     )
     return {
-        "metric": query.metric_name,
+        "metric": str(query.metric_name),
         "group_by": str(query.group_by or "-"),
         "period": f"{query.period.first_day}..{query.period.last_day}",
         "filters": ",".join(filters) or "-",

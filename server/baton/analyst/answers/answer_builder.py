@@ -20,7 +20,9 @@ SUGGESTED_DIMENSION_COUNT = 2
 EXAMPLE_KEYS = ["summary_example", "leads_example", "campaign_example"]
 
 
-def build_answer(query: MetricQuery, formatter: AnswerFormatter) -> AnalystAnswer:
+def build_answer(
+    query: MetricQuery, corrections: dict[str, str], formatter: AnswerFormatter
+) -> AnalystAnswer:
     if not formatter.business.ad_account_linked and SPEND_METRICS & set(query.metrics):
         if not query.is_summary:
             raise UnanswerableQuestionError(RefusalReason.ADS_NOT_CONNECTED)
@@ -34,6 +36,8 @@ def build_answer(query: MetricQuery, formatter: AnswerFormatter) -> AnalystAnswe
         answer = build_overview_answer(query, formatter)
     else:
         answer = build_total_answer(query, formatter)
+    for typed, word in corrections.items():
+        answer.answer += " " + formatter.format_text("correction", typed=typed, word=word)
     answer.metric = query.metric_name
     answer.group_by = query.group_by
     answer.date_range = DateRange.model_validate(query.period)

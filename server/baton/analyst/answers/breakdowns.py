@@ -100,7 +100,7 @@ def _select_shown_keys(
 
 
 def _format_leaders(keys: list[str], dimension: Dimension, formatter: AnswerFormatter) -> str:
-    names = [formatter.format_key(dimension, key) for key in keys[:MAX_NAMED_TIE_COUNT]]
+    names = sorted(formatter.format_key(dimension, key) for key in keys[:MAX_NAMED_TIE_COUNT])
     if len(keys) > MAX_NAMED_TIE_COUNT:
         names.append(formatter.format_text("other_leaders", count=len(keys) - MAX_NAMED_TIE_COUNT))
     return formatter.format_list(names)

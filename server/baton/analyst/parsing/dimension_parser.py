@@ -5,7 +5,7 @@ from itertools import pairwise
 
 from baton.analyst.parsing.terms import Concept, Term, get_concepts
 from baton.analyst.types import Ranking, RefusalReason, UnanswerableQuestionError
-from baton.metrics.definitions import SPEND_METRICS
+from baton.metrics.definitions import METRIC_DEFINITIONS, SPEND_METRICS
 from baton.metrics.types import Dimension, Metric, SourceKind
 
 DIMENSIONS_BY_CONCEPT = {
@@ -18,62 +18,43 @@ DIMENSIONS_BY_CONCEPT = {
     Concept.HOUR: Dimension.HOUR,
 }
 DIMENSIONS_BY_UNIT = {"day": Dimension.DAY, "week": Dimension.WEEK, "month": Dimension.MONTH}
-SELECTORS = {Concept.PER, Concept.WHICH}
+WHERE_DIMENSIONS = {
+    Metric.CONVERSATION_COUNT: Dimension.CHANNEL,
+    Metric.AD_SPEND: Dimension.CAMPAIGN,
+    Metric.COST_PER_LEAD: Dimension.CAMPAIGN,
+}
 INVERSE_RANKINGS = {Ranking.HIGHEST: Ranking.LOWEST, Ranking.LOWEST: Ranking.HIGHEST}
 
 
 def parse_filters(
     terms: list[Term], metrics: tuple[Metric, ...]
 ) -> dict[Dimension, tuple[str, ...]]:
+    has_creator = all(
+        Dimension.CREATOR in METRIC_DEFINITIONS[metric].dimensions for metric in metrics
+    )
+    is_spend = bool(metrics) and set(metrics) <= SPEND_METRICS
     keys: dict[Dimension, list[str]] = defaultdict(list)
     for term in terms:
         match term:
+            case Term(Concept.CHANNEL) if is_spend and Concept.FACEBOOK in get_concepts(terms):
+                continue
             case Term(Concept.WEEKDAY | Concept.HOUR, value) if value:
                 first, _, last = value.partition("-")
                 numbers = range(int(first), int(last or first) + 1)
                 keys[DIMENSIONS_BY_CONCEPT[term.concept]] += map(str, numbers)
             case Term(concept, value) if value and concept in DIMENSIONS_BY_CONCEPT:
                 keys[DIMENSIONS_BY_CONCEPT[concept]].append(value)
-            case Term(Concept.AD) if not SPEND_METRICS & set(metrics):
+            case Term(Concept.AD) if not is_spend:
                 keys[Dimension.SOURCE_KIND].append(SourceKind.AD)
             case Term(Concept.ORGANIC):
                 keys[Dimension.SOURCE_KIND].append(SourceKind.CHANNEL)
-            case Term(Concept.AGENT | Concept.STAFF) if metrics == (Metric.CREATED_BOOKING_COUNT,):
+            case Term(Concept.AGENT | Concept.STAFF) if has_creator:
                 keys[Dimension.CREATOR].append(term.concept.value)
+            case Term(Concept.ALONE) if has_creator and Concept.STAFF not in get_concepts(terms):
+                keys[Dimension.CREATOR].append(Concept.AGENT.value)
     if Dimension.CAMPAIGN in keys and keys.get(Dimension.SOURCE_KIND) == [SourceKind.AD]:
         del keys[Dimension.SOURCE_KIND]
     return {dimension: tuple(dict.fromkeys(values)) for dimension, values in keys.items()}
-
-
-def resolve_dimension_words(terms: list[Term]) -> list[Term]:
-    """Settle the words that may be a grouping or not.
-
-    "Which ad" groups by campaign, while "from campaigns" filters by ads. "Per month" groups by
-    month, while "for the month" is this month.
-    """
-    concepts = get_concepts(terms)
-    has_dimension_word = any(
-        term.concept in DIMENSIONS_BY_CONCEPT and not term.value for term in terms
-    )
-    is_ranked = Concept.RANK in concepts
-    needs_grouping = is_ranked and not has_dimension_word and Concept.WHO not in concepts
-    is_contrasted = bool(concepts & {Concept.ORGANIC, Concept.COMPARE})
-
-    resolved_terms = []
-    for previous, term in pairwise([Term(Concept.FILLER), *terms]):
-        is_selected = previous.concept is Concept.PER
-        match term:
-            case Term(Concept.UNIT) if (
-                is_selected or needs_grouping or previous.concept in SELECTORS
-            ):
-                needs_grouping = False
-            case Term(Concept.UNIT):
-                resolved_terms.append(Term(Concept.OFFSET, "0"))
-            case Term(Concept.AD) if (needs_grouping and not is_contrasted) or is_selected:
-                term = Term(Concept.CAMPAIGN, text=term.text)
-                needs_grouping = False
-        resolved_terms.append(term)
-    return resolved_terms
 
 
 def parse_grouping(
@@ -101,11 +82,13 @@ def parse_grouping(
     }
     for term in terms:
         if term.concept is Concept.UNIT:
-            dimensions.add(_get_unit_dimension(term, is_habitual and Concept.RANK in concepts))
+            dimensions.add(_get_unit_dimension(term, is_habitual and Concept.PER not in concepts))
     if len(dimensions) > 1:
         dimensions.discard(Dimension.SOURCE)
     if len(dimensions) > 1:
         raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
+    if dimensions == {Dimension.SOURCE} and Concept.WHERE in concepts and metrics:
+        return WHERE_DIMENSIONS.get(metrics[0], Dimension.SOURCE)
     return dimensions.pop() if dimensions else _get_implied_grouping(concepts, metrics)
 
 

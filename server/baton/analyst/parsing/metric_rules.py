@@ -37,11 +37,17 @@ def select_metrics(terms: list[Term]) -> MetricSelection | None:
         for is_separator, clause in groupby(terms, lambda term: term.concept in SEPARATORS)
         if not is_separator
     ]
+    selection = _select_metric_per_clause(clauses) or _apply_rules(get_concepts(terms))
+    if selection is None and Concept.AND in get_concepts(terms):
+        # In "leads, bookings and no-shows", each subject is a clause.
+        return _select_metric_per_clause([{term.concept} for term in terms])
+    return selection
+
+
+def _select_metric_per_clause(clauses: list[set[Concept]]) -> MetricSelection | None:
     selections = [_apply_rules(clause) for clause in clauses if clause & SUBJECTS]
     metrics = [selection.metrics[0] for selection in selections if selection]
-    if len(set(metrics)) == len(selections) > 1:
-        return MetricSelection(tuple(metrics))
-    return _apply_rules(get_concepts(terms))
+    return MetricSelection(tuple(metrics)) if len(set(metrics)) == len(selections) > 1 else None
 
 
 def _apply_rules(concepts: set[Concept]) -> MetricSelection | None:

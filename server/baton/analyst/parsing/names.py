@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from baton.analyst.parsing.terms import Concept, Term, get_concepts
 from baton.analyst.parsing.tokens import tokenize_text
-from baton.analyst.parsing.vocabulary import Phrase, Vocabulary
+from baton.analyst.parsing.vocabulary import Phrase, Vocabulary, get_filler_words
 from baton.analyst.types import RefusalReason, UnanswerableQuestionError
 
 MAX_NAME_WORD_COUNT = 8
@@ -37,12 +37,17 @@ def build_name_index(entities: Sequence[NamedEntity], vocabulary: Vocabulary) ->
         words = tuple(token.word for token in tokenize_text(entity.name))[:MAX_NAME_WORD_COUNT]
         parts = {words[start:end] for end in range(len(words) + 1) for start in range(end)}
         for part in parts:
-            is_distinctive = any(
-                word.isalpha() and (word,) not in vocabulary.terms_by_phrase for word in part
-            )
-            if part == words or is_distinctive:
+            if part == words or any(_is_distinctive(word, vocabulary) for word in part):
                 index[part].append(NameMatch(entity, is_full_name=part == words))
     return dict(index)
+
+
+def _is_distinctive(word: str, vocabulary: Vocabulary) -> bool:
+    return (
+        word.isalpha()
+        and word not in get_filler_words()
+        and (word,) not in vocabulary.terms_by_phrase
+    )
 
 
 def resolve_names(terms: list[Term], name_index: NameIndex) -> list[Term]:

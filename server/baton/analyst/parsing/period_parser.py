@@ -17,7 +17,7 @@ def extract_periods(terms: list[Term], context: DateContext) -> tuple[list[Perio
     connectors = (
         {Concept.TO, Concept.UNTIL, Concept.AND}
         if Concept.BETWEEN in get_concepts(terms)
-        else {Concept.TO, Concept.UNTIL}
+        else {Concept.TO, Concept.UNTIL, Concept.FOR}
     )
     if Concept.COMPARE in get_concepts(terms):
         # "Compare November to December" names two periods.

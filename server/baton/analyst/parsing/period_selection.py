@@ -46,12 +46,8 @@ def get_current_counterpart(baseline: Period, today: date) -> Period:
 
 
 def _is_comparison_baseline(terms: list[Term]) -> bool:
-    concepts = [term.concept for term in terms]
-    preceding = [
-        concept
-        for concept in concepts[: concepts.index(Concept.PERIOD)]
-        if concept is not Concept.TO
-    ]
+    concepts = [term.concept for term in terms if term.concept is not Concept.TO]
+    preceding = concepts[: concepts.index(Concept.PERIOD)]
     # The "que" of "mais leads que ontem" is "than"; anywhere else it is "which".
-    has_comparative = Concept.RANK in preceding and preceding[-1] is Concept.WHICH
-    return has_comparative or Concept.THAN in preceding
+    comparatives = {Concept.THAN, Concept.WHICH} if Concept.RANK in preceding else {Concept.THAN}
+    return bool(preceding) and preceding[-1] in comparatives

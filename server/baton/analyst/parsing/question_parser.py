@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from baton.analyst.parsing import dimension_parser, scope_checks
 from baton.analyst.parsing.date_context import DateContext, DateOrder
+from baton.analyst.parsing.dimension_words import resolve_dimension_words
 from baton.analyst.parsing.follow_ups import inherit_dimensions
 from baton.analyst.parsing.metric_rules import MetricSelection, select_metrics
 from baton.analyst.parsing.names import resolve_names
@@ -19,7 +20,7 @@ from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.analyst.parsing.translation import Translation
 from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
 from baton.metrics.definitions import METRIC_DEFINITIONS
-from baton.metrics.periods import Period, get_trailing_period
+from baton.metrics.periods import Period, get_previous_period, get_trailing_period
 from baton.metrics.types import Dimension, Metric
 
 TENSES = {Concept.PAST, Concept.PRESENT, Concept.FUTURE}
@@ -54,7 +55,7 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
     concepts = get_concepts(terms)
     selection = select_metrics(terms)
     previous = context.previous_query if _is_follow_up(concepts, selection) else None
-    if selection is None and concepts & SUBJECTS - {Concept.AD, Concept.AGENT, Concept.STAFF}:
+    if selection is None and concepts & SUBJECTS - _get_filter_subjects(previous):
         raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
     if selection is None and previous is not None:
         selection = MetricSelection(previous.metrics)
@@ -88,6 +89,13 @@ def _is_follow_up(concepts: set[Concept], selection: MetricSelection | None) -> 
     return Concept.FOLLOW_UP in concepts or not (is_complete or is_ranking_question or not concepts)
 
 
+def _get_filter_subjects(previous: MetricQuery | None) -> set[Concept]:
+    """Return the subjects that can narrow a question that names no metric."""
+    if previous and Dimension.CREATOR in METRIC_DEFINITIONS[previous.metrics[0]].dimensions:
+        return {Concept.AD, Concept.AGENT, Concept.STAFF}
+    return {Concept.AD}
+
+
 def _build_query(
     terms: list[Term],
     selection: MetricSelection,
@@ -103,13 +111,18 @@ def _build_query(
     group_limit, terms = dimension_parser.extract_group_limit(terms)
     periods, terms = extract_periods(terms, date_context)
     # A unit that is no grouping is a period: "for the month".
-    unit_periods, terms = extract_periods(
-        dimension_parser.resolve_dimension_words(terms), date_context
-    )
+    unit_periods, terms = extract_periods(resolve_dimension_words(terms), date_context)
     scope_checks.reject_unparsed_dates(terms)
     period, baseline = select_periods(
-        periods + unit_periods, terms, context.today, context.first_activity_day
+        periods or unit_periods, terms, context.today, context.first_activity_day
     )
+
+    if (
+        period is None
+        and previous
+        and concepts & {Concept.PRECEDING, Concept.THAN} == {Concept.PRECEDING}
+    ):
+        period = get_previous_period(previous.period)
 
     filters = dimension_parser.parse_filters(terms, metrics)
     is_habitual = Concept.AVERAGE in concepts or (period is None and Concept.PAST not in concepts)
@@ -138,8 +151,6 @@ def _get_implied_period(
 
 def _apply_default_metrics(query: MetricQuery, concepts: set[Concept]) -> MetricQuery:
     """Choose the metrics of "best campaign?" and "how are we doing?", which name none."""
-    if concepts & {Concept.AGENT, Concept.STAFF}:
-        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
     if query.group_by in SOURCE_DIMENSIONS:
         return replace(query, metrics=(Metric.LEAD_COUNT,))
     if query.group_by and concepts & {Concept.RANK, Concept.SUMMARY, Concept.COMPARE}:

@@ -1,5 +1,7 @@
 """Rejects a question when any part of it would otherwise be ignored."""
 
+from itertools import pairwise
+
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts, quote_terms
 from baton.analyst.types import RefusalReason, UnanswerableQuestionError
 
@@ -10,7 +12,6 @@ GENERIC_SUBJECTS = {
     Concept.CONVERT,
     Concept.COST,
     Concept.DURATION,
-    Concept.HANDLE,
     Concept.NEW,
     Concept.NOT,
     Concept.WITHOUT,
@@ -52,6 +53,9 @@ def reject_unsupported_topics(terms: list[Term]) -> None:
 
 
 def reject_unparsed_dates(terms: list[Term]) -> None:
+    for term, following in pairwise(terms):
+        if (term.concept, following.concept) == (Concept.BEFORE_OR_AFTER, Concept.PERIOD):
+            raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
     # A leftover "this" (offset 0) is a demonstrative or, without its accent, the verb "está".
     meaningful_terms = [term for term in terms if term.value != "0"]
     if get_concepts(meaningful_terms) & DATE_CONCEPTS:

@@ -20,8 +20,8 @@ class Concept(StrEnum):
     COST = auto()
     DURATION = auto()
     ESCALATE = auto()
-    HANDLE = auto()
     LEAD = auto()
+    MESSAGE = auto()
     NEW = auto()
     NO_SHOW = auto()
     NOT = auto()
@@ -36,6 +36,10 @@ class Concept(StrEnum):
     ARRIVE = auto()
     BUSY = auto()
     CREATE = auto()
+    EXPECT = auto()
+    # Messenger as a channel, but all of Meta's ads in a question about spend.
+    FACEBOOK = auto()
+    HANDLE = auto()
     NEED = auto()
     PERSON = auto()
     POPULAR = auto()
@@ -67,17 +71,20 @@ class Concept(StrEnum):
     FOLLOW_UP = auto()
     FOR = auto()
     HOW_MANY = auto()
+    HOW_MUCH = auto()
     PER = auto()
     RANK = auto()
     # Introduces the baseline of a comparison.
     THAN = auto()
     WHEN = auto()
+    WHERE = auto()
     WHICH = auto()
     WHO = auto()
 
     # Dates.
     AGO = auto()
     ALL_TIME = auto()
+    BEFORE_OR_AFTER = auto()
     BETWEEN = auto()
     DAY_NAME = auto()
     DAY_NUMBER = auto()
@@ -94,6 +101,8 @@ class Concept(StrEnum):
     ORDINAL = auto()
     # The position of a date range that `period_parser` has extracted.
     PERIOD = auto()
+    # "The month before", relative to another period.
+    PRECEDING = auto()
     SINCE = auto()
     TO = auto()
     TRAILING = auto()
@@ -129,8 +138,8 @@ SUBJECTS = {
     Concept.COST,
     Concept.DURATION,
     Concept.ESCALATE,
-    Concept.HANDLE,
     Concept.LEAD,
+    Concept.MESSAGE,
     Concept.NEW,
     Concept.NO_SHOW,
     Concept.NOT,

@@ -23,11 +23,15 @@ class Token:
     # Lower case, without accents or apostrophes.
     word: str
     text: str
+    is_proper_noun: bool = False
 
 
 def tokenize_text(text: str) -> list[Token]:
     matches = TOKEN_PATTERN.finditer(unicodedata.normalize("NFC", text))
-    return [Token(_normalize_word(match[0]), match[0].strip()) for match in matches]
+    return [
+        Token(_normalize_word(match[0]), match[0].strip(), index > 0 and match[0].istitle())
+        for index, match in enumerate(matches)
+    ]
 
 
 def _normalize_word(text: str) -> str:

@@ -31,12 +31,13 @@ class Translation:
     language: Language
     terms: list[Term]
     name_index: NameIndex
-    corrected_word_count: int
+    # Each misspelled word as typed, with the word that it was read as.
+    corrections: dict[str, str]
 
     @property
     def error_score(self) -> int:
         unknown_word_count = sum(term.concept is Concept.UNKNOWN for term in self.terms)
-        return 2 * unknown_word_count + self.corrected_word_count
+        return 2 * unknown_word_count + len(self.corrections)
 
 
 def translate_question(
@@ -60,7 +61,8 @@ def _translate_tokens(
 ) -> Translation:
     name_index = build_name_index(entities, vocabulary)
     name_words = {word for phrase in name_index for word in phrase}
-    words = [_correct_word(token.word, vocabulary, name_words) for token in tokens]
+    tokens = [_singularize_name(token, vocabulary, name_words) for token in tokens]
+    words = [_correct_word(token, vocabulary, name_words) for token in tokens]
 
     terms: list[Term] = []
     start = 0
@@ -74,20 +76,31 @@ def _translate_tokens(
         language=vocabulary.language,
         terms=[term for term in terms if term.concept is not Concept.FILLER],
         name_index=name_index,
-        corrected_word_count=sum(
-            word != token.word for word, token in zip(words, tokens, strict=True)
-        ),
+        corrections={
+            token.text: word
+            for token, word in zip(tokens, words, strict=True)
+            if word != token.word
+        },
     )
 
 
-def _correct_word(word: str, vocabulary: Vocabulary, name_words: set[str]) -> str:
-    if word in vocabulary.word_priorities or word in name_words:
-        return word
+def _singularize_name(token: Token, vocabulary: Vocabulary, name_words: set[str]) -> Token:
+    if token.word in vocabulary.word_priorities or token.word in name_words:
+        return token
     for plural_suffix, singular_suffix in vocabulary.singular_suffixes.items():
-        singular = word.removesuffix(plural_suffix) + singular_suffix
-        if word.endswith(plural_suffix) and singular in name_words:
-            return singular
-    return correct_typo(word, dict.fromkeys(name_words, 0) | vocabulary.word_priorities)
+        singular = token.word.removesuffix(plural_suffix) + singular_suffix
+        if token.word.endswith(plural_suffix) and singular in name_words:
+            return replace(token, word=singular)
+    return token
+
+
+def _correct_word(token: Token, vocabulary: Vocabulary, name_words: set[str]) -> str:
+    if token.word in vocabulary.word_priorities or token.word in name_words:
+        return token.word
+    word = correct_typo(token.word, dict.fromkeys(name_words, 0) | vocabulary.word_priorities)
+    # A proper noun may be a misspelled channel, month or name, but "Pedro" is not "pero".
+    has_value = any(term.value for term in vocabulary.terms_by_phrase.get((word,), ()))
+    return word if not token.is_proper_noun or has_value or word in name_words else token.word
 
 
 def _match_longest_phrase(

@@ -56,6 +56,17 @@ def load_vocabulary(language: Language) -> Vocabulary:
     return Vocabulary(language, terms_by_phrase, word_priorities, document["singular_suffixes"])
 
 
+@cache
+def get_filler_words() -> set[str]:
+    """Return the words that are fillers in any language."""
+    return {
+        phrase[0]
+        for language in Language
+        for phrase, terms in load_vocabulary(language).terms_by_phrase.items()
+        if len(phrase) == 1 and terms == (Term(Concept.FILLER),)
+    }
+
+
 def _parse_term(key: str) -> Term:
     concept, _, value = key.partition(":")
     return Term(Concept(concept), value)

@@ -1,0 +1,92 @@
+from contextlib import suppress
+from dataclasses import replace
+from datetime import date
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from baton.analyst.parsing.typos import correct_typo
+from baton.analyst.parsing.vocabulary import expand_pattern
+from baton.analyst.types import Ranking, RefusalReason, UnanswerableQuestionError
+from tests.support.analyst import CONTEXT, parse_text
+
+DATE_WORDS = [
+    *("last", "next", "this", "past", "ago", "since", "until", "to", "between", "and", "vs"),
+    *("day", "week", "month", "quarter", "year", "weekend", "friday", "february", "first half of"),
+    *("first", "99th", "1", "31", "999", "2026", "29/2", "0001-01-01", "31/12/9999", "13/2026"),
+]
+
+
+def test_pattern_expands_alternatives_and_options():
+    assert set(expand_pattern("no show[s] (rate|%)")) == {
+        ("no", "show", "rate"),
+        ("no", "show", "%"),
+        ("no", "shows", "rate"),
+        ("no", "shows", "%"),
+    }
+
+
+@pytest.mark.parametrize("typo", ["cancle", "cancell", "cncel", "cansel", "cancwl"])
+def test_typo_is_corrected(typo):
+    assert correct_typo(typo, {"cancel": 0}) == "cancel"
+
+
+def test_similar_real_word_is_not_corrected():
+    assert correct_typo("cancer", {"cancel": 0}) == "cancer"
+
+
+@pytest.mark.parametrize(
+    ("question", "reason"),
+    [
+        ("who painted the Mona Lisa?", RefusalReason.OUT_OF_SCOPE),
+        ("tell me a joke about leads", RefusalReason.OUT_OF_SCOPE),
+        ("profit this year", RefusalReason.NO_DATA),
+        ("cancel all appointments tomorrow", RefusalReason.ACTION),
+        ("why did leads drop?", RefusalReason.ADVICE),
+        ("which patients cancelled?", RefusalReason.INDIVIDUAL),
+        ("leads from Curitiba", RefusalReason.NOT_UNDERSTOOD),
+        ("leads over 40", RefusalReason.NOT_UNDERSTOOD),
+        ("and last month?", RefusalReason.NO_METRIC),
+        ("no-shows for Rocha", RefusalReason.AMBIGUOUS_NAME),
+        ("leads on 30 February", RefusalReason.INVALID_PERIOD),
+        ("leads tomorrow", RefusalReason.FUTURE_PERIOD),
+        ("leads by channel by day", RefusalReason.TOO_COMPLEX),
+        ("ad spend by professional", RefusalReason.UNSUPPORTED_DIMENSION),
+    ],
+)
+def test_unanswerable_question_has_its_reason(question, reason):
+    with pytest.raises(UnanswerableQuestionError) as error:
+        parse_text(question)
+
+    assert error.value.reason is reason
+
+
+@pytest.mark.parametrize(
+    ("date_order", "expected"), [("DMY", date(2027, 2, 1)), ("MDY", date(2027, 1, 2))]
+)
+def test_numeric_date_follows_the_date_order(date_order, expected):
+    query = parse_text("leads on 1/2", replace(CONTEXT, date_order=date_order))
+
+    assert query.period.first_day == expected
+
+
+def test_highest_attendance_rate_is_the_lowest_no_show_rate():
+    assert parse_text("who has the highest attendance rate?").ranking is Ranking.LOWEST
+
+
+def test_week_of_leads_ends_today():
+    assert parse_text("leads this week").period.last_day == CONTEXT.today
+
+
+def test_week_of_appointments_ends_on_sunday():
+    assert parse_text("appointments this week").period.last_day == date(2027, 2, 14)
+
+
+@settings(max_examples=500)
+@given(words=st.lists(st.sampled_from(DATE_WORDS), max_size=5))
+def test_any_date_words_give_a_valid_period_or_a_refusal(words):
+    with suppress(UnanswerableQuestionError):
+        period = parse_text(" ".join(["leads", *words])).period
+
+        assert period.first_day <= period.last_day <= CONTEXT.today
