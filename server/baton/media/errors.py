@@ -5,6 +5,7 @@ import structlog
 
 from baton.core.errors import ApiError, InvalidInputError
 from baton.gateways.storage import StorageError
+from baton.media.limits import MAX_PIXEL_COUNT
 
 logger = structlog.get_logger(__name__)
 
@@ -22,6 +23,14 @@ class UnsupportedMediaError(InvalidInputError):
 class MediaTooLargeError(ApiError):
     status_code = 413
     code = "media_too_large"
+
+
+class TooManyPixelsError(MediaTooLargeError):
+    def __init__(self) -> None:
+        super().__init__(
+            f"width * height exceeds the limit of {MAX_PIXEL_COUNT} pixels",
+            {"maxPixels": MAX_PIXEL_COUNT},
+        )
 
 
 class MediaTooLongError(InvalidInputError):

@@ -1,9 +1,10 @@
 from datetime import datetime
+from pathlib import Path
 from uuid import UUID
 from zlib import crc32
 
 from apiflask import APIBlueprint
-from flask import Response, render_template, request
+from flask import Response, render_template, request, send_from_directory
 from pydantic import AliasPath, Field
 from sqlalchemy import select
 
@@ -21,6 +22,7 @@ from dev.graph_api.records import ChannelMessage, Thread
 from dev.seed.accounts import ACCOUNTS
 from dev.settings import METRO_PORT
 
+FONTS_DIRECTORY = Path(__file__).parents[3] / "assets" / "fonts"
 MEDIA_KINDS = {"image", "audio", "video"}
 
 blueprint = APIBlueprint(
@@ -112,6 +114,11 @@ def send_message(client: SimulatedClient) -> ChatMessage:
         raise InvalidInputError("text or file is required")
     fake.deliver_to_business(message, client.name)
     return ChatMessage.model_validate(message)
+
+
+@blueprint.get("/fonts/<file_name>")
+def download_font(file_name: str) -> Response:
+    return send_from_directory(FONTS_DIRECTORY, file_name)
 
 
 @blueprint.get("/files/<file_id>")

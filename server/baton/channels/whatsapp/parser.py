@@ -35,7 +35,7 @@ def parse_event(payload: object, account_id: str) -> events.InboundEvent | None:
     if event.user_id_update is not None:
         update = payloads.UserIdUpdate.model_validate(event.user_id_update)
         contact = build_contact(update.wa_id, update.current_id)
-        return events.IdentityChange([update.previous_id], contact)
+        return events.IdentityChange([update.previous_id, contact.external_id], contact)
     if event.message_echoes is not None:
         echo = payloads.MessageEcho.model_validate(event.message_echoes)
         return parse_message(echo, event.contact)

@@ -30,6 +30,7 @@ def upload_attachment(
 def build_body(message: OutboundMessage, message_type: str, content: JsonObject) -> JsonObject:
     body: JsonObject = {
         "messaging_product": "whatsapp",
+        "recipient_type": "individual",
         "type": message_type,
         message_type: content,
         # Receipts repeat this value, which identifies the message even if the response is lost.

@@ -24,7 +24,8 @@ def open_container(path: Path) -> Iterator[InputContainer]:
     try:
         with av.open(str(path), options=INPUT_OPTIONS) as container:
             yield container
-    except av.FFmpegError as error:
+    # PyAV raises ValueError for a stream whose format changes midway.
+    except (av.FFmpegError, ValueError) as error:
         raise UnsupportedMediaError("file is not a readable image, audio or video file") from error
 
 

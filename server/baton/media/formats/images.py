@@ -6,7 +6,7 @@ from pathlib import Path
 
 from PIL import Image, ImageOps
 
-from baton.media.errors import MediaTooLargeError, UnsupportedMediaError
+from baton.media.errors import TooManyPixelsError, UnsupportedMediaError
 from baton.media.formats.converted_file import ConvertedFile
 from baton.media.limits import MAX_PIXEL_COUNT
 
@@ -27,11 +27,9 @@ def open_image(path: Path) -> Iterator[Image.Image]:
                 raise Image.DecompressionBombError
             yield image
     except Image.DecompressionBombError as error:
-        raise MediaTooLargeError(
-            f"image exceeds the limit of {MAX_PIXEL_COUNT} pixels", {"maxPixels": MAX_PIXEL_COUNT}
-        ) from error
+        raise TooManyPixelsError from error
     # Pillow's decoders report corrupt data with any of these.
-    except (OSError, SyntaxError, ValueError, RuntimeError) as error:
+    except (OSError, SyntaxError, ValueError, IndexError, RuntimeError) as error:
         raise UnsupportedMediaError("file is not a readable image") from error
 
 

@@ -6,11 +6,11 @@ from pathlib import Path
 import av
 from av.container import InputContainer, OutputContainer
 
-from baton.media.errors import UnsupportedMediaError
+from baton.media.errors import TooManyPixelsError, UnsupportedMediaError
 from baton.media.formats import containers
 from baton.media.formats.converted_file import ConvertedFile, round_duration
 from baton.media.formats.images import THUMBNAIL_SIZE, save_resized_image
-from baton.media.limits import MAX_UPLOAD_BYTES
+from baton.media.limits import MAX_PIXEL_COUNT, MAX_UPLOAD_BYTES
 from baton.media.models import MediaKind
 
 MAX_SIDE_PIXELS = 1280
@@ -47,6 +47,8 @@ def get_video_stream(container: InputContainer) -> av.VideoStream:
     stream = containers.find_video_stream(container)
     if stream is None or stream.codec_context is None:
         raise UnsupportedMediaError("file has no decodable video stream")
+    if stream.codec_context.width * stream.codec_context.height > MAX_PIXEL_COUNT:
+        raise TooManyPixelsError
     return stream
 
 
@@ -77,10 +79,10 @@ def is_compatible(container: InputContainer, *, allow_b_frames: bool) -> bool:
 def copy_streams(container: InputContainer, output: OutputContainer) -> None:
     input_streams = get_input_streams(container)
     copies = {stream.index: output.add_stream_from_template(stream) for stream in input_streams}
-    for packet in container.demux(input_streams):
+    for packet in container.demux(*input_streams):
         # The demuxer ends each stream with an empty packet.
         if packet.size:
-            packet.stream = copies[packet.stream.index]
+            packet.stream = copies[packet.stream_index]
             output.mux(packet)
 
 

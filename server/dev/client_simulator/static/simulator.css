@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Inter;
+  src: url('../fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter;
+  font-weight: 600 700;
+  src: url('../fonts/Inter-SemiBold.ttf');
+}
+
 :root {
   color-scheme: light dark;
   --page: light-dark(#f3f4f6, #0b1120);
