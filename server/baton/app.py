@@ -21,6 +21,7 @@ from baton.core.settings import Settings
 from baton.core.tasks import create_celery_app
 from baton.core.transactions import finish_request_transaction
 from baton.gateways import Gateways
+from baton.pages.blueprints import configure_pages
 
 API_PREFIX = "/api/v1"
 CONNECTION_TIMEOUT_SECONDS = 5
@@ -45,6 +46,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     configure_tasks(app, settings)
     configure_sockets(app, gateways)
     configure_openapi(app)
+    configure_pages(app, settings)
     register_error_handlers(app)
     register_blueprints(app)
     app.after_request(add_security_headers)

@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from baton.accounts.page_routes import blueprint as account_pages_blueprint
 from baton.accounts.routes import blueprint as accounts_blueprint
 from baton.ads.commands import blueprint as ads_blueprint
 from baton.agent.pause_routes import blueprint as agent_pause_blueprint
@@ -14,6 +15,7 @@ from baton.channels.webhooks.routes import blueprint as webhooks_blueprint
 from baton.clients.routes import blueprint as clients_blueprint
 from baton.conversations.routes import blueprint as conversations_blueprint
 from baton.health.routes import blueprint as health_blueprint
+from baton.hosted_login.routes import blueprint as hosted_login_blueprint
 from baton.media.file_routes import blueprint as media_files_blueprint
 from baton.media.routes import blueprint as media_blueprint
 from baton.messages.routes import blueprint as messages_blueprint
@@ -49,9 +51,11 @@ API_BLUEPRINTS = [
 ]
 
 ROOT_BLUEPRINTS = [
+    account_pages_blueprint,
     ads_blueprint,
     app_links_blueprint,
     health_blueprint,
+    hosted_login_blueprint,
     media_files_blueprint,
     webhooks_blueprint,
 ]
@@ -68,6 +72,7 @@ MODEL_MODULES = [
     "baton.channels.webhooks.models",
     "baton.clients.models",
     "baton.conversations.models",
+    "baton.hosted_login.models",
     "baton.mail.models",
     "baton.media.models",
     "baton.messages.models",
@@ -92,6 +97,7 @@ TASK_MODULES = [
 ]
 
 PERIODIC_TASK_INTERVALS = {
+    "accounts.delete_expired_links_and_codes": timedelta(hours=1),
     "accounts.delete_expired_sessions": timedelta(hours=1),
     "agent.delete_expired_events": timedelta(hours=1),
     "agent.requeue_stale_events": timedelta(seconds=15),

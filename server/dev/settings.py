@@ -7,7 +7,7 @@ from urllib.parse import urlsplit
 from pydantic import SecretStr
 from sqlalchemy import make_url
 
-from baton.core.settings import Settings
+from baton.core.settings import APP_REDIRECT_URI, Settings
 
 API_PORT = int(os.environ.get("API_PORT", "5001"))
 METRO_PORT = int(os.environ.get("METRO_PORT", "8081"))
@@ -16,6 +16,9 @@ REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
 ACTIVE_PROFILE = os.environ.get("DEV_PROFILE", "dev")
 
 DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
+PREVIEW_REDIRECT_URIS = [
+    f"http://{host}:{METRO_PORT}/oauth/callback" for host in ("127.0.0.1", "localhost")
+]
 REDIS_INDEX_OFFSETS = {"dev": 0, "test": 1, "e2e": 2}
 
 
@@ -44,4 +47,5 @@ def build_development_settings(profile: str = ACTIVE_PROFILE) -> Settings:
         encryption_key=SecretStr("ZGV2ZWxvcG1lbnQtZW5jcnlwdGlvbi1rZXktMzItYnk="),
         meta_app_secret=SecretStr("development-meta-app-secret"),
         meta_verify_token=SecretStr("development-meta-verify-token"),
+        oauth_redirect_uris=(APP_REDIRECT_URI, *PREVIEW_REDIRECT_URIS),
     )

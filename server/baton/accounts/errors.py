@@ -12,6 +12,10 @@ class TooManySignInAttemptsError(RateLimitError):
     code = "too_many_sign_in_attempts"
 
 
+class TooManyResetRequestsError(RateLimitError):
+    code = "too_many_reset_requests"
+
+
 class BusinessNotSetUpError(ForbiddenError):
     code = "business_not_set_up"
 

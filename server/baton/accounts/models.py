@@ -91,3 +91,15 @@ class SocketConnection(Base):
     )
 
     user_session: Mapped[UserSession] = relationship()
+
+
+class PasswordLink(Entity):
+    """An e-mailed link that sets the user's password: an invitation or a reset."""
+
+    __tablename__ = "password_links"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship()

@@ -1,7 +1,7 @@
 from apiflask import APIBlueprint
 from flask_limiter.util import get_remote_address
 
-from baton.accounts import actions
+from baton.accounts import actions, password_links
 from baton.accounts.authentication import (
     get_current_business,
     get_current_session,
@@ -9,7 +9,13 @@ from baton.accounts.authentication import (
     refresh_auth,
     staff_auth,
 )
-from baton.accounts.schemas import AccountSchema, Credentials, TokenPair, UserSchema
+from baton.accounts.schemas import (
+    AccountSchema,
+    Credentials,
+    PasswordResetRequest,
+    TokenPair,
+    UserSchema,
+)
 from baton.businesses.schemas import BusinessSchema
 
 blueprint = APIBlueprint("accounts", __name__)
@@ -38,6 +44,15 @@ def refresh_session() -> TokenPair:
 @blueprint.doc(operation_id="signOut")
 def sign_out() -> str:
     actions.revoke_session(get_current_session())
+    return ""
+
+
+@blueprint.post("/auth/password-reset")
+@blueprint.input(PasswordResetRequest, arg_name="body")
+@blueprint.output({}, status_code=204)
+@blueprint.doc(operation_id="requestPasswordReset", responses=[429])
+def request_password_reset(body: PasswordResetRequest) -> str:
+    password_links.request_password_reset(body.email, get_remote_address())
     return ""
 
 

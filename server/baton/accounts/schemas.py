@@ -9,11 +9,15 @@ from baton.businesses.schemas import BusinessSchema
 from baton.core.i18n import Language
 from baton.core.schemas import LocalTime, RequestSchema, ResponseSchema
 
+MAX_EMAIL_LENGTH = 254
+MIN_PASSWORD_LENGTH = 10
+MAX_PASSWORD_LENGTH = 256
+
 
 class Credentials(RequestSchema):
-    email: str = Field(min_length=1, max_length=254)
+    email: str = Field(min_length=1, max_length=MAX_EMAIL_LENGTH)
     password: Annotated[
-        str, StringConstraints(strip_whitespace=False, min_length=1, max_length=256)
+        str, StringConstraints(strip_whitespace=False, min_length=1, max_length=MAX_PASSWORD_LENGTH)
     ]
 
 
@@ -44,3 +48,7 @@ class UserSchema(ResponseSchema):
 class AccountSchema(ResponseSchema):
     user: UserSchema
     business: BusinessSchema
+
+
+class PasswordResetRequest(RequestSchema):
+    email: str = Field(min_length=1, max_length=MAX_EMAIL_LENGTH)

@@ -7,6 +7,8 @@ from flask import current_app
 from pydantic import AfterValidator, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+APP_REDIRECT_URI = "com.baton.console://oauth/callback"
+
 
 def validate_base_url(value: str) -> str:
     return str(HttpUrl(value)).rstrip("/")
@@ -32,6 +34,8 @@ class Settings(BaseSettings):
     meta_app_secret: RequiredSecret
     meta_verify_token: RequiredSecret
     database_pool_size: int = Field(default=10, ge=1)
+    # The hosted login redirects only to these. The native projects declare the default.
+    oauth_redirect_uris: tuple[str, ...] = (APP_REDIRECT_URI,)
 
     @property
     def uses_https(self) -> bool:

@@ -350,6 +350,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "authorization_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_challenge", sa.Text(), nullable=False),
+        sa.Column("redirect_uri", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_authorization_codes_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_authorization_codes")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_codes_code_hash")),
+    )
+    op.create_index(
+        op.f("ix_authorization_codes_user_id"), "authorization_codes", ["user_id"], unique=False
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -592,6 +613,20 @@ def upgrade() -> None:
             name=op.f("uq_message_templates_channel_link_id_name_language"),
         ),
     )
+    op.create_table(
+        "password_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_password_links_token_hash")),
+    )
+    op.create_index(op.f("ix_password_links_user_id"), "password_links", ["user_id"], unique=False)
     op.create_table(
         "time_blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1300,6 +1335,8 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("ix_time_blocks_business_id_ends_at"), table_name="time_blocks")
     op.drop_table("time_blocks")
+    op.drop_index(op.f("ix_password_links_user_id"), table_name="password_links")
+    op.drop_table("password_links")
     op.drop_table("message_templates")
     op.drop_index(
         op.f("ix_media_next_attempt_at"),
@@ -1320,6 +1357,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_bookings_business_id_created_at"), table_name="bookings")
     op.drop_index(op.f("ix_bookings_business_id_cancelled_at"), table_name="bookings")
     op.drop_table("bookings")
+    op.drop_index(op.f("ix_authorization_codes_user_id"), table_name="authorization_codes")
+    op.drop_table("authorization_codes")
     op.drop_index(op.f("ix_analyst_queries_user_id_sequence_number"), table_name="analyst_queries")
     op.drop_table("analyst_queries")
     op.drop_index(op.f("ix_users_business_id"), table_name="users")

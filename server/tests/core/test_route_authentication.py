@@ -3,6 +3,7 @@ from uuid import uuid4
 
 PUBLIC_API_ROUTES = {
     "POST /api/v1/auth/login",
+    "POST /api/v1/auth/password-reset",
 }
 
 

@@ -229,6 +229,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.reminderSettings,
       }),
     }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: queryArg => ({
+        url: `/api/v1/auth/password-reset`,
+        method: 'POST',
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
     agentListProfessionals: build.query<
       AgentListProfessionalsApiResponse,
       AgentListProfessionalsApiArg
@@ -688,6 +698,10 @@ export type UpdateReminderSettingsApiResponse =
   /** status 200 Successful response */ Business;
 export type UpdateReminderSettingsApiArg = {
   reminderSettings: ReminderSettings;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
 };
 export type AgentListProfessionalsApiResponse =
   /** status 200 Successful response */ ProfessionalList;
@@ -1359,6 +1373,9 @@ export type BookingList = {
 export type ReminderSettings = {
   enabled: boolean;
 };
+export type PasswordResetRequest = {
+  email: string;
+};
 export type ChannelId = {
   channel: Channel;
   externalId: string;
@@ -1677,6 +1694,7 @@ export const {
   useListUpcomingBookingsQuery,
   useAgentGetAvailabilityQuery,
   useUpdateReminderSettingsMutation,
+  useRequestPasswordResetMutation,
   useAgentListProfessionalsQuery,
   usePauseAgentMutation,
   useResumeAgentMutation,
