@@ -23,8 +23,7 @@ from baton.metrics.types import Dimension, SourceKind
 
 DimensionKeys = Mapping[Dimension, SQLColumnExpression[object]]
 
-CALENDAR_DIMENSIONS = {Dimension.DAY, Dimension.WEEK, Dimension.MONTH}
-DATE_DIMENSIONS = {*CALENDAR_DIMENSIONS, Dimension.WEEKDAY}
+DATE_DIMENSIONS = {Dimension.DAY, Dimension.WEEK, Dimension.MONTH, Dimension.WEEKDAY}
 TIME_DIMENSIONS = {*DATE_DIMENSIONS, Dimension.HOUR}
 
 IS_FROM_AD = Client.ad_id.is_not(None)

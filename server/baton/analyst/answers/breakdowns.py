@@ -10,7 +10,7 @@ from baton.analyst.answers.totals import SUM_METRICS, describe_total
 from baton.analyst.schemas import AnalystAnswer, AnalystFigure
 from baton.analyst.types import MetricQuery, Ranking
 from baton.metrics.definitions import METRIC_DEFINITIONS
-from baton.metrics.dimensions import CALENDAR_DIMENSIONS, TIME_DIMENSIONS
+from baton.metrics.dimensions import TIME_DIMENSIONS
 from baton.metrics.queries import measure_groups, measure_metric
 from baton.metrics.types import Dimension, Measurement, MetricUnit
 
@@ -51,7 +51,7 @@ def build_breakdown_answer(
                 "leaders", count=len(leader_keys), names=highlight, quantity=quantity
             ),
         )
-    elif metric in SUM_METRICS and (query.asks_average or dimension in CALENDAR_DIMENSIONS):
+    elif metric in SUM_METRICS and (query.asks_average or dimension is Dimension.DAY):
         average = formatter.format_value(mean(values[key] for key in ranked_keys), unit)
         dimension_name = formatter.format_text(f"{dimension}_name")
         sentences.append(formatter.format_text("average", value=average, dimension=dimension_name))

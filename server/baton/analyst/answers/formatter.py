@@ -75,6 +75,9 @@ class AnswerFormatter:
         """Return an adverbial phrase, such as "in the last 7 days"."""
         if name := self._get_period_name(period):
             return self.format_text(f"{name}_phrase", count=period.day_count)
+        if period.unit is CalendarUnit.MONTH:
+            month = dates.format_skeleton("yMMMM", period.first_day, locale=self.language.locale)
+            return self.format_text("month_phrase", month=month)
         first_day, last_day = (
             dates.format_date(day, locale=self.language.locale)
             for day in (period.first_day, period.last_day)
@@ -86,6 +89,8 @@ class AnswerFormatter:
     def format_period_label(self, period: Period) -> str:
         if name := self._get_period_name(period):
             return self.format_text(f"{name}_label", count=period.day_count)
+        if period.unit is CalendarUnit.MONTH:
+            return self.format_key(Dimension.MONTH, period.first_day.isoformat())
         locale = self.language.locale
         return dates.format_interval(period.first_day, period.last_day, "yMMMd", locale=locale)
 

@@ -2,15 +2,16 @@
 
 import re
 import tomllib
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
+from itertools import takewhile
 from pathlib import Path
 
 from baton.analyst.parsing.terms import Concept, Term
 from baton.core.i18n import Language
 
 VOCABULARY_DIRECTORY = Path(__file__).parent / "vocabularies"
-INNERMOST_GROUP_PATTERN = re.compile(r"\(([^()]*)\)")
 
 Phrase = tuple[str, ...]
 
@@ -27,16 +28,20 @@ class Vocabulary:
 
 def expand_pattern(pattern: str) -> list[Phrase]:
     """Expand `(a|b)` alternatives and `[a]` options into every phrase they describe."""
-    pattern = pattern.replace("[", "(|").replace("]", ")")
-    group = INNERMOST_GROUP_PATTERN.search(pattern)
-    if group is None:
-        return [tuple(pattern.split())]
-    prefix, suffix = pattern[: group.start()], pattern[group.end() :]
-    return [
-        phrase
-        for alternative in group[1].split("|")
-        for phrase in expand_pattern(prefix + alternative + suffix)
-    ]
+    parts = re.split(r"([(|)])", pattern.replace("[", "(|").replace("]", ")"))
+    return [tuple(text.split()) for text in _expand_group(iter(parts))]
+
+
+def _expand_group(parts: Iterator[str]) -> list[str]:
+    """Consume `parts` up to the group's closing parenthesis."""
+    alternatives = [[""]]
+    for part in takewhile(lambda part: part != ")", parts):
+        if part == "|":
+            alternatives.append([""])
+        else:
+            suffixes = _expand_group(parts) if part == "(" else [part]
+            alternatives[-1] = [text + suffix for text in alternatives[-1] for suffix in suffixes]
+    return [text for texts in alternatives for text in texts]
 
 
 @cache
