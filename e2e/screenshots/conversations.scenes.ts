@@ -10,7 +10,7 @@ test('conversation list', async ({page, context, strings, signIn, capture}) => {
   const {list} = strings.conversations;
   await signIn(accounts.owner);
   await page.getByRole('tab', {name: list.title}).click();
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByTestId('conversation-list')).toBeVisible();
   await capture('conversations');
 
   await page.getByLabel(list.search).fill('Zuleica');
@@ -21,6 +21,22 @@ test('conversation list', async ({page, context, strings, signIn, capture}) => {
   await page.getByLabel(list.search).fill('Marina');
   await expect(page.getByText(list.loadFailed)).toBeVisible();
   await capture('conversations-error');
+});
+
+test('demo conversations', async ({page, strings, signIn, capture}) => {
+  await signIn(accounts.owner);
+  await page.getByRole('tab', {name: strings.conversations.list.title}).click();
+  const list = page.getByTestId('conversation-list');
+
+  await list.getByText('Marina Costa').click();
+  await expect(page.getByTestId('thread')).toBeVisible();
+  await capture('conversation-booking');
+
+  await getButton(page, strings.components.back).click();
+  await page.route(/\/messages$/, () => {});
+  await list.getByText('Júlia Alves').click();
+  await expect(page.getByTestId('handler-badge')).toBeVisible();
+  await capture('conversation-loading', {isAnimated: true});
 });
 
 test('conversation list of a new business', async ({

@@ -58,6 +58,7 @@ const useStyles = createStylesHook(({colors}) => ({
     alignItems: 'flex-end',
     borderRadius: CONTROL_SIZES.touchTarget / 2,
     backgroundColor: colors.inputFill,
+    overflow: 'hidden',
   },
   textArea: {
     flex: 1,

@@ -42,6 +42,7 @@ export function ConversationFooter({
       )}
       {responder === 'colleague' && (
         <InlineNotice
+          tone="neutral"
           icon="account-outline"
           title={t('handover.handledBy', {name: conversation.assignedUserName})}
         />

@@ -45,7 +45,7 @@ export function ConversationHeader({
           aria-label={t('thread.openClient', {name: client.name})}
           style={styles.client}
           onPress={() => navigation.navigate('Client', {clientId: client.id})}>
-          <Avatar name={client.name} channel={channel} size={38} />
+          <Avatar name={client.name} channel={channel} />
           <View style={styles.texts}>
             <View style={styles.nameRow}>
               <ThemedText variant="title" numberOfLines={1} style={styles.name}>
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingVertical: SPACING_SCALE.sm,
+    paddingVertical: 6,
   },
   texts: {flex: 1},
   nameRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xxs},
