@@ -8,6 +8,7 @@ import type {
   Professional,
   ProfessionalList,
 } from '@core/api/generatedApi';
+import {getButton, pickValue} from './support/controls';
 import {test as base, expect} from './support/fixtures';
 import {BUSINESS_TIMEZONE} from './support/TestBusiness';
 
@@ -44,20 +45,6 @@ const test = base.extend<CalendarFixtures>({
     );
   },
 });
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-async function pickValue(
-  page: Page,
-  fieldName: string | RegExp,
-  value: string,
-) {
-  await getButton(page, fieldName).click();
-  await page.getByLabel(/^Choose a (date|time)$/).fill(value);
-  await getButton(page, 'Done').click();
-}
 
 async function submitTimeBlock(page: Page, startTime: string) {
   await getButton(page, 'Block time').click();

@@ -5,6 +5,7 @@ import {
   buildInstant,
   buildTimeBlock,
 } from '../../support/fixtures/calendar';
+import {buildClient} from '../../support/fixtures/client';
 import {pressLabel, pressText, renderCalendar} from './renderCalendar';
 
 it('adds a booking from an event without refetching', async () => {
@@ -59,6 +60,18 @@ it('patches a cached range that is not on screen', async () => {
   await pressText('Day');
 
   expect(screen.getByLabelText(/^Marina Costa/)).toBeOnTheScreen();
+});
+
+it('renames the bookings of an updated client', async () => {
+  const booking = buildBooking();
+  const {emitEvent} = await renderCalendar({bookings: [booking]});
+
+  await emitEvent(
+    'client.updated',
+    buildClient({id: booking.clientId, name: 'Marina Queiroz'}),
+  );
+
+  expect(screen.getByLabelText(/^Marina Queiroz/)).toBeOnTheScreen();
 });
 
 it('adds a time block', async () => {
