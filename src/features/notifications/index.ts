@@ -1,0 +1,3 @@
+export {useHasNotificationPermission} from './hooks/useHasNotificationPermission';
+export {useNotificationCleanup} from './hooks/useNotificationCleanup';
+export {useNotifications} from './hooks/useNotifications';
