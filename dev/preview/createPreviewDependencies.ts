@@ -7,6 +7,7 @@ import {InMemoryWidgetStore} from '../fakes/InMemoryWidgetStore';
 import {CssGradient} from './CssGradient';
 import {HtmlDatePicker} from './HtmlDatePicker';
 import {LocalStorageTokenStore} from './LocalStorageTokenStore';
+import {PopupHostedLogin} from './PopupHostedLogin';
 
 export function createPreviewDependencies(apiUrl: string): AppDependencies {
   const realtimeClient = new SocketRealtimeClient(apiUrl);
@@ -15,6 +16,7 @@ export function createPreviewDependencies(apiUrl: string): AppDependencies {
     apiUrl,
     appVersion: version,
     tokenStore: new LocalStorageTokenStore(),
+    hostedLogin: new PopupHostedLogin(apiUrl),
     storage: createAsyncStorage('baton'),
     realtimeClient,
     crashReporter: new ConsoleCrashReporter(),

@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {AnalystScreen} from '@features/analyst';
-import {SignInScreen} from '@features/auth';
+import {ForgotPasswordScreen, SignInScreen} from '@features/auth';
 import {BookingDetailScreen, NewBookingScreen} from '@features/bookings';
 import {ClientScreen, ClientSearchScreen} from '@features/clients';
 import {ConversationScreen} from '@features/conversations';
@@ -38,6 +38,10 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
       ) : (
         <Stack.Group>
           <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen
+            name="ForgotPassword"
+            component={ForgotPasswordScreen}
+          />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -2,6 +2,7 @@ import type {ComponentType} from 'react';
 import type {CrashReporter} from '../crashReporter/CrashReporter';
 import type {DatePickerProps} from '../datePicker/DatePicker';
 import type {GradientProps} from '../gradient/Gradient';
+import type {HostedLogin} from '../hostedLogin/HostedLogin';
 import type {RealtimeClient} from '../realtime/RealtimeClient';
 import type {KeyValueStorage} from '../storage/KeyValueStorage';
 import type {TokenStore} from '../tokens/TokenStore';
@@ -13,6 +14,7 @@ export interface AppDependencies {
   apiUrl: string;
   appVersion: string;
   tokenStore: TokenStore;
+  hostedLogin: HostedLogin;
   storage: KeyValueStorage;
   realtimeClient: RealtimeClient;
   crashReporter: CrashReporter;

@@ -2,6 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {readBuildConfig} from '../buildConfig/readBuildConfig';
 import {NativeDatePicker} from '../datePicker/NativeDatePicker';
 import {NativeGradient} from '../gradient/NativeGradient';
+import {AppAuthHostedLogin} from '../hostedLogin/AppAuthHostedLogin';
 import {SocketRealtimeClient} from '../realtime/SocketRealtimeClient';
 import {KeychainTokenStore} from '../tokens/KeychainTokenStore';
 import {TurboModuleWidgetStore} from '../widgetStore/TurboModuleWidgetStore';
@@ -19,6 +20,7 @@ export function createNativeDependencies(): Omit<
     apiUrl,
     appVersion,
     tokenStore: new KeychainTokenStore(),
+    hostedLogin: new AppAuthHostedLogin(apiUrl),
     storage: createAsyncStorage('baton'),
     realtimeClient,
     widgetStore: new TurboModuleWidgetStore(),

@@ -2,5 +2,6 @@ export {SignOutButton} from './components/SignOutButton';
 export {useAccountSync} from './hooks/useAccountSync';
 export {useRealtimeConnection} from './hooks/useRealtimeConnection';
 export {AccountLoadingScreen} from './screens/AccountLoadingScreen';
+export {ForgotPasswordScreen} from './screens/ForgotPasswordScreen';
 export {SignInScreen} from './screens/SignInScreen';
 export {restoreSession} from './services/sessionThunks';

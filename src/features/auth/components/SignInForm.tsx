@@ -1,15 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type TextInput} from 'react-native';
-import {IconButton, PillButton, TextField} from '@shared/components';
+import {
+  IconButton,
+  PillButton,
+  TextButton,
+  TextField,
+} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {useSignIn} from '../hooks/useSignIn';
 import {SignInNotice} from './SignInNotice';
 
 export function SignInForm() {
   const {t} = useTranslation('auth');
-  const {fieldErrors, requestError, isSubmitting, submitCredentials} =
-    useSignIn();
+  const navigation = useNavigation();
+  const {
+    fieldErrors,
+    requestError,
+    pendingMethod,
+    submitCredentials,
+    openHostedLogin,
+  } = useSignIn();
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
@@ -57,11 +69,26 @@ export function SignInForm() {
         onChangeText={setPassword}
         onSubmitEditing={handleSubmit}
       />
-      {!isSubmitting && <SignInNotice requestError={requestError} />}
+      <TextButton
+        label={t('signIn.forgotPassword')}
+        textVariant="small"
+        style={styles.forgotPassword}
+        onPress={() => navigation.navigate('ForgotPassword', {email})}
+      />
+      {!pendingMethod && <SignInNotice requestError={requestError} />}
       <PillButton
         label={t('signIn.submit')}
-        isLoading={isSubmitting}
+        isLoading={pendingMethod === 'password'}
+        disabled={pendingMethod === 'browser'}
         onPress={handleSubmit}
+      />
+      <PillButton
+        label={t('signIn.withBrowser')}
+        variant="neutral"
+        icon="open-in-new"
+        isLoading={pendingMethod === 'browser'}
+        disabled={pendingMethod === 'password'}
+        onPress={openHostedLogin}
       />
     </View>
   );
@@ -69,4 +96,6 @@ export function SignInForm() {
 
 const styles = StyleSheet.create({
   form: {gap: SPACING_SCALE.lg},
+  // The touch target overlaps the gaps around its text.
+  forgotPassword: {alignSelf: 'flex-end', marginVertical: -SPACING_SCALE.md},
 });

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {getErrorCode} from '@core/api/apiError';
+import {HostedLoginError} from '@core/hostedLogin/HostedLogin';
 import {selectSessionEndReason} from '@core/session';
 import {InlineNotice} from '@shared/components';
 import {useAppSelector, useErrorMessage} from '@shared/hooks';
@@ -25,6 +26,9 @@ export function SignInNotice({requestError}: SignInNoticeProps) {
         title={t('errors.business_not_set_up')}
       />
     );
+  }
+  if (requestError instanceof HostedLoginError) {
+    return <InlineNotice tone="danger" title={t('signIn.browserFailed')} />;
   }
   if (requestError) {
     return <InlineNotice tone="danger" title={getErrorMessage(requestError)} />;

@@ -1,35 +1,58 @@
 import {useState} from 'react';
 import type {Credentials} from '@core/api/generatedApi';
-import {useAppDispatch} from '@shared/hooks';
-import {signIn} from '../services/sessionThunks';
+import {useAppDispatch, useLanguage} from '@shared/hooks';
+import type {AppThunk} from '@shared/types';
+import {signIn, signInWithBrowser} from '../services/sessionThunks';
 import {
   validateCredentials,
   type CredentialErrors,
 } from '../services/validateCredentials';
 
+type SignInMethod = 'password' | 'browser';
+
 export function useSignIn() {
   const dispatch = useAppDispatch();
+  const language = useLanguage();
   const [fieldErrors, setFieldErrors] = useState<CredentialErrors>({});
   const [requestError, setRequestError] = useState<unknown>();
-  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [pendingMethod, setPendingMethod] = useState<SignInMethod>();
 
-  const submitCredentials = async ({email, password}: Credentials) => {
-    const errors = validateCredentials({email, password});
-    setFieldErrors(errors);
-    if (errors.email || errors.password || isSubmitting) {
+  const runSignIn = async (
+    method: SignInMethod,
+    thunk: AppThunk<Promise<void>>,
+  ) => {
+    if (pendingMethod) {
       return;
     }
-
     setRequestError(undefined);
-    setIsSubmitting(true);
+    setPendingMethod(method);
     try {
-      await dispatch(signIn({email: email.trim(), password}));
+      await dispatch(thunk);
     } catch (error) {
       setRequestError(error);
     } finally {
-      setIsSubmitting(false);
+      setPendingMethod(undefined);
     }
   };
 
-  return {fieldErrors, requestError, isSubmitting, submitCredentials};
+  const submitCredentials = ({email, password}: Credentials) => {
+    const errors = validateCredentials({email, password});
+    setFieldErrors(errors);
+    if (!errors.email && !errors.password) {
+      runSignIn('password', signIn({email: email.trim(), password}));
+    }
+  };
+
+  const openHostedLogin = () => {
+    setFieldErrors({});
+    runSignIn('browser', signInWithBrowser(language));
+  };
+
+  return {
+    fieldErrors,
+    requestError,
+    pendingMethod,
+    submitCredentials,
+    openHostedLogin,
+  };
 }

@@ -56,6 +56,16 @@ export function signIn(credentials: Credentials): AppThunk<Promise<void>> {
   };
 }
 
+/** Leaves the user signed out if they close the browser. */
+export function signInWithBrowser(language: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {hostedLogin}) => {
+    const tokens = await hostedLogin.requestTokens(language);
+    if (tokens) {
+      await dispatch(startSession(tokens));
+    }
+  };
+}
+
 /** Does not wait for the server, so it also works offline. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {tokenStore}) => {
