@@ -1,0 +1,1 @@
+"""The production entry points on loopback, with a local server for each outside service."""
