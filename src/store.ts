@@ -11,12 +11,14 @@ import type {AppDependencies} from '@core/dependencies';
 import {sessionEnded, sessionSlice} from '@core/session';
 import type {KeyValueStorage} from '@core/storage/KeyValueStorage';
 import {draftsSlice, sendQueueSlice} from '@features/conversations';
+import {displaySettingsSlice} from '@features/settings';
 import {visitSlice} from '@features/today';
 
 function createRootReducer(storage: KeyValueStorage) {
   return combineReducers({
     api: createPersistedApiReducer(storage),
     connectivity: connectivitySlice.reducer,
+    displaySettings: displaySettingsSlice.reducer,
     drafts: draftsSlice.reducer,
     sendQueue: sendQueueSlice.reducer,
     session: sessionSlice.reducer,

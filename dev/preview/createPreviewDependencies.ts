@@ -1,9 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {AppDependencies} from '@core/dependencies';
+import {SocketPushGateway} from '@core/push/SocketPushGateway';
 import {SocketRealtimeClient} from '@core/realtime/SocketRealtimeClient';
 import {version} from '../../package.json';
 import {ConsoleCrashReporter} from '../fakes/ConsoleCrashReporter';
 import {InMemoryWidgetStore} from '../fakes/InMemoryWidgetStore';
+import {BannerNotificationDisplay} from './BannerNotificationDisplay';
 import {CssGradient} from './CssGradient';
 import {HtmlDatePicker} from './HtmlDatePicker';
 import {LocalStorageTokenStore} from './LocalStorageTokenStore';
@@ -11,14 +13,17 @@ import {PopupHostedLogin} from './PopupHostedLogin';
 
 export function createPreviewDependencies(apiUrl: string): AppDependencies {
   const realtimeClient = new SocketRealtimeClient(apiUrl);
+  const storage = createAsyncStorage('baton');
 
   return {
     apiUrl,
     appVersion: version,
     tokenStore: new LocalStorageTokenStore(),
     hostedLogin: new PopupHostedLogin(apiUrl),
-    storage: createAsyncStorage('baton'),
+    storage,
     realtimeClient,
+    pushGateway: new SocketPushGateway(realtimeClient, storage),
+    notificationDisplay: new BannerNotificationDisplay(),
     crashReporter: new ConsoleCrashReporter(),
     widgetStore: new InMemoryWidgetStore(),
     Gradient: CssGradient,

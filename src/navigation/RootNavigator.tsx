@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {selectIsSignedIn} from '@core/session';
 import {AccountLoadingScreen} from '@features/auth';
+import {useNotificationCleanup} from '@features/notifications';
 import {useWidgetCleanup} from '@features/widget';
 import {selectAccount, useAppSelector} from '@shared/hooks';
 import {LINKING} from './linking';
@@ -12,6 +13,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasAccount = useAppSelector(state => Boolean(selectAccount(state)));
+  useNotificationCleanup();
   useWidgetCleanup();
 
   if (isSignedIn && !hasAccount) {

@@ -1,6 +1,7 @@
 import {useAccountSync, useRealtimeConnection} from '@features/auth';
 import {useCalendarSync} from '@features/calendar';
 import {useConversationSync, useSendQueue} from '@features/conversations';
+import {useNotifications} from '@features/notifications';
 import {useWidgetSync} from '@features/widget';
 
 /** Runs the hooks that must stay active for a whole session, whichever screen is open. */
@@ -10,6 +11,7 @@ export function SessionEffects() {
   useCalendarSync();
   useConversationSync();
   useSendQueue();
+  useNotifications();
   useWidgetSync();
 
   return null;

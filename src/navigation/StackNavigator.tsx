@@ -5,6 +5,7 @@ import {BookingDetailScreen, NewBookingScreen} from '@features/bookings';
 import {ClientScreen, ClientSearchScreen} from '@features/clients';
 import {ConversationScreen} from '@features/conversations';
 import {SavedRepliesScreen} from '@features/savedReplies';
+import {AccountSettingsScreen} from '@features/settings';
 import type {StackRouteParams} from '@shared/types';
 import {TabNavigator} from './TabNavigator';
 import {usePendingLink} from './usePendingLink';
@@ -32,6 +33,7 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
             component={NewBookingScreen}
             options={{presentation: 'fullScreenModal'}}
           />
+          <Stack.Screen name="Settings" component={AccountSettingsScreen} />
           <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
           <Stack.Screen name="Analyst" component={AnalystScreen} />
         </Stack.Group>

@@ -3,19 +3,26 @@ import {ConsoleCrashReporter} from '../../../dev/fakes/ConsoleCrashReporter';
 import {FakeDatePicker} from '../../../dev/fakes/FakeDatePicker';
 import {FakeGradient} from '../../../dev/fakes/FakeGradient';
 import {FakeHostedLogin} from '../../../dev/fakes/FakeHostedLogin';
+import {FakePushGateway} from '../../../dev/fakes/FakePushGateway';
 import {FakeRealtimeClient} from '../../../dev/fakes/FakeRealtimeClient';
+import {InMemoryNotificationDisplay} from '../../../dev/fakes/InMemoryNotificationDisplay';
 import {InMemoryStorage} from '../../../dev/fakes/InMemoryStorage';
 import {InMemoryTokenStore} from '../../../dev/fakes/InMemoryTokenStore';
 import {InMemoryWidgetStore} from '../../../dev/fakes/InMemoryWidgetStore';
 
 export function createTestDependencies() {
+  const storage = new InMemoryStorage();
+  const realtimeClient = new FakeRealtimeClient();
+
   return {
     apiUrl: 'https://baton.test',
     appVersion: '1.0.0',
     tokenStore: new InMemoryTokenStore(),
     hostedLogin: new FakeHostedLogin(),
-    storage: new InMemoryStorage(),
-    realtimeClient: new FakeRealtimeClient(),
+    storage,
+    realtimeClient,
+    pushGateway: new FakePushGateway(realtimeClient, storage),
+    notificationDisplay: new InMemoryNotificationDisplay(),
     crashReporter: new ConsoleCrashReporter(),
     widgetStore: new InMemoryWidgetStore(),
     Gradient: FakeGradient,

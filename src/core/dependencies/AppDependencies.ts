@@ -3,6 +3,8 @@ import type {CrashReporter} from '../crashReporter/CrashReporter';
 import type {DatePickerProps} from '../datePicker/DatePicker';
 import type {GradientProps} from '../gradient/Gradient';
 import type {HostedLogin} from '../hostedLogin/HostedLogin';
+import type {NotificationDisplay} from '../notificationDisplay/NotificationDisplay';
+import type {PushGateway} from '../push/PushGateway';
 import type {RealtimeClient} from '../realtime/RealtimeClient';
 import type {KeyValueStorage} from '../storage/KeyValueStorage';
 import type {TokenStore} from '../tokens/TokenStore';
@@ -17,6 +19,8 @@ export interface AppDependencies {
   hostedLogin: HostedLogin;
   storage: KeyValueStorage;
   realtimeClient: RealtimeClient;
+  pushGateway: PushGateway;
+  notificationDisplay: NotificationDisplay;
   crashReporter: CrashReporter;
   widgetStore: WidgetStore;
   Gradient: ComponentType<GradientProps>;

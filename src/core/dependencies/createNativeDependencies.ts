@@ -3,6 +3,8 @@ import {readBuildConfig} from '../buildConfig/readBuildConfig';
 import {NativeDatePicker} from '../datePicker/NativeDatePicker';
 import {NativeGradient} from '../gradient/NativeGradient';
 import {AppAuthHostedLogin} from '../hostedLogin/AppAuthHostedLogin';
+import {NotifeeDisplay} from '../notificationDisplay/NotifeeDisplay';
+import {SocketPushGateway} from '../push/SocketPushGateway';
 import {SocketRealtimeClient} from '../realtime/SocketRealtimeClient';
 import {KeychainTokenStore} from '../tokens/KeychainTokenStore';
 import {TurboModuleWidgetStore} from '../widgetStore/TurboModuleWidgetStore';
@@ -15,14 +17,17 @@ export function createNativeDependencies(): Omit<
 > {
   const {apiUrl, appVersion} = readBuildConfig();
   const realtimeClient = new SocketRealtimeClient(apiUrl);
+  const storage = createAsyncStorage('baton');
 
   return {
     apiUrl,
     appVersion,
     tokenStore: new KeychainTokenStore(),
     hostedLogin: new AppAuthHostedLogin(apiUrl),
-    storage: createAsyncStorage('baton'),
+    storage,
     realtimeClient,
+    pushGateway: new SocketPushGateway(realtimeClient, storage),
+    notificationDisplay: new NotifeeDisplay(),
     widgetStore: new TurboModuleWidgetStore(),
     Gradient: NativeGradient,
     DatePicker: NativeDatePicker,

@@ -5,6 +5,7 @@ import type {
   Conversation,
   ConversationEvent,
   Message,
+  NotificationUpdate,
   TimeBlock,
 } from '../api/generatedApi';
 
@@ -17,6 +18,7 @@ export interface RealtimeEvents {
   'conversation.updated': Conversation;
   'message.created': Message;
   'message.state': Message;
+  'notifications.updated': NotificationUpdate;
   'time_block.deleted': TimeBlock;
   'time_block.updated': TimeBlock;
 }
