@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useLayoutEffect, useRef} from 'react';
 import {useDependencies} from '../dependencies';
 import type {RealtimeEventName, RealtimeListener} from './RealtimeClient';
 
@@ -8,11 +8,18 @@ export function useRealtimeEvent<Name extends RealtimeEventName>(
   listener: RealtimeListener<Name>,
 ): void {
   const {realtimeClient} = useDependencies();
-  const handleEvent = useEffectEvent(listener);
+  // Not `useEffectEvent`: React 19.2 keeps its first callback in a `memo` component.
+  const listenerRef = useRef(listener);
+
+  useLayoutEffect(() => {
+    listenerRef.current = listener;
+  });
 
   useEffect(
     () =>
-      realtimeClient.addListener(eventName, payload => handleEvent(payload)),
+      realtimeClient.addListener(eventName, payload =>
+        listenerRef.current(payload),
+      ),
     [realtimeClient, eventName],
   );
 }
