@@ -10,7 +10,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/resetClock.ts'],
   // These packages ship ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify/flash-list|@reduxjs/toolkit|immer|react-redux)/)',
+    'node_modules/(?!(@notifee|react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify/flash-list|@reduxjs/toolkit|immer|react-redux)/)',
   ],
   fakeTimers: {
     enableGlobally: true,
