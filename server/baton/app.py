@@ -11,6 +11,7 @@ from flask_migrate import Migrate
 
 from baton import registry
 from baton.accounts.sockets import register_socket_handlers
+from baton.backoffice.site import configure_back_office
 from baton.core.database import db
 from baton.core.error_handlers import register_error_handlers
 from baton.core.openapi import configure_openapi
@@ -47,6 +48,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     configure_sockets(app, gateways)
     configure_openapi(app)
     configure_pages(app, settings)
+    configure_back_office(app)
     register_error_handlers(app)
     register_blueprints(app)
     app.after_request(add_security_headers)

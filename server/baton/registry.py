@@ -65,6 +65,7 @@ MODEL_MODULES = [
     "baton.ads.models",
     "baton.agent.models",
     "baton.analyst.models",
+    "baton.backoffice.models",
     "baton.bookings.models",
     "baton.businesses.models",
     "baton.calendar.models",

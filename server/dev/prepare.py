@@ -46,6 +46,7 @@ def print_instructions(settings: Settings) -> None:
     click.echo(f"App preview        http://127.0.0.1:{METRO_PORT}/today")
     click.echo(f"Write as a client  {settings.public_url}/dev/client")
     click.echo(f"Sent e-mail        {settings.public_url}/dev/mail")
+    click.echo(f"Back office        {settings.public_url}/admin")
     click.echo(f"API                {settings.public_url}/api/v1")
     for account in ACCOUNTS.values():
         click.echo(f"  {account['email']:24}{account['password']:13}{account['description']}")

@@ -50,7 +50,7 @@ def handle_disconnect(_reason: object = None) -> None:
     commit_transaction()
 
 
-def handle_error(error: Exception) -> bool:
+def handle_error(error: BaseException) -> bool:
     """Log `error`, which gevent would print unredacted. Returning False refuses a connection."""
     logger.error("socket_handler_failed", exc_info=error)
     return False

@@ -23,11 +23,11 @@ class S256CodeChallenge(CodeChallenge):
     """Excludes the `plain` method, whose challenge reveals the verifier."""
 
     DEFAULT_CODE_CHALLENGE_METHOD = "S256"
-    SUPPORTED_CODE_CHALLENGE_METHOD = ["S256"]  # noqa: RUF012 (Authlib declares a list)
+    SUPPORTED_CODE_CHALLENGE_METHOD = ["S256"]
 
 
 class AppAuthorizationCodeGrant(AuthorizationCodeGrant[AppClient, User, AuthorizationCode]):
-    TOKEN_ENDPOINT_AUTH_METHODS = ["none"]  # noqa: RUF012 (Authlib declares a list)
+    TOKEN_ENDPOINT_AUTH_METHODS = ["none"]
 
     def save_authorization_code(self, code: str, request: OAuth2Request[AppClient, User]) -> None:
         db.session.add(

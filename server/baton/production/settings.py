@@ -8,7 +8,7 @@ from pydantic import Field, NameEmail, SecretStr, ValidationError, field_validat
 from pydantic_core import ErrorDetails
 from pydantic_settings import NoDecode, SettingsConfigDict
 
-from baton.core.settings import BaseUrl, Settings
+from baton.core.settings import APP_REDIRECT_URI, BaseUrl, Settings
 from baton.gateways.graph_api import META_GRAPH_API_URL, META_MEDIA_ORIGINS
 from baton.gateways.mail import SmtpSecurity
 
@@ -33,6 +33,9 @@ class ProductionSettings(Settings):
 
     graph_api_url: BaseUrl = META_GRAPH_API_URL
     graph_media_origins: Annotated[tuple[str, ...], NoDecode] = META_MEDIA_ORIGINS
+
+    # `NoDecode` rejects any value from the environment, which keeps the allow-list fixed.
+    oauth_redirect_uris: Annotated[tuple[str, ...], NoDecode] = (APP_REDIRECT_URI,)
 
     web_bind: str = "127.0.0.1:8000"
     web_concurrency: int = Field(default=2, ge=1)

@@ -4,8 +4,10 @@ import json
 from pathlib import Path
 
 from baton.accounts.models import User, UserRole
+from baton.backoffice.models import ProviderAccount
 from baton.businesses.models import Business
-from dev.businesses import create_user
+from baton.core.database import db
+from dev.businesses import create_user, get_cached_password_hash
 
 ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
 ACCOUNTS: dict[str, dict[str, str]] = json.loads(ACCOUNTS_PATH.read_text(encoding="utf-8"))
@@ -16,3 +18,9 @@ def seed_user(account_key: str, business: Business | None, role: UserRole) -> Us
     return create_user(
         business, role, name=account["name"], email=account["email"], password=account["password"]
     )
+
+
+def seed_provider_account() -> None:
+    account = ACCOUNTS["provider"]
+    password_hash = get_cached_password_hash(account["password"])
+    db.session.add(ProviderAccount(email=account["email"], password_hash=password_hash))

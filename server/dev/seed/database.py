@@ -2,7 +2,7 @@
 
 from baton.accounts.models import UserRole
 from dev.businesses import create_business, create_professional
-from dev.seed.accounts import seed_user
+from dev.seed.accounts import seed_provider_account, seed_user
 from dev.seed.ads import seed_ads
 from dev.seed.clinic import MONDAY_TO_SATURDAY, create_demo_clinic
 from dev.seed.leads import seed_featured_leads, seed_routine_leads
@@ -26,3 +26,4 @@ def seed_database() -> None:
     create_professional(empty_business, "Nina Prado", MONDAY_TO_SATURDAY)
 
     seed_user("withoutBusiness", None, UserRole.STAFF)
+    seed_provider_account()

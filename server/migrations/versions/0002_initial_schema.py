@@ -57,6 +57,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "provider_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("session_key", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_provider_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_provider_accounts_email")),
+        sa.UniqueConstraint("session_key", name=op.f("uq_provider_accounts_session_key")),
+    )
+    op.create_table(
         "webhook_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -1398,6 +1409,7 @@ def downgrade() -> None:
         postgresql_where="contact_id IS NOT NULL",
     )
     op.drop_table("webhook_events")
+    op.drop_table("provider_accounts")
     op.drop_index(op.f("ix_emails_state_next_attempt_at"), table_name="emails")
     op.drop_index(op.f("ix_emails_created_at"), table_name="emails")
     op.drop_table("emails")
