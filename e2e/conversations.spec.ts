@@ -137,6 +137,16 @@ test.describe('a thread of 70 messages', () => {
     ).toBeInViewport({ratio: 1});
   });
 
+  test('stays at its end when the window loses the height of a keyboard', async ({
+    page,
+  }) => {
+    await page.setViewportSize({width: 390, height: 500});
+
+    await expect(
+      page.getByTestId('thread').getByText('Message 70.'),
+    ).toBeInViewport({ratio: 1});
+  });
+
   test('jumps to the latest message', async ({page}) => {
     const thread = page.getByTestId('thread');
     await thread.evaluate(element => (element.scrollTop -= 1500));

@@ -9,7 +9,9 @@ const LONG_NAME =
 test('conversation list', async ({page, context, strings, signIn, capture}) => {
   const {list} = strings.conversations;
   await signIn(accounts.owner);
-  await page.getByRole('tab', {name: list.title}).click();
+  await page
+    .getByRole('tab', {name: strings.common.tabs.Conversations})
+    .click();
   await expect(page.getByTestId('conversation-list')).toBeVisible();
   await capture('conversations');
 
@@ -25,7 +27,9 @@ test('conversation list', async ({page, context, strings, signIn, capture}) => {
 
 test('demo conversations', async ({page, strings, signIn, capture}) => {
   await signIn(accounts.owner);
-  await page.getByRole('tab', {name: strings.conversations.list.title}).click();
+  await page
+    .getByRole('tab', {name: strings.common.tabs.Conversations})
+    .click();
   const list = page.getByTestId('conversation-list');
 
   await list.getByText('Marina Costa').click();
@@ -48,7 +52,9 @@ test('conversation list of a new business', async ({
 }) => {
   const {list} = strings.conversations;
   await signIn(business.owner);
-  await page.getByRole('tab', {name: list.title}).click();
+  await page
+    .getByRole('tab', {name: strings.common.tabs.Conversations})
+    .click();
   await expect(page.getByText(list.empty.all.message)).toBeVisible();
   await capture('conversations-empty');
 

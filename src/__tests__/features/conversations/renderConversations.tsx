@@ -47,6 +47,9 @@ export const SENT_BY_USER = {
   userName: 'Ana Lima',
 } as const;
 
+// A list that starts at its end draws the earlier rows after a timeout.
+const LIST_DRAW_DELAY_MS = 200;
+
 interface ThreadOptions {
   api?: FakeApi;
   conversation?: Partial<ConversationDetail>;
@@ -107,6 +110,7 @@ export async function renderConversationScreen(options: ThreadOptions = {}) {
     {api: createThreadApi(options)},
   );
   await renderResponses();
+  await advanceTime(LIST_DRAW_DELAY_MS);
   return result;
 }
 

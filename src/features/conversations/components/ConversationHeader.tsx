@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Conversation} from '@core/api/generatedApi';
 import {
   Avatar,
+  ChannelBadge,
   FeedbackPressable,
   MaterialIcon,
   StackHeader,
@@ -15,6 +16,7 @@ import {
   SPACING_SCALE,
 } from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import type {Responder} from '../services/conversationState';
 import {ConversationMenu} from './ConversationMenu';
 import {HandlerTag} from './HandlerTag';
@@ -33,6 +35,7 @@ export function ConversationHeader({
   const {t} = useTranslation('conversations');
   const navigation = useNavigation();
   const {formatDateTime, formatPhone} = useFormatters();
+  const isNarrow = useIsNarrow();
   const {client, channel} = conversation;
   const contact = client.phone
     ? formatPhone(client.phone)
@@ -45,7 +48,11 @@ export function ConversationHeader({
           aria-label={t('thread.openClient', {name: client.name})}
           style={styles.client}
           onPress={() => navigation.navigate('Client', {clientId: client.id})}>
-          <Avatar name={client.name} channel={channel} />
+          {isNarrow ? (
+            <ChannelBadge channel={channel} />
+          ) : (
+            <Avatar name={client.name} channel={channel} />
+          )}
           <View style={styles.texts}>
             <View style={styles.nameRow}>
               <ThemedText variant="title" numberOfLines={1} style={styles.name}>

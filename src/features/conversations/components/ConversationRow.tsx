@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Conversation} from '@core/api/generatedApi';
 import {
   Avatar,
@@ -11,11 +11,9 @@ import {
 } from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
+import {useIsNarrow} from '../hooks/useIsNarrow';
 import {ConversationPreview} from './ConversationPreview';
 import {HandlerTag} from './HandlerTag';
-
-/** Under this window width, at a font scale of 1, two tags leave no room for the name. */
-const MIN_WIDTH_FOR_TWO_TAGS = 360;
 
 interface ConversationRowProps {
   conversation: Conversation;
@@ -25,62 +23,60 @@ interface ConversationRowProps {
   onOpen: (conversationId: string) => void;
 }
 
-export const ConversationRow = memo(function ConversationRow({
-  conversation,
-  draft,
-  today,
-  onOpen,
-}: ConversationRowProps) {
-  const {t} = useTranslation('conversations');
-  const {formatListTimestamp} = useFormatters();
-  const {width, fontScale} = useWindowDimensions();
-  const {client, channel, status, isMissed, unreadCount, lastMessageAt} =
-    conversation;
-  const isUnread = unreadCount > 0;
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TWO_TAGS;
-  const attentionTag = (
-    <>
-      {status === 'waiting' && <Tag label={t('tags.waiting')} tone="warning" />}
-      {status !== 'waiting' && isMissed && (
-        <Tag label={t('tags.missed')} tone="danger" />
-      )}
-    </>
-  );
+export const ConversationRow = memo(
+  ({conversation, draft, today, onOpen}: ConversationRowProps) => {
+    const {t} = useTranslation('conversations');
+    const {formatListTimestamp} = useFormatters();
+    const {client, channel, status, isMissed, unreadCount, lastMessageAt} =
+      conversation;
+    const isUnread = unreadCount > 0;
+    const isNarrow = useIsNarrow();
+    const attentionTag = (
+      <>
+        {status === 'waiting' && (
+          <Tag label={t('tags.waiting')} tone="warning" />
+        )}
+        {status !== 'waiting' && isMissed && (
+          <Tag label={t('tags.missed')} tone="danger" />
+        )}
+      </>
+    );
 
-  return (
-    <FeedbackPressable
-      style={styles.row}
-      onPress={() => onOpen(conversation.id)}>
-      <Avatar name={client.name} channel={channel} size={48} />
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <ThemedText variant="title" numberOfLines={1} style={styles.name}>
-            {client.name}
-          </ThemedText>
-          <HandlerTag conversation={conversation} />
-          {!isNarrow && attentionTag}
-          <ThemedText
-            tabular
-            variant="small"
-            weight={isUnread ? 'semibold' : 'regular'}
-            color={isUnread ? 'link' : 'textSecondary'}
-            style={styles.time}>
-            {formatListTimestamp(lastMessageAt, today)}
-          </ThemedText>
+    return (
+      <FeedbackPressable
+        style={styles.row}
+        onPress={() => onOpen(conversation.id)}>
+        <Avatar name={client.name} channel={channel} size={48} />
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <ThemedText variant="title" numberOfLines={1} style={styles.name}>
+              {client.name}
+            </ThemedText>
+            <HandlerTag conversation={conversation} />
+            {!isNarrow && attentionTag}
+            <ThemedText
+              tabular
+              variant="small"
+              weight={isUnread ? 'semibold' : 'regular'}
+              color={isUnread ? 'link' : 'textSecondary'}
+              style={styles.time}>
+              {formatListTimestamp(lastMessageAt, today)}
+            </ThemedText>
+          </View>
+          <View style={styles.line}>
+            {isNarrow && attentionTag}
+            <ConversationPreview conversation={conversation} draft={draft} />
+            {isUnread && (
+              <View aria-label={t('list.unread', {count: unreadCount})}>
+                <CountBadge count={unreadCount} />
+              </View>
+            )}
+          </View>
         </View>
-        <View style={styles.line}>
-          {isNarrow && attentionTag}
-          <ConversationPreview conversation={conversation} draft={draft} />
-          {isUnread && (
-            <View aria-label={t('list.unread', {count: unreadCount})}>
-              <CountBadge count={unreadCount} />
-            </View>
-          )}
-        </View>
-      </View>
-    </FeedbackPressable>
-  );
-});
+      </FeedbackPressable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   row: {

@@ -6,9 +6,7 @@ interface DaySeparatorProps {
   date: string;
 }
 
-export const DaySeparator = memo(function DaySeparator({
-  date,
-}: DaySeparatorProps) {
+export const DaySeparator = memo(({date}: DaySeparatorProps) => {
   const {formatRelativeDay} = useFormatters();
   const now = useNow();
 

@@ -24,7 +24,7 @@ function getActor({userId}: ConversationEvent, currentUserId: string) {
   return userId === currentUserId ? 'currentUser' : 'colleague';
 }
 
-export const EventRow = memo(function EventRow({event}: EventRowProps) {
+export const EventRow = memo(({event}: EventRowProps) => {
   const {t} = useTranslation('conversations');
   const getEscalationReason = useEscalationReason();
   const actor = getActor(event, useCurrentUser().id);

@@ -10,27 +10,26 @@ interface FilterChipsProps {
   onSelect: (filter: ConversationFilter) => void;
 }
 
-export const FilterChips = memo(function FilterChips({
-  selectedFilter,
-  onSelect,
-}: FilterChipsProps) {
-  const {t} = useTranslation('conversations');
-  const waitingCount = useWaitingCount();
+export const FilterChips = memo(
+  ({selectedFilter, onSelect}: FilterChipsProps) => {
+    const {t} = useTranslation('conversations');
+    const waitingCount = useWaitingCount();
 
-  return (
-    <ChipRow>
-      {CONVERSATION_FILTERS.map(filter => {
-        const label = t(`list.filters.${filter}`);
-        const hasCount = filter === 'waiting' && waitingCount > 0;
-        return (
-          <Chip
-            key={filter}
-            label={hasCount ? `${label} ${waitingCount}` : label}
-            isSelected={filter === selectedFilter}
-            onPress={() => onSelect(filter)}
-          />
-        );
-      })}
-    </ChipRow>
-  );
-});
+    return (
+      <ChipRow>
+        {CONVERSATION_FILTERS.map(filter => {
+          const label = t(`list.filters.${filter}`);
+          const hasCount = filter === 'waiting' && waitingCount > 0;
+          return (
+            <Chip
+              key={filter}
+              label={hasCount ? `${label} ${waitingCount}` : label}
+              isSelected={filter === selectedFilter}
+              onPress={() => onSelect(filter)}
+            />
+          );
+        })}
+      </ChipRow>
+    );
+  },
+);

@@ -10,9 +10,7 @@ interface MessageBubbleProps {
   message: Message;
 }
 
-export const MessageBubble = memo(function MessageBubble({
-  message,
-}: MessageBubbleProps) {
+export const MessageBubble = memo(({message}: MessageBubbleProps) => {
   const {sender, deliveryState} = message;
 
   return (

@@ -16,34 +16,34 @@ interface QueuedMessageBubbleProps {
   message: QueuedMessage;
 }
 
-export const QueuedMessageBubble = memo(function QueuedMessageBubble({
-  message,
-}: QueuedMessageBubbleProps) {
-  const {t} = useTranslation('conversations');
-  const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
-  const {idempotencyKey, content, deliveryState} = message;
+export const QueuedMessageBubble = memo(
+  ({message}: QueuedMessageBubbleProps) => {
+    const {t} = useTranslation('conversations');
+    const dispatch = useAppDispatch();
+    const getErrorMessage = useErrorMessage();
+    const {idempotencyKey, content, deliveryState} = message;
 
-  return (
-    <BubbleFrame
-      sender="staff"
-      footer={
-        deliveryState === 'failed' && (
-          <FailureActions
-            key={idempotencyKey}
-            title={t('failure.notSent')}
-            reason={getErrorMessage(message.error)}
-            onRetry={() => dispatch(messageRequeued({idempotencyKey}))}
-            onDelete={() => dispatch(messageDequeued({idempotencyKey}))}
-          />
-        )
-      }>
-      <MessageText text={content.text} color={BUBBLE_COLORS.staff.text} />
-      <MessageMetadata
+    return (
+      <BubbleFrame
         sender="staff"
-        sentAt={message.queuedAt}
-        deliveryState={deliveryState}
-      />
-    </BubbleFrame>
-  );
-});
+        footer={
+          deliveryState === 'failed' && (
+            <FailureActions
+              key={idempotencyKey}
+              title={t('failure.notSent')}
+              reason={getErrorMessage(message.error)}
+              onRetry={() => dispatch(messageRequeued({idempotencyKey}))}
+              onDelete={() => dispatch(messageDequeued({idempotencyKey}))}
+            />
+          )
+        }>
+        <MessageText text={content.text} color={BUBBLE_COLORS.staff.text} />
+        <MessageMetadata
+          sender="staff"
+          sentAt={message.queuedAt}
+          deliveryState={deliveryState}
+        />
+      </BubbleFrame>
+    );
+  },
+);

@@ -11,38 +11,38 @@ interface ReturnToAgentBarProps {
   conversationId: string;
 }
 
-export const ReturnToAgentBar = memo(function ReturnToAgentBar({
-  conversationId,
-}: ReturnToAgentBarProps) {
-  const styles = useStyles();
-  const {t} = useTranslation('conversations');
-  const showToast = useToast();
-  const isOffline = useIsOffline();
-  const {isSubmitting, returnToAgent} = useHandover(conversationId);
+export const ReturnToAgentBar = memo(
+  ({conversationId}: ReturnToAgentBarProps) => {
+    const styles = useStyles();
+    const {t} = useTranslation('conversations');
+    const showToast = useToast();
+    const isOffline = useIsOffline();
+    const {isSubmitting, returnToAgent} = useHandover(conversationId);
 
-  const handleReturn = async () => {
-    const {errorMessage} = await returnToAgent();
-    if (errorMessage) {
-      showToast(errorMessage, 'error');
-    }
-  };
+    const handleReturn = async () => {
+      const {errorMessage} = await returnToAgent();
+      if (errorMessage) {
+        showToast(errorMessage, 'error');
+      }
+    };
 
-  return (
-    <View style={styles.bar}>
-      <ThemedText variant="small" tone="info" style={styles.text}>
-        {t(isOffline ? 'handover.returnOffline' : 'handover.agentPaused')}
-      </ThemedText>
-      <PillButton
-        variant="outline"
-        size="small"
-        label={t('handover.returnToAgent')}
-        disabled={isOffline}
-        isLoading={isSubmitting}
-        onPress={handleReturn}
-      />
-    </View>
-  );
-});
+    return (
+      <View style={styles.bar}>
+        <ThemedText variant="small" tone="info" style={styles.text}>
+          {t(isOffline ? 'handover.returnOffline' : 'handover.agentPaused')}
+        </ThemedText>
+        <PillButton
+          variant="outline"
+          size="small"
+          label={t('handover.returnToAgent')}
+          disabled={isOffline}
+          isLoading={isSubmitting}
+          onPress={handleReturn}
+        />
+      </View>
+    );
+  },
+);
 
 const useStyles = createStylesHook(({tones}) => ({
   bar: {

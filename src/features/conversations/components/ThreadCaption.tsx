@@ -17,7 +17,7 @@ export function ThreadCaption(textProps: Omit<ThemedTextProps, 'style'>) {
 
 const styles = StyleSheet.create({
   caption: {
-    paddingHorizontal: SPACING_SCALE.xxxl,
+    paddingHorizontal: SPACING_SCALE.lg,
     paddingVertical: SPACING_SCALE.sm,
     fontSize: 12,
   },

@@ -62,8 +62,15 @@ export function ThreadList({
     }
   }, [lastQueuedKey]);
 
+  // The keyboard shrinks the list by more than its own autoscroll threshold.
+  const handleLayout = () => {
+    if (!isAwayFromEnd) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+    }
+  };
+
   return (
-    <View style={styles.container}>
+    <View style={styles.container} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         testID="thread"

@@ -14,9 +14,7 @@ interface ThreadViewProps {
   conversationId: string;
 }
 
-export const ThreadView = memo(function ThreadView({
-  conversationId,
-}: ThreadViewProps) {
+export const ThreadView = memo(({conversationId}: ThreadViewProps) => {
   const {t} = useTranslation('conversations');
   const thread = useThread(conversationId);
 
