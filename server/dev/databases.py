@@ -20,6 +20,12 @@ def create_missing_database(database_url: str) -> None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
 
 
+def copy_database(source_url: str, copy_url: str) -> None:
+    names = [sql.Identifier(get_database_name(url)) for url in (copy_url, source_url)]
+    with connect_to_server(source_url) as connection:
+        connection.execute(sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(*names))
+
+
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(get_database_name(database_url))
     with connect_to_server(database_url) as connection:
