@@ -168,6 +168,8 @@ describe('after the session expires', () => {
 describe('when the user is removed from the business', () => {
   async function renderRemovedUser() {
     const app = await renderApp({api: createInboxApi()});
+    fireEvent.press(screen.getByRole('tab', {name: 'Conversations'}));
+    await screen.findByText('Marina Costa');
     expect(await readStoredText(app)).toContain('Marina');
     app.api.reject('GET /me', 403, 'business_not_set_up');
     app.realtime.simulateReconnect();
