@@ -10,7 +10,7 @@ from baton.channels.webhooks.models import WebhookEvent, WebhookEventState
 from baton.channels.webhooks.processing import process_event_in_order
 from baton.core.clock import get_current_time
 from baton.core.database import db
-from baton.core.tasks import enqueue_task
+from baton.core.tasks import LOW_PRIORITY, enqueue_task
 
 STALE_EVENT_AGE = timedelta(seconds=30)
 REQUEUE_BATCH_SIZE = 5000
@@ -40,7 +40,8 @@ def requeue_stale_webhook_events() -> None:
     statement = update(WebhookEvent).where(WebhookEvent.id.in_(stale_ids))
     statement = statement.values(next_attempt_at=now)
     for event_id in db.session.scalars(statement.returning(WebhookEvent.id)):
-        enqueue_task(PROCESS_TASK_NAME, event_id)
+        # A flood also makes events stale, and they must not overtake other accounts' events.
+        enqueue_task(PROCESS_TASK_NAME, event_id, priority=LOW_PRIORITY)
 
 
 @shared_task(name="channels.delete_processed_webhook_events")

@@ -10,6 +10,17 @@ from flask import Flask, current_app
 
 from baton.core.transactions import commit_transaction, run_after_commit
 
+DEFAULT_QUEUE = "default"
+# Each queue has its own worker, so that a flood or a slow outside service delays only its queue.
+QUEUES_BY_TASK_PATTERN = {
+    "agent.deliver_event": "agent",
+    "channels.process_webhook_event": "webhooks",
+    "media.*": "media",
+}
+# With Redis as the broker, the lower number is consumed first.
+NORMAL_PRIORITY = 0
+LOW_PRIORITY = 9
+
 
 def create_celery_app(app: Flask, redis_url: str) -> Celery:
     # Celery's Task is generic only in its type stubs.
@@ -22,8 +33,8 @@ def create_celery_app(app: Flask, redis_url: str) -> Celery:
     celery_app: Celery = Celery("baton", broker=redis_url, task_cls=TransactionalTask)
     celery_app.conf.update(
         task_ignore_result=True,
-        task_default_queue="default",
-        task_routes={"media.*": {"queue": "media"}},
+        task_default_queue=DEFAULT_QUEUE,
+        task_routes=QUEUES_BY_TASK_PATTERN,
         # A request must not wait for an unavailable broker: its pending rows are re-enqueued.
         task_publish_retry=False,
         broker_transport_options={"max_retries": 0},
@@ -36,11 +47,15 @@ def get_celery_app(app: Flask) -> Celery:
     return cast(Celery, app.extensions["celery"])
 
 
-def enqueue_task(task_name: str, row_id: UUID, *, delay: timedelta | None = None) -> None:
+def enqueue_task(
+    task_name: str, row_id: UUID, *, delay: timedelta | None = None, priority: int = NORMAL_PRIORITY
+) -> None:
     """Enqueue the task after the commit. It receives `row_id` as a string.
 
     Tasks are addressed by name because task modules import the actions that enqueue them.
     """
     countdown = None if delay is None else delay.total_seconds()
     send_task = get_celery_app(current_app).send_task
-    run_after_commit(partial(send_task, task_name, args=[str(row_id)], countdown=countdown))
+    run_after_commit(
+        partial(send_task, task_name, args=[str(row_id)], countdown=countdown, priority=priority)
+    )

@@ -28,7 +28,12 @@ def compute_signature(signing_secret: str, timestamp: str, body: bytes) -> str:
 
 class HttpAgentGateway:
     def __init__(self, transport: httpx.BaseTransport | None = None) -> None:
-        self.http_client = httpx.Client(transport=transport, timeout=REQUEST_TIMEOUT_SECONDS)
+        self.http_client = httpx.Client(
+            transport=transport,
+            timeout=REQUEST_TIMEOUT_SECONDS,
+            # The worker's concurrency is the limit. One slow agent would exhaust a lower one.
+            limits=httpx.Limits(max_connections=None, max_keepalive_connections=20),
+        )
 
     def post_event(self, url: str, body: bytes, signing_secret: str) -> None:
         timestamp = str(int(get_current_time().timestamp()))

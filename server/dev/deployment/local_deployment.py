@@ -23,6 +23,10 @@ PRODUCTION_COMMANDS = {
     "web": "gunicorn --config python:baton.production.gunicorn_config",
     "worker": "celery -A baton.worker worker --queues default --pool threads --concurrency 16"
     " --hostname default@%h",
+    "webhook_worker": "celery -A baton.worker worker --queues webhooks --concurrency 2"
+    " --hostname webhooks@%h",
+    "agent_worker": "celery -A baton.worker worker --queues agent --pool gevent --concurrency 500"
+    " --hostname agent@%h",
     "media_worker": "celery -A baton.worker worker --queues media --concurrency 1"
     " --hostname media@%h",
     "scheduler": "celery -A baton.worker beat --scheduler celery.beat:Scheduler",

@@ -13,6 +13,7 @@ class QueuedTask:
     name: str
     args: list
     due_at: datetime
+    priority: int
 
 
 class InMemoryTaskQueue:
@@ -20,9 +21,9 @@ class InMemoryTaskQueue:
         self.celery_app = celery_app
         self.queued_tasks = []
 
-    def send_task(self, name, args, countdown=None, **_options):
+    def send_task(self, name, args, countdown, priority):
         due_at = get_current_time() + timedelta(seconds=countdown or 0)
-        self.queued_tasks.append(QueuedTask(name, args, due_at))
+        self.queued_tasks.append(QueuedTask(name, args, due_at, priority))
 
     def run_task(self, name, *args):
         """Run one task in its own transaction, as the worker or the scheduler would."""

@@ -1,8 +1,9 @@
 """Storage, replay and erasure of webhook events."""
 
+from collections import defaultdict
 from hashlib import sha256
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from baton.channels.webhooks.envelopes import RawEvent, split_webhook
@@ -10,9 +11,16 @@ from baton.channels.webhooks.models import WebhookEvent, WebhookEventState
 from baton.clients.models import Client
 from baton.core.clock import get_current_time
 from baton.core.database import db
-from baton.core.tasks import enqueue_task
+from baton.core.tasks import LOW_PRIORITY, NORMAL_PRIORITY, enqueue_task
 
 PROCESS_TASK_NAME = "channels.process_webhook_event"
+# An account with more pending events than this waits for the other accounts.
+BACKLOG_THRESHOLD = 20
+INSERT_NEW_EVENTS = (
+    insert(WebhookEvent)
+    .on_conflict_do_nothing()
+    .returning(WebhookEvent.id, WebhookEvent.account_id)
+)
 
 
 def store_webhook(body: bytes) -> None:
@@ -20,9 +28,23 @@ def store_webhook(body: bytes) -> None:
     rows = [build_row(raw_event) for raw_event in split_webhook(body)]
     if not rows:
         return
-    statement = insert(WebhookEvent).on_conflict_do_nothing().returning(WebhookEvent.id)
-    for event_id in db.session.scalars(statement, rows):
-        enqueue_task(PROCESS_TASK_NAME, event_id)
+    event_ids_by_account_id = defaultdict(list)
+    for event_id, account_id in db.session.execute(INSERT_NEW_EVENTS, rows):
+        event_ids_by_account_id[account_id].append(event_id)
+    for account_id, event_ids in event_ids_by_account_id.items():
+        priority = LOW_PRIORITY if has_backlog(account_id) else NORMAL_PRIORITY
+        for event_id in event_ids:
+            enqueue_task(PROCESS_TASK_NAME, event_id, priority=priority)
+
+
+def has_backlog(account_id: str | None) -> bool:
+    statement = select(WebhookEvent.id).where(
+        WebhookEvent.account_id == account_id,
+        # The predicate of the index on `account_id`.
+        WebhookEvent.contact_id.is_not(None),
+        WebhookEvent.state == WebhookEventState.PENDING,
+    )
+    return db.session.scalar(statement.offset(BACKLOG_THRESHOLD).limit(1)) is not None
 
 
 def build_row(raw_event: RawEvent) -> dict[str, object]:
