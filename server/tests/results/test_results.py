@@ -14,6 +14,7 @@ from tests.support.metric_data import (
     create_lead,
     create_leads,
 )
+from tests.support.query_count import count_queries
 
 
 def get_results(client, period="7d"):
@@ -140,3 +141,13 @@ def test_results_include_the_service_metrics(business, owner_client):
     assert results["noShowRate"] == 1
     assert results["agentResolutionRate"] == 0.5
     assert results["medianResponseSeconds"] == 180
+
+
+def test_query_count_does_not_grow_with_campaigns(business, owner_client):
+    create_ad_spend(business, "10")
+    expected_count = count_queries(owner_client, "/api/v1/results")
+    for ad_id in ["1", "2", "3"]:
+        create_ad(business, ad_id, f"Campaign {ad_id}")
+        create_lead(business, ad_id=ad_id)
+
+    assert count_queries(owner_client, "/api/v1/results") == expected_count

@@ -2,8 +2,35 @@
 
 from dataclasses import replace
 
+from baton.analyst.parsing.dimension_parser import DIMENSIONS_BY_CONCEPT
+from baton.analyst.parsing.terms import Concept
 from baton.analyst.types import MetricQuery
 from baton.metrics.definitions import METRIC_DEFINITIONS
+
+DIMENSION_CONCEPTS = {*DIMENSIONS_BY_CONCEPT, Concept.AD, Concept.ORGANIC}
+REFINEMENTS = DIMENSION_CONCEPTS | {
+    Concept.AGENT,
+    Concept.STAFF,
+    Concept.THAN,
+    Concept.UNIT,
+    Concept.DAY_NAME,
+    Concept.MONTH_NAME,
+    Concept.YEAR,
+    Concept.NUMERIC_DATE,
+}
+QUESTION_WORDS = {Concept.WHICH, Concept.WHO, Concept.WHEN, Concept.WHERE}
+
+
+def is_follow_up(concepts: set[Concept], names_metric: bool) -> bool:
+    if Concept.FOLLOW_UP in concepts:
+        return True
+    if names_metric or Concept.SUMMARY in concepts:
+        return False
+    if Concept.RANK in concepts:
+        # "Who had the most?" needs the previous question; "best campaign?" does not.
+        return not concepts & DIMENSION_CONCEPTS
+    # "By channel" and "yesterday?" are fragments; "what day is it?" is not.
+    return bool(concepts & REFINEMENTS) and not concepts & QUESTION_WORDS
 
 
 def inherit_dimensions(query: MetricQuery, previous: MetricQuery) -> MetricQuery:

@@ -7,7 +7,7 @@ from itertools import pairwise
 from baton.analyst.parsing import dimension_parser, scope_checks
 from baton.analyst.parsing.date_context import DateContext, DateOrder
 from baton.analyst.parsing.dimension_words import resolve_dimension_words
-from baton.analyst.parsing.follow_ups import inherit_dimensions
+from baton.analyst.parsing.follow_ups import inherit_dimensions, is_follow_up
 from baton.analyst.parsing.metric_rules import MetricSelection, select_metrics
 from baton.analyst.parsing.names import resolve_names
 from baton.analyst.parsing.period_parser import extract_periods
@@ -54,7 +54,8 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
     terms = _mark_target_dates(resolve_names(translation.terms, translation.name_index))
     concepts = get_concepts(terms)
     selection = select_metrics(terms)
-    previous = context.previous_query if _is_follow_up(concepts, selection) else None
+    names_metric = selection is not None
+    previous = context.previous_query if is_follow_up(concepts, names_metric) else None
     if selection is None and concepts & SUBJECTS - _get_filter_subjects(previous):
         raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
     if selection is None and previous is not None:
@@ -79,14 +80,6 @@ def _mark_target_dates(terms: list[Term]) -> list[Term]:
         if term.concept is Concept.FOR and is_date:
             return [*terms, Term(Concept.FOR_DATE)]
     return terms
-
-
-def _is_follow_up(concepts: set[Concept], selection: MetricSelection | None) -> bool:
-    is_complete = selection is not None or Concept.SUMMARY in concepts
-    is_ranking_question = Concept.RANK in concepts and bool(
-        concepts & {*dimension_parser.DIMENSIONS_BY_CONCEPT, Concept.AD}
-    )
-    return Concept.FOLLOW_UP in concepts or not (is_complete or is_ranking_question or not concepts)
 
 
 def _get_filter_subjects(previous: MetricQuery | None) -> set[Concept]:
@@ -117,18 +110,11 @@ def _build_query(
         periods or unit_periods, terms, context.today, context.first_activity_day
     )
 
-    if (
-        period is None
-        and previous
-        and concepts & {Concept.PRECEDING, Concept.THAN} == {Concept.PRECEDING}
-    ):
-        period = get_previous_period(previous.period)
-
     filters = dimension_parser.parse_filters(terms, metrics)
     is_habitual = Concept.AVERAGE in concepts or (period is None and Concept.PAST not in concepts)
     return MetricQuery(
         metrics=metrics,
-        period=period or _get_implied_period(baseline, previous, context.today),
+        period=period or _get_implied_period(concepts, baseline, previous, context.today),
         comparison_period=baseline,
         filters=filters,
         group_by=dimension_parser.parse_grouping(terms, filters, metrics, is_habitual=is_habitual),
@@ -142,16 +128,20 @@ def _build_query(
 
 
 def _get_implied_period(
-    baseline: Period | None, previous: MetricQuery | None, today: date
+    concepts: set[Concept], baseline: Period | None, previous: MetricQuery | None, today: date
 ) -> Period:
     if baseline is not None and (previous is None or previous.period.unit != baseline.unit):
         return get_current_counterpart(baseline, today)
-    return previous.period if previous else get_trailing_period(today, DEFAULT_DAY_COUNT)
+    if previous is None:
+        return get_trailing_period(today, DEFAULT_DAY_COUNT)
+    if Concept.PRECEDING in concepts and Concept.THAN not in concepts:
+        return get_previous_period(previous.period)
+    return previous.period
 
 
 def _apply_default_metrics(query: MetricQuery, concepts: set[Concept]) -> MetricQuery:
     """Choose the metrics of "best campaign?" and "how are we doing?", which name none."""
-    if query.group_by in SOURCE_DIMENSIONS:
+    if query.group_by in SOURCE_DIMENSIONS and Concept.WHERE not in concepts:
         return replace(query, metrics=(Metric.LEAD_COUNT,))
     if query.group_by and concepts & {Concept.RANK, Concept.SUMMARY, Concept.COMPARE}:
         return replace(query, metrics=SCHEDULED_METRICS)
