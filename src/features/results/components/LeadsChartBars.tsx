@@ -1,4 +1,4 @@
-import Svg, {G, Rect, Text} from 'react-native-svg';
+import Svg, {G, Line, Rect, Text} from 'react-native-svg';
 import type {DailyLeadCount} from '@core/api/generatedApi';
 import {FONT_FAMILIES, SPACING_SCALE, TYPOGRAPHY} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
@@ -37,8 +37,22 @@ export function LeadsChartBars({
         const isSelected = index === selectedIndex;
         const daysBeforeEnd = days.length - 1 - index;
         const hasDate = daysBeforeEnd % LEADS_CHART.dateLabelIntervalDays === 0;
+        // Narrow bars leave no room for a label between taller neighbors.
+        const labelBottomY = isFullyLabelled
+          ? frame.y
+          : LEADS_CHART.valueLabelHeight;
         return (
           <G key={date}>
+            {isSelected && (
+              <Line
+                x1={centerX}
+                x2={centerX}
+                y1={labelBottomY}
+                y2={frame.y}
+                stroke={colors.primary}
+                strokeDasharray="2 3"
+              />
+            )}
             <Rect
               {...frame}
               rx={Math.min(
@@ -55,7 +69,7 @@ export function LeadsChartBars({
                   VALUE_LABEL_INSET,
                   width - VALUE_LABEL_INSET,
                 )}
-                y={frame.y - SPACING_SCALE.sm}
+                y={labelBottomY - SPACING_SCALE.sm}
                 textAnchor="middle"
                 fontFamily={FONT_FAMILIES.semibold}
                 fontSize={TYPOGRAPHY.caption.fontSize}

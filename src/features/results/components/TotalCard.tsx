@@ -5,11 +5,9 @@ import {SPACING_SCALE, TYPOGRAPHY} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
 import type {Change} from '../services/change';
 
-const CHANGE_ICONS = {
-  up: 'arrow-up',
-  down: 'arrow-down',
-  none: 'minus',
-} as const;
+const CHANGE_SYMBOLS = {up: '↑', down: '↓', none: '='};
+/** A longer value is set smaller, which leaves room for its change. */
+const MAX_LARGE_VALUE_LENGTH = 6;
 
 interface TotalCardProps {
   label: string;
@@ -45,15 +43,18 @@ export function TotalCard({
             {value}
           </ThemedText>
         ) : (
-          <ThemedText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          <ThemedText
+            variant="figure"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={value.length > MAX_LARGE_VALUE_LENGTH && styles.longValue}>
             {value}
           </ThemedText>
         )}
         {change && (
           <Tag
-            label={formatPercent(change.ratio)}
+            label={`${CHANGE_SYMBOLS[change.direction]} ${formatPercent(change.ratio)}`}
             tone={change.tone}
-            icon={CHANGE_ICONS[change.direction]}
           />
         )}
       </View>
@@ -63,6 +64,7 @@ export function TotalCard({
 
 const styles = StyleSheet.create({
   card: {flex: 1, paddingHorizontal: 14, paddingVertical: SPACING_SCALE.md},
+  longValue: {fontSize: 20},
   valueRow: {
     minHeight: TYPOGRAPHY.figure.lineHeight,
     flexDirection: 'row',

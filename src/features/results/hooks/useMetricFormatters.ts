@@ -4,7 +4,7 @@ import {useBusiness, useFormatters, useLanguage} from '@shared/hooks';
 
 const NO_VALUE = '—';
 /** From this amount up, cents are omitted so that a figure fits its card. */
-const MIN_ROUNDED_AMOUNT = 1000;
+const MIN_ROUNDED_AMOUNT = 100;
 
 /** Formatters for metrics, which have no value when there is nothing to measure. */
 export function useMetricFormatters() {
