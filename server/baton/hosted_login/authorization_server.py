@@ -23,11 +23,14 @@ class S256CodeChallenge(CodeChallenge):
     """Excludes the `plain` method, whose challenge reveals the verifier."""
 
     DEFAULT_CODE_CHALLENGE_METHOD = "S256"
-    SUPPORTED_CODE_CHALLENGE_METHOD = ["S256"]
+    SUPPORTED_CODE_CHALLENGE_METHOD = ["S256"]  # noqa: RUF012 (Authlib declares a list)
+
+    def get_authorization_code_challenge_method(self, authorization_code: object) -> str:
+        return "S256"
 
 
 class AppAuthorizationCodeGrant(AuthorizationCodeGrant[AppClient, User, AuthorizationCode]):
-    TOKEN_ENDPOINT_AUTH_METHODS = ["none"]
+    TOKEN_ENDPOINT_AUTH_METHODS = ["none"]  # noqa: RUF012 (Authlib declares a list)
 
     def save_authorization_code(self, code: str, request: OAuth2Request[AppClient, User]) -> None:
         db.session.add(

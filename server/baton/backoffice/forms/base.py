@@ -1,6 +1,6 @@
 """The base class and the fields that several back-office forms use."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from enum import StrEnum
 from typing import Generic, TypeVar
 from uuid import UUID
@@ -8,7 +8,7 @@ from uuid import UUID
 from flask import request
 from sqlalchemy import ColumnElement, select
 from werkzeug.datastructures import MultiDict
-from wtforms import Form, SelectField, StringField
+from wtforms import Form, SelectChoice, SelectField, StringField
 from wtforms.validators import DataRequired, Length
 
 from baton.businesses.models import Business
@@ -31,9 +31,13 @@ class EntityForm(Form, Generic[EntityT]):
         return any(row is not self.entity for row in rows)
 
 
-def get_business_choices() -> list[tuple[str, str]]:
+def build_choices(options: Iterable[tuple[object, str]]) -> list[SelectChoice]:
+    return [SelectChoice(str(value), label) for value, label in options]
+
+
+def get_business_choices() -> list[SelectChoice]:
     businesses = db.session.execute(select(Business.id, Business.name).order_by(Business.name))
-    return [("", "Choose a business"), *((str(row.id), row.name) for row in businesses)]
+    return build_choices([("", "Choose a business"), *businesses])
 
 
 class BusinessPartForm(EntityForm[EntityT]):
@@ -50,7 +54,7 @@ class BusinessPartForm(EntityForm[EntityT]):
     def __init__(self, formdata: MultiDict[str, str] | None, obj: EntityT | None = None) -> None:
         super().__init__(formdata, obj)
         if business := getattr(obj, "business", None):
-            self.business_id.choices = [(str(business.id), business.name)]
+            self.business_id.choices = build_choices([(business.id, business.name)])
 
 
 def collapse_whitespace(text: str | None) -> str | None:
@@ -66,5 +70,5 @@ def build_enum_field(
     label: str, enum_class: type[EnumT], names: Mapping[EnumT, str], description: str = ""
 ) -> SelectField:
     return SelectField(
-        label, choices=list(names.items()), coerce=enum_class, description=description
+        label, choices=build_choices(names.items()), coerce=enum_class, description=description
     )

@@ -12,6 +12,7 @@ from baton.ads.models import AdSpendDay
 from baton.backoffice.formatting import LANGUAGE_NAMES
 from baton.backoffice.forms.base import (
     EntityForm,
+    build_choices,
     build_enum_field,
     build_name_field,
     collapse_whitespace,
@@ -50,7 +51,10 @@ def build_code_field(label: str, names: Mapping[str, str], description: str) -> 
     prompt = f"Choose a {label.lower()}"
     choices = [("", prompt), *sorted(names.items(), key=lambda choice: fold_text(choice[1]))]
     return SelectField(
-        label, [InputRequired(f"{prompt}.")], choices=choices, description=description
+        label,
+        [InputRequired(f"{prompt}.")],
+        choices=build_choices(choices),
+        description=description,
     )
 
 
@@ -105,11 +109,13 @@ class AdSpendForm(Form):
     )
     date_order = SelectField(
         "Date order",
-        choices=[
-            ("", "Detect from the file"),
-            ("DMY", "Day first (31/01/2027)"),
-            ("MDY", "Month first (01/31/2027)"),
-        ],
+        choices=build_choices(
+            [
+                ("", "Detect from the file"),
+                ("DMY", "Day first (31/01/2027)"),
+                ("MDY", "Month first (01/31/2027)"),
+            ]
+        ),
         default="",
         description="Needed only when every date could be read both ways.",
     )

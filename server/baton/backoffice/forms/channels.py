@@ -40,7 +40,7 @@ class ChannelLinkForm(BusinessPartForm[ChannelLink]):
     access_token = StoredSecretField(
         "Access token",
         filters=[clean_access_token],
-        description="Stored encrypted and never shown again. An empty field keeps the stored token.",
+        description="Stored encrypted and never shown again. Left empty, the stored one is kept.",
         render_kw={"autocomplete": "new-password"},
     )
     is_human_agent_approved = BooleanField(
