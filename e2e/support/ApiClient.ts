@@ -6,6 +6,7 @@ export class ApiClient {
   constructor(
     private readonly request: APIRequestContext,
     readonly bearerToken?: string,
+    private readonly serverUrl = API_URL,
   ) {}
 
   get<Result>(path: string): Promise<Result> {
@@ -21,14 +22,17 @@ export class ApiClient {
     path: string,
     body?: object,
   ): Promise<Result> {
-    const response = await this.request.fetch(`${API_URL}/api/v1${path}`, {
-      method,
-      data: body,
-      headers: this.bearerToken
-        ? {Authorization: `Bearer ${this.bearerToken}`}
-        : undefined,
-      failOnStatusCode: true,
-    });
+    const response = await this.request.fetch(
+      `${this.serverUrl}/api/v1${path}`,
+      {
+        method,
+        data: body,
+        headers: this.bearerToken
+          ? {Authorization: `Bearer ${this.bearerToken}`}
+          : undefined,
+        failOnStatusCode: true,
+      },
+    );
     return JSON.parse((await response.text()) || 'null');
   }
 }

@@ -1,4 +1,3 @@
-import {createHmac} from 'node:crypto';
 import {expect, type APIRequestContext} from '@playwright/test';
 import type {
   Channel,
@@ -8,6 +7,7 @@ import type {
 } from '@core/api/generatedApi';
 import {ApiClient} from './ApiClient';
 import {API_URL} from './environment';
+import {postSignedWebhook} from './postSignedWebhook';
 import {buildWhatsAppWebhook, type WhatsAppMessage} from './whatsAppWebhook';
 
 export const BUSINESS_TIMEZONE = 'America/Sao_Paulo';
@@ -47,19 +47,8 @@ export async function createTestBusiness(
   const ownerApi = await createUserApi(request, business.owner);
   const agentApi = new ApiClient(request, business.agentApiKey);
 
-  async function postWebhook(payload: object): Promise<void> {
-    const body = JSON.stringify(payload);
-    const signature = createHmac('sha256', business.metaAppSecret)
-      .update(body)
-      .digest('hex');
-    await request.post(`${API_URL}/webhooks/meta`, {
-      data: body,
-      headers: {
-        'Content-Type': 'application/json',
-        'X-Hub-Signature-256': `sha256=${signature}`,
-      },
-      failOnStatusCode: true,
-    });
+  function postWebhook(payload: object): Promise<void> {
+    return postSignedWebhook(request, API_URL, business.metaAppSecret, payload);
   }
 
   async function searchConversations(search: string): Promise<Conversation[]> {

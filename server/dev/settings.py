@@ -19,7 +19,7 @@ DATA_DIRECTORY = Path(__file__).parent.parent / ".data"
 PREVIEW_REDIRECT_URIS = [
     f"http://{host}:{METRO_PORT}/oauth/callback" for host in ("127.0.0.1", "localhost")
 ]
-REDIS_INDEX_OFFSETS = {"dev": 0, "test": 1, "e2e": 2, "benchmark": 3}
+REDIS_INDEX_OFFSETS = {"dev": 0, "test": 1, "e2e": 2, "benchmark": 3, "deployment": 4}
 
 
 def build_database_url(profile: str) -> str:

@@ -80,7 +80,14 @@ class SmtpHandler:
         if faults.is_failing:
             return "451 Injected failure"
         message = message_from_bytes(envelope.original_content or b"", policy=policy.default)
-        emails.append({"recipients": envelope.rcpt_tos, "subject": str(message["Subject"])})
+        text_part = message.get_body(["plain"])
+        emails.append(
+            {
+                "recipients": envelope.rcpt_tos,
+                "subject": str(message["Subject"]),
+                "textBody": text_part and text_part.get_content(),
+            }
+        )
         return "250 OK"
 
 
