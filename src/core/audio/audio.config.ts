@@ -1,0 +1,1 @@
+export const AUDIO_PROGRESS_INTERVAL_MS = 100;
