@@ -11,6 +11,7 @@ import type {AppDependencies} from '@core/dependencies';
 import {sessionEnded, sessionSlice} from '@core/session';
 import type {KeyValueStorage} from '@core/storage/KeyValueStorage';
 import {draftsSlice, sendQueueSlice} from '@features/conversations';
+import {uploadProgressSlice, voiceDraftsSlice} from '@features/media';
 import {displaySettingsSlice} from '@features/settings';
 import {visitSlice} from '@features/today';
 
@@ -22,7 +23,9 @@ function createRootReducer(storage: KeyValueStorage) {
     drafts: draftsSlice.reducer,
     sendQueue: sendQueueSlice.reducer,
     session: sessionSlice.reducer,
+    uploadProgress: uploadProgressSlice.reducer,
     visit: visitSlice.reducer,
+    voiceDrafts: voiceDraftsSlice.reducer,
   });
 }
 
@@ -32,7 +35,7 @@ export function createAppStore(dependencies: AppDependencies) {
     key: 'root',
     version: 1,
     storage,
-    blacklist: ['api', 'connectivity'],
+    blacklist: ['api', 'connectivity', 'uploadProgress'],
     // After a read timeout, redux-persist would overwrite the stored state with an empty one.
     timeout: 0,
   };

@@ -30,7 +30,11 @@ export class CacheStorageFileSystem implements AppFileSystem {
     return this.files.get(fileName)?.uri ?? '';
   }
 
-  appendToForm(form: FormData, fieldName: string, {fileName}: StoredFile): void {
+  appendToForm(
+    form: FormData,
+    fieldName: string,
+    {fileName}: StoredFile,
+  ): void {
     const file = this.files.get(fileName);
     if (!file) {
       throw new Error(`fileName (${fileName}) is not stored`);

@@ -6,12 +6,19 @@ import {version} from '../../package.json';
 import {ConsoleCrashReporter} from '../fakes/ConsoleCrashReporter';
 import {InMemoryWidgetStore} from '../fakes/InMemoryWidgetStore';
 import {BannerNotificationDisplay} from './BannerNotificationDisplay';
+import {BrowserAudioRecorder} from './BrowserAudioRecorder';
+import {BrowserPermissions} from './BrowserPermissions';
+import {CacheStorageFileSystem} from './CacheStorageFileSystem';
 import {CssGradient} from './CssGradient';
+import {FileInputMediaPicker} from './FileInputMediaPicker';
+import {HtmlAudioPlayer} from './HtmlAudioPlayer';
 import {HtmlDatePicker} from './HtmlDatePicker';
 import {LocalStorageTokenStore} from './LocalStorageTokenStore';
 import {PopupHostedLogin} from './PopupHostedLogin';
 
-export function createPreviewDependencies(apiUrl: string): AppDependencies {
+export async function createPreviewDependencies(
+  apiUrl: string,
+): Promise<AppDependencies> {
   const realtimeClient = new SocketRealtimeClient(apiUrl);
   const storage = createAsyncStorage('baton');
 
@@ -26,6 +33,11 @@ export function createPreviewDependencies(apiUrl: string): AppDependencies {
     notificationDisplay: new BannerNotificationDisplay(),
     crashReporter: new ConsoleCrashReporter(),
     widgetStore: new InMemoryWidgetStore(),
+    permissions: new BrowserPermissions(),
+    mediaPicker: new FileInputMediaPicker(),
+    audioRecorder: new BrowserAudioRecorder(),
+    audioPlayer: new HtmlAudioPlayer(),
+    fileSystem: await CacheStorageFileSystem.open(),
     Gradient: CssGradient,
     DatePicker: HtmlDatePicker,
   };

@@ -8,11 +8,13 @@ import {createPreviewDependencies} from './createPreviewDependencies';
 /** Defined by page.html. */
 declare const API_URL: string;
 
-const dependencies = createPreviewDependencies(API_URL);
+createPreviewDependencies(API_URL).then(dependencies => {
+  function Root() {
+    return <App dependencies={dependencies} />;
+  }
 
-function Root() {
-  return <App dependencies={dependencies} />;
-}
-
-AppRegistry.registerComponent(appName, () => Root);
-AppRegistry.runApplication(appName, {rootTag: document.getElementById('root')});
+  AppRegistry.registerComponent(appName, () => Root);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+  });
+});

@@ -1,6 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {selectIsSignedIn} from '@core/session';
 import {AccountLoadingScreen} from '@features/auth';
+import {selectQueuedFileNames} from '@features/conversations';
+import {useStoredFileCleanup} from '@features/media';
 import {useNotificationCleanup} from '@features/notifications';
 import {useWidgetCleanup} from '@features/widget';
 import {selectAccount, useAppSelector} from '@shared/hooks';
@@ -14,6 +16,7 @@ export function RootNavigator() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasAccount = useAppSelector(state => Boolean(selectAccount(state)));
   useNotificationCleanup();
+  useStoredFileCleanup(selectQueuedFileNames);
   useWidgetCleanup();
 
   if (isSignedIn && !hasAccount) {

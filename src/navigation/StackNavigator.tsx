@@ -3,7 +3,11 @@ import {AnalystScreen} from '@features/analyst';
 import {ForgotPasswordScreen, SignInScreen} from '@features/auth';
 import {BookingDetailScreen, NewBookingScreen} from '@features/bookings';
 import {ClientScreen, ClientSearchScreen} from '@features/clients';
-import {ConversationScreen} from '@features/conversations';
+import {
+  AttachmentPreviewScreen,
+  ConversationScreen,
+} from '@features/conversations';
+import {PhotoViewerScreen, VideoPlayerScreen} from '@features/media';
 import {SavedRepliesScreen} from '@features/savedReplies';
 import {AccountSettingsScreen} from '@features/settings';
 import type {StackRouteParams} from '@shared/types';
@@ -25,6 +29,14 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Group screenOptions={{animation: 'fade'}}>
+            <Stack.Screen
+              name="AttachmentPreview"
+              component={AttachmentPreviewScreen}
+            />
+            <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+            <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+          </Stack.Group>
           <Stack.Screen name="Client" component={ClientScreen} />
           <Stack.Screen name="ClientSearch" component={ClientSearchScreen} />
           <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />

@@ -1,10 +1,15 @@
 import type {AppDependencies} from '@core/dependencies';
 import {ConsoleCrashReporter} from '../../../dev/fakes/ConsoleCrashReporter';
+import {FakeAudioPlayer} from '../../../dev/fakes/FakeAudioPlayer';
+import {FakeAudioRecorder} from '../../../dev/fakes/FakeAudioRecorder';
 import {FakeDatePicker} from '../../../dev/fakes/FakeDatePicker';
 import {FakeGradient} from '../../../dev/fakes/FakeGradient';
 import {FakeHostedLogin} from '../../../dev/fakes/FakeHostedLogin';
+import {FakeMediaPicker} from '../../../dev/fakes/FakeMediaPicker';
+import {FakePermissions} from '../../../dev/fakes/FakePermissions';
 import {FakePushGateway} from '../../../dev/fakes/FakePushGateway';
 import {FakeRealtimeClient} from '../../../dev/fakes/FakeRealtimeClient';
+import {InMemoryFileSystem} from '../../../dev/fakes/InMemoryFileSystem';
 import {InMemoryNotificationDisplay} from '../../../dev/fakes/InMemoryNotificationDisplay';
 import {InMemoryStorage} from '../../../dev/fakes/InMemoryStorage';
 import {InMemoryTokenStore} from '../../../dev/fakes/InMemoryTokenStore';
@@ -25,6 +30,11 @@ export function createTestDependencies() {
     notificationDisplay: new InMemoryNotificationDisplay(),
     crashReporter: new ConsoleCrashReporter(),
     widgetStore: new InMemoryWidgetStore(),
+    permissions: new FakePermissions(),
+    mediaPicker: new FakeMediaPicker(),
+    audioRecorder: new FakeAudioRecorder(),
+    audioPlayer: new FakeAudioPlayer(),
+    fileSystem: new InMemoryFileSystem(),
     Gradient: FakeGradient,
     DatePicker: FakeDatePicker,
   } satisfies AppDependencies;

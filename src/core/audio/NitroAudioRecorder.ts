@@ -35,7 +35,11 @@ export class NitroAudioRecorder implements AudioRecorder {
         level: convertToLevel(currentMetering),
       }),
     );
-    await Sound.startRecorder(RECORDING_PATH, VOICE_SETTINGS, isMeteringEnabled);
+    await Sound.startRecorder(
+      RECORDING_PATH,
+      VOICE_SETTINGS,
+      isMeteringEnabled,
+    );
   }
 
   async stopRecording(): Promise<RecordedAudio> {

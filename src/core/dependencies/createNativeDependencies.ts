@@ -1,9 +1,14 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {NitroAudioPlayer} from '../audio/NitroAudioPlayer';
+import {NitroAudioRecorder} from '../audio/NitroAudioRecorder';
 import {readBuildConfig} from '../buildConfig/readBuildConfig';
 import {NativeDatePicker} from '../datePicker/NativeDatePicker';
+import {NativeFileSystem} from '../fileSystem/NativeFileSystem';
 import {NativeGradient} from '../gradient/NativeGradient';
 import {AppAuthHostedLogin} from '../hostedLogin/AppAuthHostedLogin';
+import {NativeMediaPicker} from '../mediaPicker/NativeMediaPicker';
 import {NotifeeDisplay} from '../notificationDisplay/NotifeeDisplay';
+import {NativePermissions} from '../permissions/NativePermissions';
 import {SocketPushGateway} from '../push/SocketPushGateway';
 import {SocketRealtimeClient} from '../realtime/SocketRealtimeClient';
 import {KeychainTokenStore} from '../tokens/KeychainTokenStore';
@@ -29,6 +34,11 @@ export function createNativeDependencies(): Omit<
     pushGateway: new SocketPushGateway(realtimeClient, storage),
     notificationDisplay: new NotifeeDisplay(),
     widgetStore: new TurboModuleWidgetStore(),
+    permissions: new NativePermissions(),
+    mediaPicker: new NativeMediaPicker(),
+    audioRecorder: new NitroAudioRecorder(),
+    audioPlayer: new NitroAudioPlayer(),
+    fileSystem: new NativeFileSystem(),
     Gradient: NativeGradient,
     DatePicker: NativeDatePicker,
   };

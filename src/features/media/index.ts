@@ -1,4 +1,4 @@
-export {AttachmentSheet} from './components/AttachmentSheet';
+export {AttachButton} from './components/AttachButton';
 export {LocationLink} from './components/LocationLink';
 export {MediaContent} from './components/MediaContent';
 export {MediaProblemNotice} from './components/MediaProblemNotice';

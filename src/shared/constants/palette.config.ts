@@ -17,6 +17,7 @@ const SCHEME_INDEPENDENT_COLORS = {
   onPrimary: '#FFFFFF',
   onPrimarySecondary: '#EFF6FF',
   onPrimaryTrack: 'rgba(255, 255, 255, 0.35)',
+  onPrimaryFill: '#1D4ED8',
   destructive: '#DC2626',
   currentTime: '#EF4444',
   switchOn: '#10B981',

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PickedMedia} from '@core/mediaPicker/MediaPicker';
 
 export type TabRouteParams = {
   Today: undefined;
@@ -13,11 +14,23 @@ export type TabRouteParams = {
   Results: undefined;
 };
 
+export type MediaViewerParams = {
+  uri: string;
+  sentAt: string;
+  width?: number | null;
+  height?: number | null;
+  /** The URI is Instagram's, and fails once it has expired. */
+  isExternal?: boolean;
+};
+
 export type StackRouteParams = {
   SignIn: undefined;
   ForgotPassword: {email?: string} | undefined;
   Tabs: NavigatorScreenParams<TabRouteParams> | undefined;
   Conversation: {conversationId: string};
+  AttachmentPreview: {conversationId: string; media: PickedMedia};
+  PhotoViewer: MediaViewerParams;
+  VideoPlayer: MediaViewerParams;
   Client: {clientId: string};
   ClientSearch: undefined;
   NewBooking: {

@@ -42,7 +42,7 @@ export function MessageAuthor({message}: MessageAuthorProps) {
   const color = BUBBLE_COLORS[message.sender].secondaryText;
   const tone = message.sender === 'agent' ? 'agent' : undefined;
   return (
-    <View style={styles.author}>
+    <View style={[styles.author, message.media && styles.aboveMedia]}>
       <MaterialIcon name={icon} size={12} color={color} tone={tone} />
       <ThemedText
         variant="tag"
@@ -58,5 +58,6 @@ export function MessageAuthor({message}: MessageAuthorProps) {
 
 const styles = StyleSheet.create({
   author: {flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xs},
+  aboveMedia: {marginBottom: SPACING_SCALE.sm},
   label: {flexShrink: 1},
 });

@@ -11,7 +11,7 @@ interface MessageBubbleProps {
 }
 
 export const MessageBubble = memo(({message}: MessageBubbleProps) => {
-  const {sender, deliveryState} = message;
+  const {sender, deliveryState, media} = message;
 
   return (
     <BubbleFrame
@@ -30,6 +30,7 @@ export const MessageBubble = memo(({message}: MessageBubbleProps) => {
         sentAt={message.sentAt}
         deliveryState={deliveryState}
         isEdited={message.editedAt !== null && message.deletedAt === null}
+        audio={media?.kind === 'audio' ? media : undefined}
       />
     </BubbleFrame>
   );

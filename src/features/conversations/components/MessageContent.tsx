@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '@core/api/generatedApi';
+import {LocationLink, MediaContent} from '@features/media';
 import {MaterialIcon, ThemedText} from '@shared/components';
 import {BUBBLE_COLORS} from '../conversations.config';
 import {summarizeMessage} from '../services/messageSummary';
@@ -12,11 +13,39 @@ interface MessageContentProps {
 
 export function MessageContent({message}: MessageContentProps) {
   const {t} = useTranslation('conversations');
-  const {kind, text, deletedAt} = message;
+  const {kind, text, media, latitude, longitude, deletedAt} = message;
   const colors = BUBBLE_COLORS[message.sender];
+  const surface = message.sender === 'staff' ? 'primary' : 'neutral';
+  const messageText = text ? (
+    <MessageText text={text} color={colors.text} />
+  ) : null;
 
-  if (kind === 'text' && deletedAt === null) {
-    return <MessageText text={text ?? ''} color={colors.text} />;
+  if (deletedAt === null) {
+    if (kind === 'text') {
+      return messageText;
+    }
+    if (media) {
+      return (
+        <MediaContent
+          media={media}
+          sentAt={message.sentAt}
+          surface={surface}
+          caption={messageText}
+        />
+      );
+    }
+    if (latitude !== null && longitude !== null) {
+      return (
+        <>
+          <LocationLink
+            latitude={latitude}
+            longitude={longitude}
+            surface={surface}
+          />
+          {messageText}
+        </>
+      );
+    }
   }
 
   const summary = summarizeMessage({kind, deletedAt}, t);
@@ -34,9 +63,7 @@ export function MessageContent({message}: MessageContentProps) {
           {summary.text}
         </ThemedText>
       </View>
-      {deletedAt === null && text ? (
-        <MessageText text={text} color={colors.text} />
-      ) : null}
+      {deletedAt === null && messageText}
       {deletedAt === null && kind === 'unsupported' && !text && (
         <ThemedText variant="small" color={colors.secondaryText}>
           {t('message.unsupportedHint')}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '@core/api/generatedApi';
+import {PlaybackTime} from '@features/media';
 import {MaterialIcon, ThemedText} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
@@ -17,6 +18,8 @@ interface MessageMetadataProps extends Pick<
   'sender' | 'sentAt' | 'deliveryState'
 > {
   isEdited?: boolean;
+  /** The track of a voice message, whose length or position precedes the time. */
+  audio?: {id: string; durationSec?: number | null};
 }
 
 export function MessageMetadata({
@@ -24,6 +27,7 @@ export function MessageMetadata({
   sentAt,
   deliveryState,
   isEdited = false,
+  audio,
 }: MessageMetadataProps) {
   const {t} = useTranslation('conversations');
   const time = useFormatters().formatZonedTime(sentAt);
@@ -32,6 +36,13 @@ export function MessageMetadata({
   return (
     <View style={styles.metadata}>
       <ThemedText tabular variant="caption" color={color}>
+        {audio && (
+          <PlaybackTime
+            trackId={audio.id}
+            durationSec={audio.durationSec}
+            suffix=" · "
+          />
+        )}
         {isEdited ? `${t('message.edited')} · ${time}` : time}
       </ThemedText>
       {sender !== 'client' && deliveryState !== 'failed' && (

@@ -1,12 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StoredMediaContent} from '@features/media';
 import {useAppDispatch, useErrorMessage} from '@shared/hooks';
 import {BUBBLE_COLORS} from '../conversations.config';
-import {
-  messageDequeued,
-  messageRequeued,
-  type QueuedMessage,
-} from '../services/sendQueueSlice';
+import {deleteQueuedMessage} from '../services/sendQueuedMessage';
+import {messageRequeued, type QueuedMessage} from '../services/sendQueueSlice';
 import {BubbleFrame} from './BubbleFrame';
 import {FailureActions} from './FailureActions';
 import {MessageMetadata} from './MessageMetadata';
@@ -22,6 +20,13 @@ export const QueuedMessageBubble = memo(
     const dispatch = useAppDispatch();
     const getErrorMessage = useErrorMessage();
     const {idempotencyKey, content, deliveryState} = message;
+    const isAwaitingUpload =
+      deliveryState === 'pending' && message.mediaId === undefined;
+    const messageText = content.text ? (
+      <MessageText text={content.text} color={BUBBLE_COLORS.staff.text} />
+    ) : null;
+
+    const handleDelete = () => dispatch(deleteQueuedMessage(message));
 
     return (
       <BubbleFrame
@@ -33,15 +38,29 @@ export const QueuedMessageBubble = memo(
               title={t('failure.notSent')}
               reason={getErrorMessage(message.error)}
               onRetry={() => dispatch(messageRequeued({idempotencyKey}))}
-              onDelete={() => dispatch(messageDequeued({idempotencyKey}))}
+              onDelete={handleDelete}
             />
           )
         }>
-        <MessageText text={content.text} color={BUBBLE_COLORS.staff.text} />
+        {content.kind === 'text' ? (
+          messageText
+        ) : (
+          <StoredMediaContent
+            media={content}
+            queuedAt={message.queuedAt}
+            caption={messageText}
+            onCancelUpload={isAwaitingUpload ? handleDelete : undefined}
+          />
+        )}
         <MessageMetadata
           sender="staff"
           sentAt={message.queuedAt}
           deliveryState={deliveryState}
+          audio={
+            content.kind === 'audio'
+              ? {id: content.fileName, durationSec: content.durationSec}
+              : undefined
+          }
         />
       </BubbleFrame>
     );

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {PlaybackProvider} from '@features/media';
 import {
   ErrorPlaceholder,
   ScreenContainer,
@@ -40,31 +41,32 @@ export function ConversationScreen({route}: StackScreenProps<'Conversation'>) {
     : 'agent';
   return (
     // A link to another conversation changes the params of this route. The key resets its state.
-    <ScreenContainer
-      key={conversationId}
-      header={
-        conversation ? (
-          <ConversationHeader
-            nextBookingStart={nextBookingStart}
-            conversation={conversation}
-            responder={responder}
-          />
-        ) : (
-          <StackHeader title={t('thread.title')} />
-        )
-      }
-      footer={
-        conversation && (
-          <ConversationFooter
-            conversation={conversation}
-            responder={responder}
-          />
-        )
-      }>
-      {responder === 'currentUser' && (
-        <ReturnToAgentBar conversationId={conversationId} />
-      )}
-      <ThreadView conversationId={conversationId} />
-    </ScreenContainer>
+    <PlaybackProvider key={conversationId}>
+      <ScreenContainer
+        header={
+          conversation ? (
+            <ConversationHeader
+              nextBookingStart={nextBookingStart}
+              conversation={conversation}
+              responder={responder}
+            />
+          ) : (
+            <StackHeader title={t('thread.title')} />
+          )
+        }
+        footer={
+          conversation && (
+            <ConversationFooter
+              conversation={conversation}
+              responder={responder}
+            />
+          )
+        }>
+        {responder === 'currentUser' && (
+          <ReturnToAgentBar conversationId={conversationId} />
+        )}
+        <ThreadView conversationId={conversationId} />
+      </ScreenContainer>
+    </PlaybackProvider>
   );
 }

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {MessageKind, MessagePreview} from '@core/api/generatedApi';
+import {formatSeconds} from '@features/media';
 import type {MaterialIconName} from '@shared/components';
 
 export interface MessageSummary {
@@ -18,11 +19,6 @@ const KIND_ICONS: Record<Exclude<MessageKind, 'text'>, MaterialIconName> = {
   location: 'map-marker-outline',
   unsupported: 'help-circle-outline',
 };
-
-function formatSeconds(totalSeconds: number): string {
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
-}
 
 /** Describes a message of any kind in one line. */
 export function summarizeMessage(

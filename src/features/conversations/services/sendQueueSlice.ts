@@ -6,16 +6,21 @@ import {
 } from '@reduxjs/toolkit';
 import {isTransientError} from '@core/api/apiError';
 import {userDataCleared} from '@core/session';
+import type {StoredMedia} from '@features/media';
 import {SEND_QUEUE} from '../conversations.config';
 import {conversationsApi} from './conversationsApi';
 
-export type QueuedContent = {kind: 'text'; text: string};
+/** The `text` of a photo or video is its caption. */
+export type QueuedContent =
+  {kind: 'text'; text: string} | (StoredMedia & {text?: string});
 
 /** A staff message that the server has not acknowledged. */
 export interface QueuedMessage {
   idempotencyKey: string;
   conversationId: string;
   content: QueuedContent;
+  /** Set once the file is uploaded, so that a further attempt does not upload it again. */
+  mediaId?: string;
   queuedAt: string;
   deliveryState: 'pending' | 'failed';
   attemptCount: number;
@@ -71,6 +76,15 @@ export const sendQueueSlice = createSlice({
         state.messages.push(action.payload);
       },
     },
+    mediaUploaded(
+      state,
+      action: PayloadAction<MessageKey & {mediaId: string}>,
+    ) {
+      const message = findMessage(state, action.payload);
+      if (message) {
+        message.mediaId = action.payload.mediaId;
+      }
+    },
     sendAttemptFailed(state, action: PayloadAction<FailedAttempt>) {
       const {error} = action.payload;
       const message = findMessage(state, action.payload);
@@ -95,6 +109,8 @@ export const sendQueueSlice = createSlice({
           deliveryState: 'pending',
           attemptCount: 0,
           error: undefined,
+          // The server deletes an upload that no message has used for 7 days.
+          mediaId: undefined,
         });
       }
     },
@@ -119,6 +135,10 @@ export const sendQueueSlice = createSlice({
   selectors: {
     selectSendQueue: state => state.messages,
     selectUnsentMessageCount: state => state.messages.length,
+    selectQueuedFileNames: state =>
+      state.messages.flatMap(({content}) =>
+        content.kind === 'text' ? [] : content.fileName,
+      ),
     selectQueuedMessages: createSelector(
       (state: SendQueueState) => state.messages,
       (_state: SendQueueState, conversationId: string) => conversationId,
@@ -130,9 +150,14 @@ export const sendQueueSlice = createSlice({
 
 export const {
   messageQueued,
+  mediaUploaded,
   sendAttemptFailed,
   messageRequeued,
   messageDequeued,
 } = sendQueueSlice.actions;
-export const {selectSendQueue, selectUnsentMessageCount, selectQueuedMessages} =
-  sendQueueSlice.selectors;
+export const {
+  selectSendQueue,
+  selectUnsentMessageCount,
+  selectQueuedFileNames,
+  selectQueuedMessages,
+} = sendQueueSlice.selectors;

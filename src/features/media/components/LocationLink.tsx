@@ -11,7 +11,11 @@ interface LocationLinkProps {
   surface: Surface;
 }
 
-export function LocationLink({latitude, longitude, surface}: LocationLinkProps) {
+export function LocationLink({
+  latitude,
+  longitude,
+  surface,
+}: LocationLinkProps) {
   const {t} = useTranslation('media');
   const openUrl = useOpenUrl();
   const coordinates = `${latitude},${longitude}`;

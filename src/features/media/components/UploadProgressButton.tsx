@@ -8,7 +8,13 @@ import {useTheme} from '@shared/theme';
 import {selectUploadPercent} from '../services/uploadProgressSlice';
 
 const SIZE = CONTROL_SIZES.touchTarget;
-const RING = {cx: SIZE / 2, cy: SIZE / 2, r: 15, fill: 'none', strokeWidth: 2.5};
+const RING = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: 15,
+  fill: 'none',
+  strokeWidth: 2.5,
+};
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 
 interface UploadProgressButtonProps {

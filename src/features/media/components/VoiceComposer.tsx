@@ -7,7 +7,10 @@ import {
   useVoiceRecorder,
   type VoiceRecorderOptions,
 } from '../hooks/useVoiceRecorder';
-import {selectVoiceDraft, voiceDraftRemoved} from '../services/voiceDraftsSlice';
+import {
+  selectVoiceDraft,
+  voiceDraftRemoved,
+} from '../services/voiceDraftsSlice';
 import {RecordButton} from './RecordButton';
 import {RecordingBar} from './RecordingBar';
 import {VoiceDraftBar} from './VoiceDraftBar';
@@ -29,7 +32,9 @@ export function VoiceComposer({
   const dispatch = useAppDispatch();
   const playback = usePlaybackController();
   const recorder = useVoiceRecorder(options);
-  const draft = useAppSelector(state => selectVoiceDraft(state, conversationId));
+  const draft = useAppSelector(state =>
+    selectVoiceDraft(state, conversationId),
+  );
   const [slideOffset] = useState(() => new Animated.Value(0));
   const isRecording = recorder.mode !== 'idle';
 
@@ -47,7 +52,11 @@ export function VoiceComposer({
     };
     return (
       <View style={styles.row}>
-        <VoiceDraftBar draft={draft} onSend={handleSend} onDelete={removeDraft} />
+        <VoiceDraftBar
+          draft={draft}
+          onSend={handleSend}
+          onDelete={removeDraft}
+        />
       </View>
     );
   }

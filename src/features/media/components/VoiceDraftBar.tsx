@@ -2,7 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDependencies} from '@core/dependencies';
-import {ExitConfirmationDialog, IconButton, ThemedText} from '@shared/components';
+import {
+  ExitConfirmationDialog,
+  IconButton,
+  ThemedText,
+} from '@shared/components';
 import {RADII, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
 import type {StoredMedia} from '../services/storedMedia';

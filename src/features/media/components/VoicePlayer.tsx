@@ -90,7 +90,9 @@ export function VoicePlayer({
           variant="small"
           color={secondaryText}
           style={styles.failure}>
-          {t(media.isExternal && !isOffline ? 'states.expired' : 'player.failed')}
+          {t(
+            media.isExternal && !isOffline ? 'states.expired' : 'player.failed',
+          )}
         </ThemedText>
       )}
     </>
@@ -98,7 +100,11 @@ export function VoicePlayer({
 }
 
 const styles = StyleSheet.create({
-  controls: {flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xxs},
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING_SCALE.xxs,
+  },
   touchTarget: {
     minWidth: CONTROL_SIZES.touchTarget,
     height: CONTROL_SIZES.touchTarget,
