@@ -6,17 +6,31 @@ import type {TestBusiness} from './TestBusiness';
 
 export const MARINA = {name: 'Marina Costa', phone: '+5511955500101'};
 
-/** The texts that the fake Graph API has delivered to the business's WhatsApp clients. */
-export async function getDeliveredTexts(
+interface DeliveredMessage {
+  kind: string;
+  text: string;
+  mimeType: string | null;
+}
+
+/** The messages that the fake Graph API has delivered to the business's WhatsApp clients. */
+export async function getDeliveredMessages(
   request: APIRequestContext,
   business: TestBusiness,
-): Promise<string[]> {
+): Promise<DeliveredMessage[]> {
   const response = await request.get(`${API_URL}/dev/graph/control/messages`, {
     params: {accountId: business.channelAccountIds.whatsapp},
     failOnStatusCode: true,
   });
-  const {items}: {items: {text: string}[]} = await response.json();
-  return items.map(item => item.text);
+  const {items}: {items: DeliveredMessage[]} = await response.json();
+  return items;
+}
+
+export async function getDeliveredTexts(
+  request: APIRequestContext,
+  business: TestBusiness,
+): Promise<string[]> {
+  const messages = await getDeliveredMessages(request, business);
+  return messages.map(message => message.text);
 }
 
 export async function sendAgentMessage(
