@@ -14,6 +14,7 @@ import {ChannelBadge} from './ChannelBadge';
 import {MaterialIcon} from './MaterialIcon';
 
 const FONT_SIZE_RATIO = 0.36;
+const BADGE_SIZE_RATIO = 0.35;
 
 interface AvatarProps {
   name: string;
@@ -69,7 +70,10 @@ export function Avatar({
       )}
       {channel && (
         <View style={styles.badge}>
-          <ChannelBadge channel={channel} />
+          <ChannelBadge
+            channel={channel}
+            size={Math.round(size * BADGE_SIZE_RATIO)}
+          />
         </View>
       )}
     </View>

@@ -14,7 +14,6 @@ export * from './Divider';
 export * from './DottedTimeline';
 export * from './EmptyPlaceholder';
 export * from './ErrorPlaceholder';
-export * from './ExitConfirmationDialog';
 export * from './FeedbackPressable';
 export * from './FieldFrame';
 export * from './FloatingActionButton';

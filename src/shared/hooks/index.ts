@@ -9,6 +9,7 @@ export {useDebouncedValue} from './useDebouncedValue';
 export {useErrorMessage} from './useErrorMessage';
 export {useFormatters, type Formatters} from './useFormatters';
 export {useIsForeground} from './useIsForeground';
+export {useIsNarrowScreen} from './useIsNarrowScreen';
 export {useIsOffline} from './useIsOffline';
 export {useLanguage} from './useLanguage';
 export {REFETCH_OPTIONS, useLiveQueryOptions} from './useLiveQueryOptions';

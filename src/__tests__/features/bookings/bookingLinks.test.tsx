@@ -49,3 +49,17 @@ it('opens Booking detail after sign-in', async () => {
 
   expect(await screen.findByText('11:00 – 11:45')).toBeOnTheScreen();
 });
+
+it('closes the Cancel sheet when a link opens another booking', async () => {
+  const api = createLinkApi().respond(
+    'GET /bookings/booking-2',
+    buildBookingDetail({id: 'booking-2', service: 'Whitening'}),
+  );
+  await renderApp({api, initialUrl: BOOKING_LINK});
+  await pressButton('Cancel');
+
+  await openLink('baton://bookings/booking-2');
+
+  expect(await screen.findByText('Whitening')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel this booking?')).toBeNull();
+});

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Booking} from '@core/api/generatedApi';
-import {PillButton, ThemedText} from '@shared/components';
-import {SPACING_SCALE} from '@shared/constants';
+import {ThemedText} from '@shared/components';
 import {useIsOffline, useNow} from '@shared/hooks';
 
 import {START_CHECK_INTERVAL_MS} from '../bookings.config';
 import {useAttendance} from '../hooks/useAttendance';
+import {BookingActionButton} from './BookingActionButton';
 
 interface BookingActionsProps {
   booking: Booking;
@@ -41,59 +41,53 @@ export function BookingActions({
       <View style={styles.grid}>
         {isScheduled && (
           <>
-            <PillButton
+            <BookingActionButton
               icon="check"
               label={t('components:bookingStatus.attended')}
               variant={isFuture ? 'neutral' : 'primary'}
               disabled={isDisabled || isFuture}
               isLoading={pendingChange === 'attended'}
-              style={styles.button}
               onPress={() => changeAttendance('attended')}
             />
-            <PillButton
+            <BookingActionButton
               icon="account-off-outline"
               label={t('components:bookingStatus.no_show')}
               variant="neutral"
               disabled={isDisabled || isFuture}
               isLoading={pendingChange === 'noShow'}
-              style={styles.button}
               onPress={() => changeAttendance('noShow')}
             />
-            <PillButton
+            <BookingActionButton
               icon="calendar-refresh-outline"
               label={t('reschedule.title')}
               variant="info"
               disabled={isDisabled}
-              style={styles.button}
               onPress={onReschedule}
             />
-            <PillButton
+            <BookingActionButton
               icon="close"
               label={t('components:cancel')}
               variant="danger"
               disabled={isDisabled}
-              style={styles.button}
               onPress={onCancel}
             />
           </>
         )}
         {canUndo && (
-          <PillButton
+          <BookingActionButton
             icon="undo"
             label={t('attendance.undo')}
             variant="neutral"
             disabled={isDisabled}
             isLoading={pendingChange === 'undo'}
-            style={styles.button}
             onPress={() => changeAttendance('undo')}
           />
         )}
         {!isScheduled && (
-          <PillButton
+          <BookingActionButton
             icon="calendar-plus"
             label={t('detail.bookAgain')}
             disabled={isDisabled}
-            style={styles.button}
             onPress={onBookAgain}
           />
         )}
@@ -104,6 +98,4 @@ export function BookingActions({
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 10},
-  // Two buttons per row, or one if large text makes its label wider.
-  button: {minWidth: '45%', flexGrow: 1, paddingHorizontal: SPACING_SCALE.xs},
 });

@@ -8,6 +8,7 @@ import {
   RequestNotice,
   TextField,
   ThemedText,
+  useNestedConfirmation,
   useToast,
 } from '@shared/components';
 import {useAppDispatch, useFormatters, useIsOffline} from '@shared/hooks';
@@ -30,7 +31,7 @@ export function CancelBookingSheet({
   const {formatDateTime} = useFormatters();
   const [cancelBooking, {error, isLoading}] = useCancelBookingMutation();
   const [reason, setReason] = useState('');
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discard = useNestedConfirmation(onClose);
 
   const handleConfirm = async () => {
     const {data: cancelledBooking} = await cancelBooking({
@@ -46,7 +47,7 @@ export function CancelBookingSheet({
 
   const handleClose = () => {
     if (reason.trim()) {
-      setIsConfirmingDiscard(true);
+      discard.requestConfirmation();
     } else {
       onClose();
     }
@@ -90,12 +91,7 @@ export function CancelBookingSheet({
         enterKeyHint="done"
         onChangeText={setReason}
       />
-      <DiscardDialog
-        subject="reason"
-        isVisible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-      />
+      <DiscardDialog subject="reason" confirmation={discard} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 
 import type {Booking} from '@core/api/generatedApi';
 import {Card, ListRow, MaterialIcon} from '@shared/components';
@@ -13,12 +13,14 @@ interface ClientNoticeCardProps {
   booking: Booking;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
+  onLayout: ViewProps['onLayout'];
 }
 
 export function ClientNoticeCard({
   booking,
   isExpanded,
   onExpandedChange,
+  onLayout,
 }: ClientNoticeCardProps) {
   const {t} = useTranslation('bookings');
   const {formatRelativeDateTime} = useFormatters();
@@ -31,7 +33,7 @@ export function ClientNoticeCard({
   ];
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} onLayout={onLayout}>
       <ListRow
         icon={sentAt ? 'message-check-outline' : 'message-arrow-right-outline'}
         iconTone={sentAt ? 'success' : 'info'}

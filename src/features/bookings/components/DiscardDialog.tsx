@@ -1,31 +1,25 @@
 import {useTranslation} from 'react-i18next';
 
-import {ExitConfirmationDialog} from '@shared/components';
+import {
+  ConfirmationDialog,
+  type useNestedConfirmation,
+} from '@shared/components';
 
 interface DiscardDialogProps {
   subject: 'booking' | 'reason';
-  isVisible: boolean;
-  onDiscard: () => void;
-  onKeepEditing: () => void;
+  confirmation: ReturnType<typeof useNestedConfirmation>;
 }
 
-export function DiscardDialog({
-  subject,
-  isVisible,
-  onDiscard,
-  onKeepEditing,
-}: DiscardDialogProps) {
+export function DiscardDialog({subject, confirmation}: DiscardDialogProps) {
   const {t} = useTranslation('bookings');
   return (
-    <ExitConfirmationDialog
-      isVisible={isVisible}
+    <ConfirmationDialog
+      {...confirmation.dialogProps}
       isDestructive
       title={t(`discard.${subject}.title`)}
       message={t(`discard.${subject}.message`)}
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
-      onConfirm={onDiscard}
-      onCancel={onKeepEditing}
     />
   );
 }

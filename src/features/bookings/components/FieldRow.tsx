@@ -2,13 +2,20 @@ import {Children, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {SPACING_SCALE} from '@shared/constants';
+import {useIsNarrowScreen} from '@shared/hooks';
+
+const MIN_WIDTH_FOR_COLUMNS = 300;
 
 interface FieldRowProps {
   children: ReactNode;
 }
 
-/** Lays out fields in columns of equal width. */
+/** Lays out fields in columns of equal width, or stacks them if large text would wrap their labels. */
 export function FieldRow({children}: FieldRowProps) {
+  const isStacked = useIsNarrowScreen(MIN_WIDTH_FOR_COLUMNS);
+  if (isStacked) {
+    return children;
+  }
   return (
     <View style={styles.row}>
       {Children.map(

@@ -1,9 +1,4 @@
-import {
-  useNavigation,
-  usePreventRemove,
-  type NavigationAction,
-} from '@react-navigation/native';
-import {useRef, useState, type ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 
@@ -12,6 +7,7 @@ import {Card, ScreenContainer, ScreenScrollView} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import type {StackRouteParams} from '@shared/types';
 
+import {useDiscardGuard} from '../hooks/useDiscardGuard';
 import {useExitAfterSave} from '../hooks/useExitAfterSave';
 import {useNewBooking} from '../hooks/useNewBooking';
 import {ContactFields} from './ContactFields';
@@ -34,19 +30,16 @@ export function NewBookingForm({
   client,
 }: NewBookingFormProps) {
   const {t} = useTranslation('bookings');
-  const navigation = useNavigation();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const {slotForm, ...form} = useNewBooking({
     prefill,
     professionals,
     client,
     onInvalidContact: () => scrollViewRef.current?.scrollTo({y: 0}),
+    onInvalidSlot: () => scrollViewRef.current?.scrollToEnd(),
   });
 
-  usePreventRemove(form.hasTypedText && !form.savedBooking, ({data}) =>
-    setBlockedAction(data.action),
-  );
+  const discard = useDiscardGuard(form.hasTypedText && !form.savedBooking);
   useExitAfterSave(form.savedBooking, prefill);
 
   return (
@@ -82,12 +75,7 @@ export function NewBookingForm({
           />
         </Card>
       </ScreenScrollView>
-      <DiscardDialog
-        subject="booking"
-        isVisible={blockedAction !== undefined}
-        onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
-        onKeepEditing={() => setBlockedAction(undefined)}
-      />
+      <DiscardDialog subject="booking" confirmation={discard} />
     </ScreenContainer>
   );
 }

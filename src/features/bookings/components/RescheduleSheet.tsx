@@ -11,7 +11,7 @@ import {BottomSheet, ThemedText, useToast} from '@shared/components';
 import {REFETCH_OPTIONS, useAppDispatch, useFormatters} from '@shared/hooks';
 import {getAttendeeName} from '@shared/utils/personNames';
 
-import {useSlotForm, type SaveOptions} from '../hooks/useSlotForm';
+import {useSlotForm, type SaveSlot} from '../hooks/useSlotForm';
 import {cacheBookingDetail} from '../services/bookingCache';
 import {SlotFields} from './SlotFields';
 import {SlotFooter} from './SlotFooter';
@@ -44,13 +44,13 @@ export function RescheduleSheet({
   });
   const form = useSlotForm(initialSlot, request);
 
-  const handleSave = async (options: SaveOptions) => {
+  const handleSave: SaveSlot = async options => {
     const slot = form.validateSlot();
     if (!slot || shallowEqual(slot, initialSlot)) {
       onClose();
       return;
     }
-    const {data: movedBooking} = await rescheduleBooking({
+    const {data: movedBooking, error} = await rescheduleBooking({
       bookingId: booking.id,
       rescheduleInput: {...slot, ...options},
     });
@@ -59,6 +59,7 @@ export function RescheduleSheet({
       showToast(t('reschedule.saved'));
       onChanged();
     }
+    return error;
   };
 
   return (

@@ -1,18 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import {getErrorCode} from '@core/api/apiError';
 import type {ProfessionalSummary} from '@core/api/generatedApi';
 import {
-  ExitConfirmationDialog,
+  ConfirmationDialog,
   PillButton,
   RequestNotice,
+  useNestedConfirmation,
 } from '@shared/components';
 import {useFormatters, useIsOffline} from '@shared/hooks';
 import {getShortName} from '@shared/utils/personNames';
 
-import type {SaveOptions, SlotForm} from '../hooks/useSlotForm';
-import {getAlternativeTimes, getRejectedField} from '../services/slot';
+import type {SaveSlot, SlotForm} from '../hooks/useSlotForm';
+import {
+  getAlternativeTimes,
+  getRejectedField,
+  isOutsideHoursError,
+} from '../services/slot';
 import {SlotSummary} from './SlotSummary';
 import {SlotTakenNotice} from './SlotTakenNotice';
 
@@ -20,7 +24,7 @@ interface SlotFooterProps {
   form: SlotForm;
   professionals: ProfessionalSummary[];
   saveLabel: string;
-  onSave: (options: SaveOptions) => void;
+  onSave: SaveSlot;
 }
 
 /** The save button, with the chosen slot or the reason why it cannot be saved. */
@@ -36,7 +40,9 @@ export function SlotFooter({
   const {slot, error} = form;
   const professional = professionals.find(({id}) => id === slot.professionalId);
   const professionalName = getShortName(professional?.name ?? '');
-  const isOutsideHours = getErrorCode(error) === 'outside_working_hours';
+  const outsideHoursWarning = useNestedConfirmation(() =>
+    onSave({allowOutsideHours: true}),
+  );
 
   const renderStatus = () => {
     const alternativeTimes = getAlternativeTimes(error);
@@ -49,16 +55,20 @@ export function SlotFooter({
         />
       );
     }
-    const isErrorShownElsewhere = isOutsideHours || getRejectedField(error);
+    const isErrorShownElsewhere =
+      isOutsideHoursError(error) || getRejectedField(error);
     if (isOffline || (error && !isErrorShownElsewhere)) {
       return <RequestNotice error={error} offlineMessage={t('slot.offline')} />;
     }
     return <SlotSummary slot={slot} professionalName={professionalName} />;
   };
 
-  const handleSavePress = () => {
+  const handleSavePress = async () => {
     Keyboard.dismiss();
-    onSave({allowOutsideHours: false});
+    const saveError = await onSave({allowOutsideHours: false});
+    if (isOutsideHoursError(saveError)) {
+      outsideHoursWarning.requestConfirmation();
+    }
   };
 
   return (
@@ -70,8 +80,8 @@ export function SlotFooter({
         isLoading={form.isSaving}
         onPress={handleSavePress}
       />
-      <ExitConfirmationDialog
-        isVisible={isOutsideHours}
+      <ConfirmationDialog
+        {...outsideHoursWarning.dialogProps}
         title={t('outsideHours.title')}
         message={t('outsideHours.message', {
           professional: professionalName,
@@ -80,8 +90,6 @@ export function SlotFooter({
         })}
         confirmLabel={t('outsideHours.confirm')}
         cancelLabel={t('outsideHours.cancel')}
-        onConfirm={() => onSave({allowOutsideHours: true})}
-        onCancel={form.clearError}
       />
     </>
   );

@@ -14,13 +14,14 @@ import type {StackRouteParams} from '@shared/types';
 import {cacheBookingDetail} from '../services/bookingCache';
 import {resolveContact} from '../services/contact';
 import {buildInitialSlot, getRejectedField} from '../services/slot';
-import {useSlotForm, type SaveOptions} from './useSlotForm';
+import {useSlotForm, type SaveSlot} from './useSlotForm';
 
 interface NewBookingOptions {
   prefill: StackRouteParams['NewBooking'];
   professionals: ProfessionalSummary[];
   client: ClientSummary | undefined;
   onInvalidContact: () => void;
+  onInvalidSlot: () => void;
 }
 
 export function useNewBooking({
@@ -28,6 +29,7 @@ export function useNewBooking({
   professionals,
   client,
   onInvalidContact,
+  onInvalidSlot,
 }: NewBookingOptions) {
   const dispatch = useAppDispatch();
   const {country} = useBusiness();
@@ -59,7 +61,7 @@ export function useNewBooking({
     }
   };
 
-  const saveBooking = async ({allowOutsideHours}: SaveOptions) => {
+  const saveBooking: SaveSlot = async ({allowOutsideHours}) => {
     const slot = slotForm.validateSlot();
     const contact = parseContact(
       resolveContact(typedContact.current, client, country),
@@ -70,9 +72,10 @@ export function useNewBooking({
       return;
     }
     if (!slot) {
+      onInvalidSlot();
       return;
     }
-    const {data: booking} = await createBooking({
+    const {data: booking, error} = await createBooking({
       bookingInput: {
         ...slot,
         idempotencyKey,
@@ -84,9 +87,15 @@ export function useNewBooking({
         allowOutsideHours,
       },
     });
+    const rejectedField = getRejectedField(error);
     if (booking) {
       dispatch(cacheBookingDetail(booking));
+    } else if (rejectedField === 'phone') {
+      onInvalidContact();
+    } else if (rejectedField) {
+      onInvalidSlot();
     }
+    return error;
   };
 
   return {

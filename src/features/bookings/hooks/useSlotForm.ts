@@ -45,6 +45,7 @@ export function useSlotForm(initialSlot: Slot, request: SaveRequest) {
 
 export type SlotForm = ReturnType<typeof useSlotForm>;
 
-export interface SaveOptions {
+/** Resolves to the error of the request, if it fails. */
+export type SaveSlot = (options: {
   allowOutsideHours: boolean;
-}
+}) => Promise<unknown>;

@@ -53,6 +53,10 @@ export function getRejectedField(error: unknown): RejectedField | undefined {
   return FIELDS_BY_ERROR_CODE[getErrorCode(error) ?? ''];
 }
 
+export function isOutsideHoursError(error: unknown): boolean {
+  return getErrorCode(error) === 'outside_working_hours';
+}
+
 /** Returns the nearest free times of a `slot_taken` error, or null for any other `error`. */
 export function getAlternativeTimes(error: unknown): FreeTime[] | null {
   const apiError = getApiError(error);

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Booking} from '@core/api/generatedApi';
 import {BookingStatusTag, ListRow} from '@shared/components';
 import {BOOKING_STATUS_PRESENTATION} from '@shared/constants';
-import {useFormatters} from '@shared/hooks';
+import {useFormatters, useIsNarrowScreen} from '@shared/hooks';
 import {getShortName} from '@shared/utils/personNames';
 
 interface ClientBookingRowProps {
@@ -13,6 +13,7 @@ interface ClientBookingRowProps {
 export function ClientBookingRow({booking}: ClientBookingRowProps) {
   const navigation = useNavigation();
   const {formatRelativeDateTime} = useFormatters();
+  const isNarrow = useIsNarrowScreen();
   const {icon, tone} = BOOKING_STATUS_PRESENTATION[booking.status];
   const details = [
     booking.attendeeName,
@@ -22,7 +23,7 @@ export function ClientBookingRow({booking}: ClientBookingRowProps) {
 
   return (
     <ListRow
-      icon={icon}
+      icon={isNarrow ? undefined : icon}
       iconTone={tone}
       title={formatRelativeDateTime(booking.start)}
       subtitle={details.filter(Boolean).join(' · ')}

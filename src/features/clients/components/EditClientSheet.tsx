@@ -1,14 +1,15 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type TextInput} from 'react-native';
 
 import type {ClientRecord} from '@core/api/generatedApi';
 import {
   BottomSheet,
-  ExitConfirmationDialog,
+  ConfirmationDialog,
   PillButton,
   RequestNotice,
   TextField,
+  useNestedConfirmation,
   useToast,
 } from '@shared/components';
 import {useIsOffline} from '@shared/hooks';
@@ -40,7 +41,7 @@ export function EditClientSheet({
   const showToast = useToast();
   const isOffline = useIsOffline();
   const phoneInputRef = useRef<TextInput>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const discard = useNestedConfirmation(onClose);
 
   const closeWithToast = (message: string) => {
     showToast(message);
@@ -50,7 +51,7 @@ export function EditClientSheet({
 
   const handleClose = () => {
     if (Object.keys(form.update).length > 0) {
-      setIsConfirmingDiscard(true);
+      discard.requestConfirmation();
     } else {
       onClose();
     }
@@ -123,15 +124,13 @@ export function EditClientSheet({
         autoFocus={focusedField === 'note'}
         onChangeText={note => form.changeValues({note})}
       />
-      <ExitConfirmationDialog
-        isVisible={isConfirmingDiscard}
+      <ConfirmationDialog
+        {...discard.dialogProps}
         isDestructive
         title={t('discard.title')}
         message={t('discard.message')}
         confirmLabel={t('discard.confirm')}
         cancelLabel={t('discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

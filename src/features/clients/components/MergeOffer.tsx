@@ -1,13 +1,13 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {ClientRecord, ClientSummary} from '@core/api/generatedApi';
 import {
-  ExitConfirmationDialog,
+  ConfirmationDialog,
   InlineNotice,
   PillButton,
   ThemedText,
+  useNestedConfirmation,
 } from '@shared/components';
 import {useErrorMessage, useIsOffline} from '@shared/hooks';
 
@@ -34,19 +34,17 @@ export function MergeOffer({
   const {t} = useTranslation('clients');
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
   const {mergeClients, isMerging, error} = useClientMerge(
     duplicate.id,
     target.id,
   );
 
-  const handleConfirm = async () => {
-    setIsConfirming(false);
+  const {requestConfirmation, dialogProps} = useNestedConfirmation(async () => {
     const mergedClient = await mergeClients(unsavedNote);
     if (mergedClient) {
       onMerged(mergedClient);
     }
-  };
+  });
 
   return (
     <InlineNotice
@@ -65,18 +63,16 @@ export function MergeOffer({
         disabled={isOffline}
         isLoading={isMerging}
         style={styles.button}
-        onPress={() => setIsConfirming(true)}
+        onPress={requestConfirmation}
       />
-      <ExitConfirmationDialog
-        isVisible={isConfirming}
+      <ConfirmationDialog
+        {...dialogProps}
         title={t('merge.title')}
         message={t('merge.message', {
           duplicateName: duplicate.name,
           targetName: target.name,
         })}
         confirmLabel={t('merge.confirm')}
-        onConfirm={handleConfirm}
-        onCancel={() => setIsConfirming(false)}
       />
     </InlineNotice>
   );
