@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   CountBadge,
   FeedbackPressable,
@@ -61,9 +61,13 @@ export function TabButton({
         style={isCompact && styles.compactLabel}>
         {label}
       </ThemedText>
-      <View style={styles.badge}>
-        <CountBadge count={badgeCount} color="destructive" />
-      </View>
+      {!isSelected && (
+        <CountBadge
+          count={badgeCount}
+          color="destructive"
+          style={styles.badge}
+        />
+      )}
     </FeedbackPressable>
   );
 }
