@@ -1,6 +1,7 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import joinedload
 
 from baton.accounts.errors import BusinessNotSetUpError
@@ -14,8 +15,13 @@ def find_user_by_email(email: str) -> User | None:
 
 
 def find_user_session(session_id: UUID) -> UserSession | None:
+    return db.session.scalar(select_user_session(), {"session_id": session_id})
+
+
+@cache
+def select_user_session() -> Select[UserSession]:
     load_user = joinedload(UserSession.user, innerjoin=True).joinedload(User.business)
-    return db.session.get(UserSession, session_id, options=[load_user])
+    return select(UserSession).filter_by(id=bindparam("session_id")).options(load_user)
 
 
 def get_user_business(user: User) -> Business:

@@ -1,14 +1,18 @@
 """At-least-once delivery of agent events."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import delete, select, update
+from sqlalchemy import Select, bindparam, delete, select
+from sqlalchemy.orm import joinedload
 
 from baton.agent.events import enqueue_delivery
 from baton.agent.models import AgentEvent, AgentEventState
 from baton.agent.schemas import AgentEventPayload
+from baton.businesses.models import Business
+from baton.conversations.models import Conversation
 from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.core.transactions import commit_transaction
@@ -69,15 +73,29 @@ def delete_expired_events() -> None:
 def claim_due_event(event_id: UUID) -> AgentEvent | None:
     """Start an attempt. Return None if the event is finished, in flight or not due yet."""
     now = get_current_time()
-    return db.session.scalar(
-        update(AgentEvent)
+    event = db.session.scalar(select_due_event_for_update(), {"event_id": event_id, "now": now})
+    if event is not None:
+        event.attempt_count += 1
+        event.next_attempt_at = now + ATTEMPT_LEASE
+    return event
+
+
+@cache
+def select_due_event_for_update() -> Select[AgentEvent]:
+    return (
+        select(AgentEvent)
         .where(
-            AgentEvent.id == event_id,
+            AgentEvent.id == bindparam("event_id"),
             AgentEvent.state == AgentEventState.PENDING,
-            AgentEvent.next_attempt_at <= now,
+            AgentEvent.next_attempt_at <= bindparam("now"),
         )
-        .values(attempt_count=AgentEvent.attempt_count + 1, next_attempt_at=now + ATTEMPT_LEASE)
-        .returning(AgentEvent)
+        .options(
+            joinedload(AgentEvent.business).undefer(Business.agent_signing_secret),
+            joinedload(AgentEvent.conversation).joinedload(Conversation.client),
+            joinedload(AgentEvent.message),
+        )
+        .with_for_update(of=AgentEvent, key_share=True)
+        .execution_options(populate_existing=True)
     )
 
 

@@ -1,7 +1,18 @@
+from functools import cache
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import ColumnElement, Select, func, literal_column, select, true, tuple_
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Select,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    true,
+    tuple_,
+)
 from sqlalchemy.orm import contains_eager, joinedload
 
 from baton.accounts.models import User
@@ -40,7 +51,7 @@ FILTER_CONDITIONS: dict[ConversationFilter, ColumnElement[bool]] = {
 }
 
 
-def select_conversations(business_id: UUID) -> Select[Conversation]:
+def select_conversations(business_id: UUID | BindParameter[UUID]) -> Select[Conversation]:
     """Select the business's conversations with everything that `ConversationSchema` reads."""
     return (
         select(Conversation)
@@ -65,20 +76,25 @@ def select_conversations(business_id: UUID) -> Select[Conversation]:
     )
 
 
-def list_conversations(business: Business, query: ConversationListQuery) -> ConversationPage:
-    statement = (
-        select_conversations(business.id)
-        .where(FILTER_CONDITIONS[query.filter])
+@cache
+def select_conversation_page(conversation_filter: ConversationFilter) -> Select[Conversation]:
+    return (
+        select_conversations(bindparam("business_id"))
+        .where(FILTER_CONDITIONS[conversation_filter])
         .order_by(Conversation.last_message_at.desc(), Conversation.id.desc())
         .limit(PAGE_SIZE + 1)
     )
+
+
+def list_conversations(business: Business, query: ConversationListQuery) -> ConversationPage:
+    statement = select_conversation_page(query.filter)
     if query.search:
         statement = statement.where(build_client_search_condition(query.search, business.country))
     if query.cursor:
         sort_key = tuple_(Conversation.last_message_at, Conversation.id)
         statement = statement.where(sort_key < decode_cursor(query.cursor, SORT_KEY_TYPE))
 
-    rows = db.session.scalars(statement).all()
+    rows = db.session.scalars(statement, {"business_id": business.id}).all()
     items = [ConversationSchema.model_validate(row) for row in rows[:PAGE_SIZE]]
     has_more = len(rows) > PAGE_SIZE
     return ConversationPage(
@@ -89,10 +105,15 @@ def list_conversations(business: Business, query: ConversationListQuery) -> Conv
 
 
 def count_waiting_conversations(business_id: UUID) -> int:
-    statement = select(func.count()).where(
-        Conversation.business_id == business_id, Conversation.status == ConversationStatus.WAITING
+    return db.session.scalars(select_waiting_count(), {"business_id": business_id}).one()
+
+
+@cache
+def select_waiting_count() -> Select[int]:
+    return select(func.count()).where(
+        Conversation.business_id == bindparam("business_id"),
+        Conversation.status == ConversationStatus.WAITING,
     )
-    return db.session.scalars(statement).one()
 
 
 def get_conversation_detail(business_id: UUID, conversation_id: UUID) -> ConversationDetail:

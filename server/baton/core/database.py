@@ -2,11 +2,12 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import TypeVar
+from functools import cache
+from typing import TypeVar, cast
 from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, select
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Select, Text, bindparam, select
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
 from baton.core.clock import get_current_time
@@ -67,11 +68,23 @@ def get_business_entity(
 
     `for_update` locks the row until the transaction ends and reloads its attributes.
     """
-    statement = select(model).where(model.business_id == business_id, model.id == entity_id)
+    statement = select_business_entity(model, for_update=for_update)
+    entity = db.session.scalar(statement, {"business_id": business_id, "entity_id": entity_id})
+    if entity is None:
+        raise NotFoundError(model.__name__, entity_id)
+    return cast(BusinessEntityT, entity)
+
+
+# Building a statement costs about as much as running it, so the most frequent ones are cached and
+# take their values as bound parameters.
+@cache
+def select_business_entity(
+    model: type[BusinessEntity], *, for_update: bool
+) -> Select[BusinessEntity]:
+    statement = select(model).where(
+        model.business_id == bindparam("business_id"), model.id == bindparam("entity_id")
+    )
     if for_update:
         statement = statement.with_for_update(of=model, key_share=True)
         statement = statement.execution_options(populate_existing=True)
-    entity = db.session.scalar(statement)
-    if entity is None:
-        raise NotFoundError(model.__name__, entity_id)
-    return entity
+    return statement

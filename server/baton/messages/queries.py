@@ -1,10 +1,11 @@
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
+from functools import cache
 from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import ColumnElement, Select, exists, literal_column, select, tuple_
+from sqlalchemy import ColumnElement, Select, bindparam, exists, literal_column, select, tuple_
 from sqlalchemy.orm import joinedload
 
 from baton.accounts.models import User
@@ -18,6 +19,8 @@ from baton.messages.schemas import MessagePage, MessageSchema
 
 SORT_KEY_TYPE = TypeAdapter(tuple[AwareDatetime, Annotated[int, Field(ge=0, lt=2**63)]])
 NEWEST_FIRST = (Message.sent_at.desc(), Message.sequence_number.desc())
+MIN_TIMESTAMP = datetime.min.replace(tzinfo=UTC)
+MAX_TIMESTAMP = datetime.max.replace(tzinfo=UTC)
 
 # A literal, so that a generic plan can use the partial index ix_messages_pending.
 IS_PENDING = Message.delivery_state == literal_column("'pending'")
@@ -45,8 +48,17 @@ def has_message(conversation: Conversation, *conditions: ColumnElement[bool]) ->
 
 
 def find_channel_message(conversation: Conversation, channel_message_id: str) -> Message | None:
-    return db.session.scalar(
-        select_messages(conversation, Message.channel_message_id == channel_message_id)
+    parameters = {"conversation_id": conversation.id, "channel_message_id": channel_message_id}
+    return db.session.scalar(select_channel_message(), parameters)
+
+
+@cache
+def select_channel_message() -> Select[Message]:
+    return (
+        select(Message)
+        .where(Message.conversation_id == bindparam("conversation_id"))
+        .where(Message.channel_message_id == bindparam("channel_message_id"))
+        .execution_options(populate_existing=True)
     )
 
 
@@ -81,45 +93,57 @@ def has_answer_since(conversation: Conversation, start: datetime) -> bool:
     )
 
 
-def get_message_rows(conversation: Conversation, cursor: str | None) -> MessageRows:
-    statement = (
+@cache
+def select_message_page() -> Select[Message]:
+    return (
         select(Message)
-        .where(Message.conversation_id == conversation.id)
+        .where(Message.conversation_id == bindparam("conversation_id"))
         .options(joinedload(Message.user).load_only(User.name), joinedload(Message.media))
         .order_by(*NEWEST_FIRST)
         .limit(PAGE_SIZE + 1)
     )
+
+
+def get_message_rows(conversation: Conversation, cursor: str | None) -> MessageRows:
+    statement = select_message_page()
     if cursor:
         sort_key = tuple_(Message.sent_at, Message.sequence_number)
         statement = statement.where(sort_key < decode_cursor(cursor, SORT_KEY_TYPE))
 
-    rows = db.session.scalars(statement).all()
+    rows = db.session.scalars(statement, {"conversation_id": conversation.id}).all()
     if len(rows) <= PAGE_SIZE:
         return MessageRows(rows, next_cursor=None)
     last_row = rows[PAGE_SIZE - 1]
     return MessageRows(rows[:PAGE_SIZE], encode_cursor(last_row.sent_at, last_row.sequence_number))
 
 
-def get_page_events(
-    conversation: Conversation, cursor: str | None, next_cursor: str | None
-) -> Sequence[ConversationEvent]:
-    """Return the events in the time range between two message cursors."""
-    statement = (
+@cache
+def select_events_in_range() -> Select[ConversationEvent]:
+    return (
         select(ConversationEvent)
-        .where(ConversationEvent.conversation_id == conversation.id)
+        .where(
+            ConversationEvent.conversation_id == bindparam("conversation_id"),
+            ConversationEvent.created_at >= bindparam("start"),
+            ConversationEvent.created_at < bindparam("end"),
+        )
         .options(
             joinedload(ConversationEvent.user).load_only(User.name),
             joinedload(ConversationEvent.booking).joinedload(Booking.professional),
         )
         .order_by(ConversationEvent.created_at.desc())
     )
-    if cursor:
-        range_end, _ = decode_cursor(cursor, SORT_KEY_TYPE)
-        statement = statement.where(ConversationEvent.created_at < range_end)
-    if next_cursor:
-        range_start, _ = decode_cursor(next_cursor, SORT_KEY_TYPE)
-        statement = statement.where(ConversationEvent.created_at >= range_start)
-    return db.session.scalars(statement).all()
+
+
+def get_page_events(
+    conversation: Conversation, cursor: str | None, next_cursor: str | None
+) -> Sequence[ConversationEvent]:
+    """Return the events in the time range between two message cursors."""
+    parameters = {
+        "conversation_id": conversation.id,
+        "start": decode_cursor(next_cursor, SORT_KEY_TYPE)[0] if next_cursor else MIN_TIMESTAMP,
+        "end": decode_cursor(cursor, SORT_KEY_TYPE)[0] if cursor else MAX_TIMESTAMP,
+    }
+    return db.session.scalars(select_events_in_range(), parameters).all()
 
 
 def list_messages(business_id: UUID, conversation_id: UUID, cursor: str | None) -> MessagePage:

@@ -1,5 +1,7 @@
 """The production app: the real outside services, at the addresses that the settings give."""
 
+import gc
+
 from apiflask import APIFlask
 from pydantic import SecretStr
 from socketio import RedisManager
@@ -15,6 +17,9 @@ from baton.gateways.storage import S3FileStorage
 from baton.production.logs import configure_logging
 from baton.production.request_logs import register_request_logs
 from baton.production.settings import ProductionSettings, load_production_settings
+
+# At Python's default of 700 allocations, one page of 50 rows starts several collections.
+GARBAGE_COLLECTION_THRESHOLD = 10_000
 
 
 def get_secret_value(secret: SecretStr | None) -> str | None:
@@ -56,4 +61,7 @@ def create_production_app() -> APIFlask:
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
+    # The modules and the app are never freed, so a collection need not traverse them.
+    gc.freeze()
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
     return app

@@ -1,9 +1,11 @@
 """Storage, replay and erasure of webhook events."""
 
 from collections import defaultdict
+from functools import cache
 from hashlib import sha256
+from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from baton.channels.webhooks.envelopes import RawEvent, split_webhook
@@ -38,13 +40,18 @@ def store_webhook(body: bytes) -> None:
 
 
 def has_backlog(account_id: str | None) -> bool:
+    return bool(db.session.scalar(select_event_beyond_threshold(), {"account_id": account_id}))
+
+
+@cache
+def select_event_beyond_threshold() -> Select[UUID]:
     statement = select(WebhookEvent.id).where(
-        WebhookEvent.account_id == account_id,
+        WebhookEvent.account_id == bindparam("account_id"),
         # The predicate of the index on `account_id`.
         WebhookEvent.contact_id.is_not(None),
         WebhookEvent.state == WebhookEventState.PENDING,
     )
-    return db.session.scalar(statement.offset(BACKLOG_THRESHOLD).limit(1)) is not None
+    return statement.offset(BACKLOG_THRESHOLD).limit(1)
 
 
 def build_row(raw_event: RawEvent) -> dict[str, object]:

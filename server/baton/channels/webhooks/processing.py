@@ -2,10 +2,12 @@
 
 import json
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
+from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import aliased, joinedload
 
 from baton.channels.event_handlers import handle_inbound_event
 from baton.channels.lookup import SendInFlightError, UnknownMessageError
@@ -39,22 +41,45 @@ def process_event_in_order(event_id: UUID) -> None:
 
 
 def get_earlier_event_ids(event_id: UUID) -> list[UUID]:
-    event = db.session.get(WebhookEvent, event_id)
-    if event is None or event.contact_id is None:
-        return []
+    parameters = {"event_id": event_id, "now": get_current_time()}
+    return list(db.session.scalars(select_earlier_event_ids(), parameters))
+
+
+@cache
+def select_earlier_event_ids() -> Select[UUID]:
+    event = aliased(WebhookEvent)
     statement = select(WebhookEvent.id).where(
+        event.id == bindparam("event_id"),
         WebhookEvent.account_id == event.account_id,
         WebhookEvent.contact_id == event.contact_id,
         WebhookEvent.state == WebhookEventState.PENDING,
         WebhookEvent.sequence_number < event.sequence_number,
-        WebhookEvent.next_attempt_at <= get_current_time(),
+        WebhookEvent.next_attempt_at <= bindparam("now"),
     )
-    return list(db.session.scalars(statement.order_by(WebhookEvent.sequence_number)))
+    return statement.order_by(WebhookEvent.sequence_number)
 
 
 def lock_pending_event(event_id: UUID) -> WebhookEvent | None:
-    statement = select(WebhookEvent).filter_by(id=event_id, state=WebhookEventState.PENDING)
-    return db.session.scalar(statement.with_for_update().execution_options(populate_existing=True))
+    return db.session.scalar(select_pending_event_for_update(), {"event_id": event_id})
+
+
+@cache
+def select_pending_event_for_update() -> Select[WebhookEvent]:
+    return (
+        select(WebhookEvent)
+        .filter_by(id=bindparam("event_id"), state=WebhookEventState.PENDING)
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+
+
+@cache
+def select_account_link() -> Select[ChannelLink]:
+    return (
+        select(ChannelLink)
+        .filter_by(channel=bindparam("channel"), account_id=bindparam("account_id"))
+        .options(joinedload(ChannelLink.business))
+    )
 
 
 def process_event(event_id: UUID) -> None:
@@ -80,7 +105,7 @@ def apply_event(event: WebhookEvent) -> None:
     if inbound_event is None:
         return
     link = db.session.scalar(
-        select(ChannelLink).filter_by(channel=event.channel, account_id=event.account_id)
+        select_account_link(), {"channel": event.channel, "account_id": event.account_id}
     )
     if link is None:
         raise ValueError(f"no {event.channel} link has account_id {event.account_id}")
