@@ -16,7 +16,10 @@ from baton.messages.events import publish_message_state
 from baton.messages.models import DeliveryState, Message, MessageSender
 from baton.messages.queries import find_channel_message
 from baton.messages.thread import append_message
-from baton.notifications.conversation_alerts import notify_client_message
+from baton.notifications.conversation_alerts import (
+    notify_client_message,
+    withdraw_message_notifications,
+)
 
 WHATSAPP_TIMESTAMP_RESOLUTION = timedelta(seconds=1)
 
@@ -115,3 +118,5 @@ def apply_deletion(message: Message) -> None:
     message.longitude = None
     message.reaction = None
     publish_message_state(message)
+    if message.id == message.conversation.last_message_id:
+        withdraw_message_notifications(message.conversation)

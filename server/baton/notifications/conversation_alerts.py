@@ -28,14 +28,18 @@ def notify_client_waiting(conversation: Conversation) -> None:
 
 def notify_client_message(conversation: Conversation, message: Message) -> None:
     """Notify the assigned user, or everyone if the business has no such user."""
-    withdraw_notifications(
-        Notification.conversation_id == conversation.id,
-        Notification.kind == NotificationKind.CLIENT_MESSAGE,
-    )
+    withdraw_message_notifications(conversation)
     users = get_active_users(conversation.business_id)
     assigned_users = [user for user in users if user == conversation.assigned_user]
     send_notifications(
         build_message_notification(conversation, message, user) for user in assigned_users or users
+    )
+
+
+def withdraw_message_notifications(conversation: Conversation) -> None:
+    withdraw_notifications(
+        Notification.conversation_id == conversation.id,
+        Notification.kind == NotificationKind.CLIENT_MESSAGE,
     )
 
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from baton.accounts.actions import remove_user_from_business
+from baton.channels.models import Channel
 
 
 @pytest.fixture(autouse=True)
@@ -71,6 +72,18 @@ def test_reply_withdraws_notification(driver, staff_device):
     [notification] = staff_device.get_notifications()
 
     driver.send_staff_text()
+
+    assert staff_device.get_withdrawn_ids() == [notification["id"]]
+
+
+@pytest.mark.parametrize("channel", [Channel.INSTAGRAM])
+def test_deleting_message_withdraws_notification(driver, channel, staff_device):
+    driver.receive_client_text()
+    [notification] = staff_device.get_notifications()
+    deletion = {"mid": driver.conversation.last_message.channel_message_id, "is_deleted": True}
+
+    webhook = driver.webhooks.build_messenger(channel, driver.external_id, message=deletion)
+    driver.webhooks.send(webhook)
 
     assert staff_device.get_withdrawn_ids() == [notification["id"]]
 

@@ -175,7 +175,9 @@ it('cancels only the notifications of the given path', async () => {
   jest
     .mocked(notifee.getDisplayedNotifications)
     .mockResolvedValueOnce(
-      displayed.map(notification => ({notification}) as DisplayedNotification),
+      displayed.map(
+        notification => ({notification, trigger: {}}) as DisplayedNotification,
+      ),
     );
 
   await new NotifeeDisplay().cancelNotificationsByPath(PATH);
