@@ -2,19 +2,24 @@
 
 import re
 
-from sqlalchemy import ColumnElement, and_, func, or_, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, or_, true
 
 from baton.clients.models import Client
 from baton.clients.phones import extract_dialable_text, normalize_typed_phone
 
 LIKE_METACHARACTERS = re.compile(r"[\\%_]")
+SHORT_LATIN_WORD = re.compile(r"[A-Za-zÀ-ÿ]{1,2}")
 
 
-def build_name_condition(search: str) -> ColumnElement[bool]:
+def build_name_condition(search_name: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
     """Match names that contain every word of `search`, in any order."""
+    if SHORT_LATIN_WORD.fullmatch(search):
+        # The trigram index finds fewer than three letters only at the start of a word.
+        word_starts = [func.normalize_search_text(f"{start}{search}%") for start in ("", "% ")]
+        return or_(*(search_name.like(pattern) for pattern in word_starts))
     escaped_words = LIKE_METACHARACTERS.sub(r"\\\g<0>", search).split()
     patterns = [func.normalize_search_text(f"%{word}%") for word in escaped_words]
-    return and_(true(), *(Client.search_name.like(pattern) for pattern in patterns))
+    return and_(true(), *(search_name.like(pattern) for pattern in patterns))
 
 
 def build_client_search_condition(search: str, country: str) -> ColumnElement[bool]:
@@ -23,7 +28,7 @@ def build_client_search_condition(search: str, country: str) -> ColumnElement[bo
     `country` is the business's, for phones typed with a national prefix. The caller scopes the
     query by business. An empty `search` matches every client.
     """
-    conditions = [build_name_condition(search)]
+    conditions = [build_name_condition(Client.search_name, search)]
     if dialable_text := extract_dialable_text(search):
         conditions.append(Client.phone.like(f"%{dialable_text}%"))
     if phone := normalize_typed_phone(search, country):

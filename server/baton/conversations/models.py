@@ -3,7 +3,18 @@ from enum import StrEnum
 from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import (
+    Connection,
+    ForeignKey,
+    Index,
+    Select,
+    UniqueConstraint,
+    event,
+    inspect,
+    select,
+    update,
+)
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baton.accounts.models import User
@@ -52,6 +63,15 @@ class ConversationEventKind(StrEnum):
     NOTE = "note"
 
 
+def select_search_name(client_id: UUID) -> Select[str]:
+    return select(Client.search_name).where(Client.id == client_id)
+
+
+def get_client_search_name(context: DefaultExecutionContext) -> str | None:
+    parameters = context.get_current_parameters()
+    return context.connection.scalar(select_search_name(parameters["client_id"]))
+
+
 class Conversation(BusinessEntity):
     __tablename__ = "conversations"
     __table_args__ = (
@@ -73,11 +93,21 @@ class Conversation(BusinessEntity):
             postgresql_where="is_unanswered AND NOT needs_attention",
         ),
         Index("ix_conversations_missed", "business_id", postgresql_where="is_missed"),
+        Index(
+            None,
+            "client_search_name",
+            postgresql_using="gin",
+            postgresql_ops={"client_search_name": "gin_trgm_ops"},
+            # In kB. Every message adds to the pending list, and every search reads all of it.
+            postgresql_with={"gin_pending_list_limit": 128},
+        ),
     )
 
     client_id: Mapped[UUID] = mapped_column(
         ForeignKey("clients.id", ondelete="CASCADE"), index=True
     )
+    # A copy of `Client.search_name`, so that a search filters rows before it joins their clients.
+    client_search_name: Mapped[str] = mapped_column(default=get_client_search_name, deferred=True)
     client_identity_id: Mapped[UUID] = mapped_column(
         ForeignKey("client_identities.id", ondelete="CASCADE")
     )
@@ -138,6 +168,16 @@ class Conversation(BusinessEntity):
             return self.reply_window_end
         window_start = self.last_client_message_at
         return window_start and window_start + HUMAN_AGENT_REPLY_WINDOW
+
+
+@event.listens_for(Client, "after_update")
+def copy_changed_search_name(_mapper: object, connection: Connection, client: Client) -> None:
+    if inspect(client).attrs.name.history.has_changes():
+        connection.execute(
+            update(Conversation)
+            .where(Conversation.client_id == client.id)
+            .values(client_search_name=select_search_name(client.id).scalar_subquery())
+        )
 
 
 class ConversationEvent(BusinessEntity):

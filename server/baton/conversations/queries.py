@@ -20,7 +20,7 @@ from baton.bookings.models import Booking, BookingStatus
 from baton.businesses.models import Business
 from baton.channels.models import ChannelLink
 from baton.clients.models import Client
-from baton.clients.search import build_client_search_condition
+from baton.clients.search import build_client_search_condition, build_name_condition
 from baton.conversations.models import Conversation, ConversationHandler, ConversationStatus
 from baton.conversations.schemas import (
     ConversationDetail,
@@ -76,6 +76,12 @@ def select_conversations(business_id: UUID | BindParameter[UUID]) -> Select[Conv
     )
 
 
+def build_search_condition(search: str, country: str) -> ColumnElement[bool]:
+    if any(character.isdigit() for character in search):
+        return build_client_search_condition(search, country)
+    return build_name_condition(Conversation.client_search_name, search)
+
+
 @cache
 def select_conversation_page(conversation_filter: ConversationFilter) -> Select[Conversation]:
     return (
@@ -89,7 +95,7 @@ def select_conversation_page(conversation_filter: ConversationFilter) -> Select[
 def list_conversations(business: Business, query: ConversationListQuery) -> ConversationPage:
     statement = select_conversation_page(query.filter)
     if query.search:
-        statement = statement.where(build_client_search_condition(query.search, business.country))
+        statement = statement.where(build_search_condition(query.search, business.country))
     if query.cursor:
         sort_key = tuple_(Conversation.last_message_at, Conversation.id)
         statement = statement.where(sort_key < decode_cursor(query.cursor, SORT_KEY_TYPE))

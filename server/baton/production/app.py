@@ -1,6 +1,8 @@
 """The production app: the real outside services, at the addresses that the settings give."""
 
 import gc
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from apiflask import APIFlask
 from pydantic import SecretStr
@@ -52,6 +54,16 @@ def build_gateways(settings: ProductionSettings) -> Gateways:
     )
 
 
+def disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Ignore offers of permessage-deflate, which costs a zlib context per socket."""
+
+    def call_app(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return call_app
+
+
 def create_production_app() -> APIFlask:
     settings = load_production_settings()
     configure_logging(settings.log_level)
@@ -59,7 +71,9 @@ def create_production_app() -> APIFlask:
     register_request_logs(app)
     # Flask documents this assignment as the way to add middleware.
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+        disable_socket_compression(app.wsgi_app),
+        x_for=settings.trusted_proxy_count,
+        x_proto=settings.trusted_proxy_count,
     )
     # The modules and the app are never freed, so a collection need not traverse them.
     gc.freeze()

@@ -760,6 +760,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("client_search_name", sa.Text(), nullable=False),
         sa.Column("client_identity_id", sa.Uuid(), nullable=False),
         sa.Column("channel_link_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -862,6 +863,15 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_conversations_client_id"), "conversations", ["client_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversations_client_search_name"),
+        "conversations",
+        ["client_search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"client_search_name": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 128},
     )
     op.create_index(
         op.f("ix_conversations_last_message_at"),
@@ -1324,6 +1334,13 @@ def downgrade() -> None:
         op.f("ix_conversations_last_message_at"),
         table_name="conversations",
         postgresql_where="status <> 'closed'",
+    )
+    op.drop_index(
+        op.f("ix_conversations_client_search_name"),
+        table_name="conversations",
+        postgresql_using="gin",
+        postgresql_ops={"client_search_name": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 128},
     )
     op.drop_index(op.f("ix_conversations_client_id"), table_name="conversations")
     op.drop_index(
