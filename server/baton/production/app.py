@@ -20,8 +20,9 @@ from baton.production.logs import configure_logging
 from baton.production.request_logs import register_request_logs
 from baton.production.settings import ProductionSettings, load_production_settings
 
-# At Python's default of 700 allocations, one page of 50 rows starts several collections.
-GARBAGE_COLLECTION_THRESHOLD = 10_000
+# At Python's default of 700 allocations, one page of 50 rows starts several collections. The lower
+# multipliers keep full collections, which free closed sockets, about as frequent as by default.
+GARBAGE_COLLECTION_THRESHOLDS = (10_000, 2, 2)
 
 
 def get_secret_value(secret: SecretStr | None) -> str | None:
@@ -77,5 +78,5 @@ def create_production_app() -> APIFlask:
     )
     # The modules and the app are never freed, so a collection need not traverse them.
     gc.freeze()
-    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    gc.set_threshold(*GARBAGE_COLLECTION_THRESHOLDS)
     return app

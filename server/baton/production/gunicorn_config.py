@@ -1,5 +1,6 @@
 """Usage: `gunicorn --config python:baton.production.gunicorn_config`."""
 
+import gevent
 from gevent import monkey
 
 # The master imports the settings, and thereby `ssl`, which gevent must patch first.
@@ -10,6 +11,9 @@ from baton.production.settings import load_production_settings  # noqa: E402
 
 # Exits with a readable message before any worker starts.
 settings = load_production_settings()
+
+# By default each greenlet keeps the stack that spawned it, and a socket has four greenlets.
+gevent.config.track_greenlet_tree = False
 
 wsgi_app = "baton.wsgi:app"
 bind = settings.web_bind
