@@ -9,6 +9,8 @@ export function AnswerFrame(viewProps: Omit<ViewProps, 'style'>) {
 const styles = StyleSheet.create({
   frame: {
     width: '90%',
+    // The content width of the narrowest phone, where two figures need all of it.
+    minWidth: 288,
     gap: 10,
     borderRadius: RADII.bubble,
     borderBottomLeftRadius: RADII.bubbleCorner,

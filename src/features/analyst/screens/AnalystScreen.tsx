@@ -83,5 +83,5 @@ export function AnalystScreen() {
 }
 
 const styles = StyleSheet.create({
-  remainingCount: {maxWidth: '50%'},
+  remainingCount: {maxWidth: '56%'},
 });

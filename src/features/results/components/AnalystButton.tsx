@@ -35,7 +35,11 @@ export function AnalystButton() {
 }
 
 const useStyles = createStylesHook(({tones}) => ({
-  touchTarget: {minHeight: CONTROL_SIZES.touchTarget, justifyContent: 'center'},
+  touchTarget: {
+    minHeight: CONTROL_SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingLeft: SPACING_SCALE.sm,
+  },
   pill: {
     minHeight: 32,
     flexDirection: 'row',
