@@ -9,6 +9,7 @@ const SMALL_PHONE = {
 
 export default defineConfig<PhoneOptions>(BASE_CONFIG, {
   testMatch: '**/*.scenes.ts',
+  use: {deviceScaleFactor: 2},
   projects: [
     {name: 'light'},
     {name: 'dark', use: {colorScheme: 'dark'}},

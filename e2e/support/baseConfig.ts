@@ -28,9 +28,9 @@ export const BASE_CONFIG = {
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    launchOptions: {executablePath: findChromium()},
+    // Without a GPU, emulating one costs far more CPU time than plain software rendering.
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
     viewport: {width: 390, height: 844},
-    deviceScaleFactor: 2,
     isMobile: true,
     hasTouch: true,
     locale: 'en',
