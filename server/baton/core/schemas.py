@@ -3,7 +3,7 @@
 import re
 from collections.abc import Mapping
 from datetime import date, time
-from typing import Annotated
+from typing import Annotated, Any
 
 from pydantic import (
     AliasGenerator,
@@ -62,9 +62,15 @@ class ResponseSchema(BaseModel):
         alias_generator=AliasGenerator(serialization_alias=to_camel),
         serialize_by_alias=True,
         from_attributes=True,
-        json_schema_mode_override="serialization",
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # noqa: ANN401 (forwarded unchanged)
+        # APIFlask requests validation mode. pydantic's `json_schema_mode_override` would correct
+        # that, but raises KeyError for a model that another model references twice.
+        kwargs["mode"] = "serialization"
+        return super().model_json_schema(*args, **kwargs)
 
 
 class ErrorBody(ResponseSchema):

@@ -1109,8 +1109,60 @@ export type ClientInput = {
   name: string;
   phone: string;
 };
-export type Results = object;
 export type ResultsPeriod = '7d' | '30d' | 'month';
+export type DateRange = {
+  from: string;
+  to: string;
+};
+export type ResultTotals = {
+  bookingCount: number;
+  leadCount: number;
+  /** Null when the ad account is not linked. */
+  adSpend: number | null;
+  /** Also null without ad leads. */
+  costPerLead: number | null;
+};
+export type DailyLeadCount = {
+  date: string;
+  leadCount: number;
+};
+export type LeadSource = {
+  campaign: string | null;
+  channel: Channel | null;
+  leadCount: number;
+  costPerLead: number | null;
+};
+export type FunnelStage = {
+  leadCount: number;
+  costPerLead: number | null;
+};
+export type CampaignFunnel = {
+  campaign: string;
+  spend: number | null;
+  leads: FunnelStage;
+  booked: FunnelStage;
+  attended: FunnelStage;
+};
+export type Results = {
+  bookingCount: number;
+  leadCount: number;
+  /** Null when the ad account is not linked. */
+  adSpend: number | null;
+  /** Also null without ad leads. */
+  costPerLead: number | null;
+  period: ResultsPeriod;
+  dateRange: DateRange;
+  currency: string;
+  adAccountLinked: boolean;
+  previous: ResultTotals;
+  previousDateRange: DateRange;
+  leadsByDay: DailyLeadCount[];
+  sources: LeadSource[];
+  campaigns: CampaignFunnel[];
+  noShowRate: number | null;
+  agentResolutionRate: number | null;
+  medianResponseSeconds: number | null;
+};
 export type BookingChangeKind =
   | 'created'
   | 'rescheduled'
@@ -1294,10 +1346,6 @@ export type AnalystFigure = {
   value: number | null;
   formattedValue: string;
   caption: string | null;
-};
-export type DateRange = {
-  from: string;
-  to: string;
 };
 export type Metric =
   | 'lead_count'

@@ -1,0 +1,11 @@
+def test_every_object_schema_lists_its_properties(app):
+    # APIFlask emits an empty object schema when it cannot describe a model.
+    schemas = app.spec["components"]["schemas"]
+
+    empty_schema_names = [
+        name
+        for name, schema in schemas.items()
+        if schema.get("type") == "object" and "properties" not in schema
+    ]
+
+    assert empty_schema_names == []
