@@ -6,7 +6,7 @@ from sqlalchemy import select, tuple_
 
 from baton.businesses.models import Business
 from baton.clients.models import Client
-from baton.clients.search import build_client_search_condition
+from baton.clients.search import build_client_search_condition, disable_generic_plans
 from baton.conversations.models import Conversation
 from baton.core.database import db
 from baton.core.pagination import PAGE_SIZE, decode_cursor, encode_cursor
@@ -30,6 +30,7 @@ def search_clients(
 
     In alphabetical order, a common name would be found only after scanning all names before it.
     """
+    disable_generic_plans()
     statement = (
         select(Client)
         .where(Client.business_id == business.id)

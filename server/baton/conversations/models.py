@@ -68,8 +68,9 @@ def select_search_name(client_id: UUID) -> Select[str]:
 
 
 def get_client_search_name(context: DefaultExecutionContext) -> str | None:
-    parameters = context.get_current_parameters()
-    return context.connection.scalar(select_search_name(parameters["client_id"]))
+    # SQLAlchemy does not annotate this method.
+    client_id = context.get_current_parameters()["client_id"]  # type: ignore[no-untyped-call]
+    return context.root_connection.scalar(select_search_name(client_id))
 
 
 class Conversation(BusinessEntity):

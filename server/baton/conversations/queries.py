@@ -20,7 +20,11 @@ from baton.bookings.models import Booking, BookingStatus
 from baton.businesses.models import Business
 from baton.channels.models import ChannelLink
 from baton.clients.models import Client
-from baton.clients.search import build_client_search_condition, build_name_condition
+from baton.clients.search import (
+    build_client_search_condition,
+    build_name_condition,
+    disable_generic_plans,
+)
 from baton.conversations.models import Conversation, ConversationHandler, ConversationStatus
 from baton.conversations.schemas import (
     ConversationDetail,
@@ -95,6 +99,7 @@ def select_conversation_page(conversation_filter: ConversationFilter) -> Select[
 def list_conversations(business: Business, query: ConversationListQuery) -> ConversationPage:
     statement = select_conversation_page(query.filter)
     if query.search:
+        disable_generic_plans()
         statement = statement.where(build_search_condition(query.search, business.country))
     if query.cursor:
         sort_key = tuple_(Conversation.last_message_at, Conversation.id)
