@@ -1,7 +1,7 @@
 import notifee, {
   AndroidImportance,
   EventType,
-  type DisplayedNotification,
+  TriggerType,
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {
@@ -175,9 +175,10 @@ it('cancels only the notifications of the given path', async () => {
   jest
     .mocked(notifee.getDisplayedNotifications)
     .mockResolvedValueOnce(
-      displayed.map(
-        notification => ({notification, trigger: {}}) as DisplayedNotification,
-      ),
+      displayed.map(notification => ({
+        notification,
+        trigger: {type: TriggerType.TIMESTAMP, timestamp: 0},
+      })),
     );
 
   await new NotifeeDisplay().cancelNotificationsByPath(PATH);
