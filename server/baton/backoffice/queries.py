@@ -30,7 +30,7 @@ class BusinessSetup:
             "Owner has a password": any(
                 user.role is UserRole.OWNER and user.password_hash for user in self.users
             ),
-            "A professional has working hours": any(
+            "Working hours are set": any(
                 professional.active and professional.work_hours
                 for professional in self.professionals
             ),

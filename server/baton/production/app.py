@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from apiflask import APIFlask
+from flask import Flask
 from pydantic import SecretStr
 from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -65,17 +66,20 @@ def disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
     return call_app
 
 
+def trust_proxy_headers(app: Flask, proxy_count: int) -> None:
+    # Flask documents this assignment as the way to add middleware.
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=proxy_count, x_proto=proxy_count
+    )
+
+
 def create_production_app() -> APIFlask:
     settings = load_production_settings()
     configure_logging(settings.log_level)
     app = create_app(settings, build_gateways(settings))
     register_request_logs(app)
-    # Flask documents this assignment as the way to add middleware.
-    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
-        disable_socket_compression(app.wsgi_app),
-        x_for=settings.trusted_proxy_count,
-        x_proto=settings.trusted_proxy_count,
-    )
+    app.wsgi_app = disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]
+    trust_proxy_headers(app, settings.trusted_proxy_count)
     # The modules and the app are never freed, so a collection need not traverse them.
     gc.freeze()
     gc.set_threshold(*GARBAGE_COLLECTION_THRESHOLDS)

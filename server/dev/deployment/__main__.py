@@ -26,8 +26,8 @@ def main() -> None:
 
     deployment = LocalDeployment(database_url, redis_url, DATA_DIRECTORY / f"{PROFILE}-logs")
     subprocess.run(MIGRATION_COMMAND, env=os.environ | deployment.environment, check=True)
-    # Raising KeyboardInterrupt on SIGTERM lets `run_processes` stop its children.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
+    # Raising SystemExit on SIGTERM lets `run_processes` stop its children.
+    signal.signal(signal.SIGTERM, lambda _number, _frame: sys.exit())
     with deployment.run_processes():
         description = {
             "webUrl": deployment.web_url,

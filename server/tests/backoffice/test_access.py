@@ -96,7 +96,9 @@ def test_pages_forbid_scripts(provider_client):
     assert "script-src 'none'" in provider_client.get("/admin/").headers["Content-Security-Policy"]
 
 
-@pytest.mark.parametrize("path", ["/missing", "/users/edit/?id=1", f"/users/edit/?id={'0' * 32}"])
+@pytest.mark.parametrize(
+    "path", ["/missing", "/users/?page=-1", "/users/edit/?id=1", f"/users/edit/?id={'0' * 32}"]
+)
 def test_unknown_page_is_html_404(provider_client, path):
     response = provider_client.get(f"/admin{path}")
 

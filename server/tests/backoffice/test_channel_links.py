@@ -62,6 +62,12 @@ def test_empty_token_keeps_stored_one(link, save_link):
     assert link.access_token == ACCESS_TOKEN
 
 
+def test_rejected_form_asks_for_new_token_again(link, save_link):
+    response = save_link(link, account_id="invalid", access_token="EAAGnewToken")
+
+    assert "Paste it again" in get_field_errors(response)["access_token"]
+
+
 def test_pasted_header_value_is_cleaned(link, save_link):
     save_link(link, access_token=" Bearer EAAGnewToken\n")
 

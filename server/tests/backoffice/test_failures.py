@@ -65,3 +65,9 @@ def test_repeated_replay_delivers_once(post_form, failed_agent_event, task_queue
         task_queue.run_due_tasks()
 
     assert len(gateways.agent.get_events("message.received")) == 1
+
+
+def test_failed_webhook_event_can_be_deleted(post_form, failed_webhook_event):
+    post_form(f"/webhooks/{failed_webhook_event.id}/delete")
+
+    assert db.session.scalars(select(WebhookEvent.id)).all() == []

@@ -75,6 +75,14 @@ def test_invalid_email_is_rejected(save_user, typed_email):
     assert errors == {"email": "Enter one e-mail address, like name@clinic.com."}
 
 
+def test_invitation_form_preselects_business_language(provider_client):
+    business = BusinessFactory(locale="es")
+
+    page = provider_client.get(f"/admin/users/new/?business_id={business.id}").text
+
+    assert '<option selected value="es">' in page
+
+
 def test_email_of_member_is_rejected(save_user, staff):
     errors = get_field_errors(save_user(email=staff.email))
 

@@ -1,11 +1,12 @@
 import pytest
-from flask import Flask
+from flask import Flask, request
 from sqlalchemy import text
 
 from baton.core.database import db
 from baton.core.rate_limits import rate_limiter
 from baton.core.settings import get_settings
 from baton.pages.blueprints import configure_pages
+from baton.production.app import trust_proxy_headers
 
 
 @pytest.fixture
@@ -66,3 +67,16 @@ def test_session_cookie_is_http_only_and_same_site(anonymous_client):
 
     cookie = anonymous_client.get_cookie("baton_session")
     assert (cookie.http_only, cookie.same_site) == (True, "Lax")
+
+
+@pytest.mark.parametrize(
+    ("proxy_count", "expected_origin"), [(0, "http 127.0.0.1"), (1, "https 192.0.2.2")]
+)
+def test_only_headers_of_trusted_proxies_apply(proxy_count, expected_origin):
+    app = Flask("proxied")
+    app.add_url_rule("/", "origin", lambda: f"{request.scheme} {request.remote_addr}")
+    trust_proxy_headers(app, proxy_count)
+
+    headers = {"X-Forwarded-For": "192.0.2.1, 192.0.2.2", "X-Forwarded-Proto": "https"}
+
+    assert app.test_client().get("/", headers=headers).text == expected_origin

@@ -55,7 +55,7 @@
 .button.compact .icon { width: 16px; height: 16px; }
 
 .card { padding: 24px; border-radius: 16px; background: var(--card); }
-.narrow { max-width: 620px; }
+.narrow, .notice:has(~ .narrow) { max-width: 620px; }
 .tag { display: inline-block; padding: 3px 9px; border-radius: 10px; font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
 
 .empty-state { display: grid; justify-items: center; gap: 4px; padding: 56px 24px; text-align: center; overflow-wrap: anywhere; }
@@ -87,6 +87,7 @@
 
 .row-text { display: grid; flex: 1; color: var(--text); overflow-wrap: anywhere; }
 a.row:hover { background: var(--info-fill); }
+a.row::after { content: "›" / ""; color: var(--text-secondary); font-size: 1.25rem; }
 
 /* Lists */
 
@@ -103,8 +104,15 @@ tbody td { border-top: 1px solid var(--border); }
 td[data-column="created_at"] { color: var(--text-secondary); white-space: nowrap; }
 td[data-column="last_error"] { min-width: 220px; color: var(--danger); overflow-wrap: anywhere; }
 .action-cell { padding-block: 6px; text-align: right; }
+.action-cell .actions { flex-wrap: nowrap; justify-content: end; }
 
 /* Forms */
+
+select.input {
+  padding-right: 40px;
+  background: var(--input) url("select-arrow.svg") right 10px center / 22px no-repeat;
+  appearance: none;
+}
 
 .input[type="file"] { padding: 6px; font-size: 0.875rem; }
 

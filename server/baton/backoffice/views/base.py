@@ -19,6 +19,8 @@ from baton.core.database import Entity, db
 from baton.core.transactions import roll_back_transaction
 from baton.pages.blueprints import configure_page_blueprint
 
+MAX_PAGE_INDEX = 1_000_000
+
 RowT = TypeVar("RowT")
 
 logger = structlog.get_logger(__name__)
@@ -33,12 +35,19 @@ def log_provider_action(event_name: str, entity: Entity) -> None:
     logger.info(event_name, entity_id=str(entity.id), provider_account_id=str(current_user.id))
 
 
+def reject_invalid_page_index() -> None:
+    """Flask-Admin passes `page` to the query's OFFSET without a range check."""
+    if not 0 <= request.args.get("page", 0, type=int) <= MAX_PAGE_INDEX:
+        abort(404)
+
+
 class ProviderView(BaseView):
     """A view that only a signed-in provider account can open."""
 
     def create_blueprint(self, admin: Admin) -> Blueprint:
         blueprint = super().create_blueprint(admin)
         configure_page_blueprint(blueprint)
+        blueprint.before_request(reject_invalid_page_index)
         # APIFlask reads this attribute from every blueprint that has request hooks.
         blueprint.enable_openapi = False  # type: ignore[attr-defined]
         return blueprint

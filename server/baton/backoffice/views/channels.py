@@ -37,6 +37,14 @@ class ChannelLinkView(DeletableModelView):
     column_searchable_list = ("account_id", "business.name")
     column_default_sort = [("is_connected", False), ("created_at", True)]
 
+    def validate_form(self, form: Form) -> bool:
+        is_valid = super().validate_form(form)
+        token_field = form["access_token"]
+        # The form is rendered again without the token, and an empty field keeps the stored one.
+        if not is_valid and token_field.data and not token_field.errors:
+            token_field.errors = ["The token was not saved. Paste it again."]
+        return is_valid
+
     def on_model_change(self, form: Form, model: ChannelLink, is_created: bool) -> None:
         # A new token counts as valid until Meta rejects it.
         if form.data["access_token"]:

@@ -12,6 +12,7 @@ from werkzeug import Response
 from baton.agent.events import replay_agent_event
 from baton.agent.models import AgentEvent
 from baton.backoffice.views.base import ProviderModelView
+from baton.backoffice.views.deletion import DeletableModelView
 from baton.channels.names import CHANNEL_NAMES
 from baton.channels.webhooks.actions import replay_webhook_event
 from baton.core.database import db
@@ -59,9 +60,11 @@ class ReplayableFailureListView(FailureListView):
         )
 
 
-class WebhookEventView(ReplayableFailureListView):
+class WebhookEventView(ReplayableFailureListView, DeletableModelView):
     description = "Events from Meta that Baton could not process. Fix the cause, then replay them."
     empty_title = "No failed webhook events"
+    delete_label = "Delete webhook event"
+    delete_message = "It can’t be replayed afterwards. If it is a client’s message, that is lost."
 
     replay_event = replay_webhook_event
     column_list = ("created_at", "channel", "account_id", "last_error", "attempt_count")

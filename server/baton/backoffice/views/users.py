@@ -44,6 +44,13 @@ class UserView(ProviderModelView):
     column_searchable_list = ("name", "email", "business.name")
     column_default_sort = "name"
 
+    def create_form(self, obj: object = None) -> Form:
+        form = super().create_form(obj)
+        business_id = form.data["business_id"]
+        if request.method == "GET" and business_id:
+            form["language"].data = db.get_or_404(Business, business_id).locale
+        return form
+
     def create_model(self, form: Form) -> object:
         removed_user = find_user_by_email(form.data["email"])
         if removed_user is not None:

@@ -111,6 +111,7 @@ a { color: var(--link); text-decoration: none; }
 }
 
 .input:focus-visible { outline-offset: -1px; }
+.input[readonly] { border-color: var(--border); background: none; color: var(--text-secondary); }
 .input[aria-invalid] { border-color: var(--danger); }
 .field > .checkbox { display: flex; align-items: center; gap: 10px; color: var(--text); font-size: inherit; }
 .checkbox input { width: 20px; height: 20px; accent-color: var(--primary); }

@@ -11,7 +11,7 @@
   {# Tells a password manager which account the password belongs to. #}
   <div class="field">
     <label for="email">{{ text("email_label") }}</label>
-    <input id="email" class="input secondary" type="email" autocomplete="username" value="{{ user.email }}" readonly />
+    <input id="email" class="input" type="email" autocomplete="username" value="{{ user.email }}" readonly />
   </div>
   {{ render_field(form.password, text("new_password_label"), text("password_minimum", length=min_password_length), autocomplete="new-password") }}
   {{ render_field(form.confirmation, text("confirmation_label"), autocomplete="new-password") }}

@@ -8,5 +8,12 @@
 {% block action_heading %}<td></td>{% endblock %}
 
 {% block action_cell %}
-  <td class="action-cell">{{ render_post_button("Replay", get_url(".replay_events", event_id=row.id)) }}</td>
+  <td class="action-cell">
+    <div class="actions">
+      {{ render_post_button("Replay", get_url(".replay_events", event_id=row.id)) }}
+      {% if admin_view.delete_label %}
+        <a class="button outline compact danger" href="{{ get_url('.delete_row', row_id=row.id) }}">Delete</a>
+      {% endif %}
+    </div>
+  </td>
 {% endblock %}
