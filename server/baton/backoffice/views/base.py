@@ -12,6 +12,7 @@ from flask_admin.contrib.sqla.view import ModelView
 from flask_admin.helpers import get_redirect_target
 from flask_login import current_user
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Query, QueryableAttribute, selectinload
 from werkzeug import Response
 
 from baton.backoffice.formatting import format_instant
@@ -82,8 +83,7 @@ class ProviderModelView(ProviderView, ModelView):
     empty_title: str
     create_label: str
     edit_label: str
-    # Flask-Admin declares names here, but SQLAlchemy accepts only relationship attributes.
-    column_select_related_list: Sequence[object] | None  # type: ignore[assignment]
+    eager_relationships: Sequence[QueryableAttribute[object]] = ()
 
     list_template = "backoffice/list.html"
     create_template = "backoffice/model_form.html"
@@ -92,6 +92,9 @@ class ProviderModelView(ProviderView, ModelView):
     can_delete = False
     page_size = 25
     column_type_formatters = {datetime: lambda _view, instant, _name: format_instant(instant)}
+
+    def get_query(self) -> Query[object]:
+        return super().get_query().options(*map(selectinload, self.eager_relationships))
 
     def get_one(self, id: str) -> object:
         try:

@@ -56,7 +56,7 @@ class BusinessView(ProviderModelView):
     column_labels = {"channel_links": "Channels", "created_at": "Created"}
     column_formatters = {"channel_links": build_column_formatter(format_channels)}
     column_choices = {"country": list(COUNTRY_NAMES.items())}
-    column_select_related_list = (Business.channel_links,)
+    eager_relationships = (Business.channel_links,)
     column_searchable_list = ("name",)
     column_default_sort = "name"
 

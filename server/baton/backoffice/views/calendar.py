@@ -29,7 +29,7 @@ class ProfessionalView(ProviderModelView):
         "work_hours": build_column_formatter(format_work_hours),
         "active": build_column_formatter(render_professional_status),
     }
-    column_select_related_list = (Professional.business, Professional.work_hours)
+    eager_relationships = (Professional.business, Professional.work_hours)
     column_searchable_list = ("name", "business.name")
     column_default_sort = "name"
 
@@ -48,6 +48,6 @@ class ServiceView(DeletableModelView):
     form = ServiceForm
     column_list = ("name", "business.name", "duration_minutes")
     column_labels = {"business.name": "Business", "duration_minutes": "Minutes"}
-    column_select_related_list = (Service.business,)
+    eager_relationships = (Service.business,)
     column_searchable_list = ("name", "business.name")
     column_default_sort = "name"

@@ -33,7 +33,7 @@ class ChannelLinkView(DeletableModelView):
     }
     column_formatters = {"is_connected": build_column_formatter(render_link_status)}
     column_choices = {"channel": list(CHANNEL_NAMES.items())}
-    column_select_related_list = (ChannelLink.business,)
+    eager_relationships = (ChannelLink.business,)
     column_searchable_list = ("account_id", "business.name")
     column_default_sort = [("is_connected", False), ("created_at", True)]
 

@@ -77,7 +77,7 @@ class AgentEventView(ReplayableFailureListView):
 
     replay_event = replay_agent_event
     column_list = ("created_at", "business.name", "kind", "last_error", "attempt_count")
-    column_select_related_list = (AgentEvent.business,)
+    eager_relationships = (AgentEvent.business,)
 
 
 class EmailView(FailureListView):

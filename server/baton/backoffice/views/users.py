@@ -40,7 +40,7 @@ class UserView(ProviderModelView):
     column_labels = {"email": "E-mail", "business.name": "Business"}
     column_formatters = {"status": build_column_formatter(render_user_status)}
     column_choices = {"role": list(ROLE_NAMES.items())}
-    column_select_related_list = (User.business,)
+    eager_relationships = (User.business,)
     column_searchable_list = ("name", "email", "business.name")
     column_default_sort = "name"
 
