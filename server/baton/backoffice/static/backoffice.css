@@ -97,12 +97,12 @@ a.row::after { content: "›" / ""; color: var(--text-secondary); font-size: 1.2
 
 .table-card { padding: 0; overflow-x: auto; }
 table { width: 100%; border-collapse: collapse; font-size: 0.875rem; }
-th, td { padding: 14px 20px; text-align: left; }
+th, td { padding: 14px 16px; text-align: left; }
 th { color: var(--text-secondary); font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }
 th a { display: inline-flex; align-items: center; color: inherit; }
 tbody td { border-top: 1px solid var(--border); }
 td[data-column="created_at"] { color: var(--text-secondary); white-space: nowrap; }
-td[data-column="last_error"] { min-width: 220px; color: var(--danger); overflow-wrap: anywhere; }
+td[data-column="last_error"] { min-width: 180px; color: var(--danger); overflow-wrap: anywhere; }
 .action-cell { padding-block: 6px; text-align: right; }
 .action-cell .actions { flex-wrap: nowrap; justify-content: end; }
 
