@@ -1,19 +1,23 @@
-"""The route that gives an end-to-end test its own empty business."""
+"""The routes with which an end-to-end test sets up its own business."""
 
+from datetime import timedelta
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from apiflask import APIBlueprint
 from phonenumbers import SUPPORTED_REGIONS
 from pydantic import field_validator
+from sqlalchemy import update
 
 from baton.accounts.models import UserRole
+from baton.bookings.models import Booking
 from baton.businesses.models import Business
 from baton.channels.models import Channel
 from baton.core.database import db
 from baton.core.schemas import RequestSchema, ResponseSchema
 from baton.core.settings import get_settings
 from baton.professionals.models import Service
+from baton.reminders.actions import enqueue_due_reminders
 from dev import businesses
 
 TEST_PASSWORD = "test-password"
@@ -74,3 +78,16 @@ def create_business(body: NewDevBusiness) -> DevBusiness:
         meta_app_secret=get_settings().meta_app_secret.get_secret_value(),
         channel_account_ids={link.channel: link.account_id for link in business.channel_links},
     )
+
+
+@blueprint.post("/businesses/<uuid:business_id>/reminders")
+@blueprint.output({}, status_code=204)
+def run_reminders(business_id: UUID) -> str:
+    """Enqueue the due reminders now, as if every booking had been made a day earlier."""
+    db.session.execute(
+        update(Booking)
+        .filter_by(business_id=business_id)
+        .values(created_at=Booking.created_at - timedelta(days=1))
+    )
+    enqueue_due_reminders(db.get_or_404(Business, business_id))
+    return ""

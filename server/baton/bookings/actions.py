@@ -69,6 +69,7 @@ def cancel_booking(actor: Actor, booking_id: UUID, reason: str | None) -> Bookin
     booking.cancel_reason = reason or None
     booking.cancelled_at = get_current_time()
     booking.notice_message_id = None
+    booking.reminder_message_id = None
     record_booking_change(actor, booking, BookingChange(kind=BookingChangeKind.CANCELLED))
     return booking
 
@@ -102,7 +103,7 @@ def move_booking(booking: Booking, professional: Professional, slot: Interval) -
     if slot.start != booking.start:
         change.previous_start = booking.start
         booking.rescheduled_from = booking.start
-        booking.reminder_sent_at = None
+        booking.reminder_message_id = None
     if slot.duration != booking.end - booking.start:
         change.previous_duration_minutes = booking.duration_minutes
     if professional != booking.professional:

@@ -80,10 +80,10 @@ class Booking(BusinessEntity):
     idempotency_key: Mapped[str | None]
     # Distinguishes a retry of the creating request from another request with the same key.
     request_hash: Mapped[str | None]
-    # The message that told the client the current state. No foreign key: staff can delete it.
+    # A change that outdates a message resets its id, and dispatch then fails it if still queued.
+    # No foreign keys: staff can delete a failed message.
     notice_message_id: Mapped[UUID | None]
-    # Reset when `start` changes.
-    reminder_sent_at: Mapped[datetime | None]
+    reminder_message_id: Mapped[UUID | None]
     # Lets the app discard an event that arrives after a newer one.
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
@@ -100,6 +100,10 @@ class Booking(BusinessEntity):
     @property
     def duration_minutes(self) -> int:
         return (self.end - self.start) // timedelta(minutes=1)
+
+    @property
+    def current_message_ids(self) -> tuple[UUID | None, UUID | None]:
+        return self.notice_message_id, self.reminder_message_id
 
 
 class BookingChange(Entity):

@@ -21,10 +21,7 @@ def resolve_client_identity(
     business: Business, channel: Channel, contact: Contact, *, ad_id: str | None = None
 ) -> ClientIdentity:
     """Return the contact's identity. An unknown contact becomes a lead."""
-    # There is no row to lock yet when two first messages are processed concurrently.
-    lock_key = f"{business.id}:{channel}:{contact.phone or contact.external_id}"
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_key, 0))))
-
+    lock_contact(business.id, channel, contact)
     identity = find_contact_identity(business.id, channel, contact)
     if identity is None:
         identity = ClientIdentity(
@@ -42,6 +39,12 @@ def resolve_client_identity(
         # Replies go to the form of the phone that was received last.
         identity.external_id = contact.external_id
     return identity
+
+
+def lock_contact(business_id: UUID, channel: Channel, contact: Contact) -> None:
+    """Take an advisory lock, since two concurrent first messages have no row to lock."""
+    lock_key = f"{business_id}:{channel}:{contact.phone or contact.external_id}"
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_key, 0))))
 
 
 def find_identity(business_id: UUID, channel: Channel, contact_id: str) -> ClientIdentity | None:

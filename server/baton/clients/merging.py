@@ -4,19 +4,23 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from baton.bookings.attendees import get_attendee_name
 from baton.bookings.events import publish_booking_updated
 from baton.bookings.models import Booking
 from baton.businesses.models import Business
 from baton.clients.events import publish_client_updated
 from baton.clients.models import Client
+from baton.clients.record_schemas import MergedClientSchema
+from baton.clients.records import build_client_record
 from baton.conversations.events import publish_conversation_updated
 from baton.conversations.lookup import select_conversations_for_update
 from baton.conversations.models import Conversation
 from baton.core.database import db, get_business_entity
 from baton.core.errors import InvalidInputError
+from baton.core.realtime import publish_event
 
 
-def merge_clients(business: Business, duplicate_id: UUID, target_id: UUID) -> Client:
+def merge_clients(business: Business, duplicate_id: UUID, target_id: UUID) -> MergedClientSchema:
     """Move the duplicate's data to the target and delete it. The target keeps name and phone."""
     if duplicate_id == target_id:
         raise InvalidInputError(f"targetClientId ({target_id}) must be another client")
@@ -35,8 +39,13 @@ def merge_clients(business: Business, duplicate_id: UUID, target_id: UUID) -> Cl
     move_bookings(duplicate, target)
     move_conversations(duplicate, target)
     db.session.delete(duplicate)
+
+    merged_client = MergedClientSchema(
+        **dict(build_client_record(target)), duplicate_id=duplicate_id
+    )
     publish_client_updated(target)
-    return target
+    publish_event(business.id, "client.merged", merged_client)
+    return merged_client
 
 
 def merge_attributes(duplicate: Client, target: Client) -> None:
@@ -60,6 +69,7 @@ def move_bookings(duplicate: Client, target: Client) -> None:
     statement = select(Booking).filter_by(client_id=duplicate.id).with_for_update(key_share=True)
     for booking in db.session.scalars(statement).all():
         booking.client = target
+        booking.attendee_name = get_attendee_name(target, booking.attendee_name)
         publish_booking_updated(booking)
 
 

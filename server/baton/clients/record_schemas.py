@@ -1,5 +1,7 @@
 """Client responses that include bookings. A booking's schema depends on `clients.schemas`."""
 
+from uuid import UUID
+
 from baton.bookings.schemas import BookingSchema
 from baton.channels.models import Channel
 from baton.clients.schemas import ClientConversationSchema, ClientSchema, ClientSummarySchema
@@ -19,6 +21,12 @@ class ClientRecordSchema(ClientSchema):
     bookings: list[BookingSchema]
     attended_count: int
     no_show_count: int
+
+
+class MergedClientSchema(ClientRecordSchema):
+    """The record that remains after a merge. `duplicateId` is the deleted client's id."""
+
+    duplicate_id: UUID
 
 
 class ClientListItemSchema(ClientSchema):

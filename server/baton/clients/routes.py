@@ -7,7 +7,12 @@ from baton.clients import actions, records
 from baton.clients.merging import merge_clients
 from baton.clients.models import Client
 from baton.clients.phones import parse_typed_phone
-from baton.clients.record_schemas import ClientPage, ClientRecordSchema, PhoneLookupSchema
+from baton.clients.record_schemas import (
+    ClientPage,
+    ClientRecordSchema,
+    MergedClientSchema,
+    PhoneLookupSchema,
+)
 from baton.clients.schemas import (
     ClientInput,
     ClientListQuery,
@@ -73,8 +78,7 @@ def update_client(client_id: UUID, body: ClientUpdate) -> ClientRecordSchema:
 @blueprint.post("/clients/<uuid:client_id>/merge")
 @blueprint.auth_required(staff_auth)
 @blueprint.input(ClientMerge, arg_name="body")
-@blueprint.output(ClientRecordSchema)
+@blueprint.output(MergedClientSchema)
 @blueprint.doc(operation_id="mergeClient")
-def merge_client(client_id: UUID, body: ClientMerge) -> ClientRecordSchema:
-    target = merge_clients(get_current_business(), client_id, body.target_client_id)
-    return records.build_client_record(target)
+def merge_client(client_id: UUID, body: ClientMerge) -> MergedClientSchema:
+    return merge_clients(get_current_business(), client_id, body.target_client_id)

@@ -50,6 +50,8 @@ def find_failure_reason(message: Message) -> FailureReason | None:
         return FailureReason.OUTCOME_UNKNOWN if is_abandoned else None
     if message.is_agent_reply and message.conversation.handler == ConversationHandler.HUMAN:
         return FailureReason.TAKEN_OVER
+    if message.booking is not None and message.id not in message.booking.current_message_ids:
+        return FailureReason.BOOKING_CHANGED
     if not is_within_reply_window(message):
         return FailureReason.REPLY_WINDOW_CLOSED
     if message.media is not None and message.media.state == MediaState.FAILED:

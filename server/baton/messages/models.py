@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from baton.accounts.models import User
+from baton.bookings.models import Booking
 from baton.conversations.models import Conversation
 from baton.core.clock import get_current_time
 from baton.core.database import BusinessEntity
@@ -47,6 +48,7 @@ class FailureReason(StrEnum):
     CHANNEL_UNAVAILABLE = "channel_unavailable"
     OUTCOME_UNKNOWN = "outcome_unknown"
     TAKEN_OVER = "taken_over"
+    BOOKING_CHANGED = "booking_changed"
 
 
 class Message(BusinessEntity):
@@ -65,6 +67,7 @@ class Message(BusinessEntity):
         Index(
             "ix_messages_pending", "conversation_id", postgresql_where="delivery_state = 'pending'"
         ),
+        Index(None, "booking_id", postgresql_where="booking_id IS NOT NULL"),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(
@@ -84,6 +87,8 @@ class Message(BusinessEntity):
     reaction: Mapped[str | None]
     # A reminder or booking notice. It does not count as an answer to the client.
     is_automated: Mapped[bool] = mapped_column(default=False)
+    # The booking that an automated message describes.
+    booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id", ondelete="CASCADE"))
     sent_at: Mapped[datetime] = mapped_column(default=get_current_time)
     edited_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
@@ -103,6 +108,7 @@ class Message(BusinessEntity):
     conversation: Mapped[Conversation] = relationship(foreign_keys=[conversation_id])
     user: Mapped[User | None] = relationship()
     media: Mapped[Media | None] = relationship()
+    booking: Mapped[Booking | None] = relationship()
 
     @property
     def is_agent_reply(self) -> bool:

@@ -11,7 +11,9 @@ from baton.businesses.models import Business
 from baton.clients.models import Client
 from baton.core.clock import convert_local_time, get_current_time, get_day_end, get_day_start
 from baton.core.database import db
-from baton.reminders.drafts import MessageDraft, draft_booking_message, send_draft
+from baton.core.tasks import enqueue_task
+from baton.reminders.drafts import MessageDraft, draft_booking_message
+from baton.reminders.sending import lock_booking_for_sending, send_draft
 from baton.templates.models import TemplatePurpose
 
 # Local times. A reminder that cannot be sent at the first one is retried until the second.
@@ -48,7 +50,7 @@ def get_due_booking_ids(business: Business, *conditions: ColumnElement[bool]) ->
             Booking.start >= get_day_start(tomorrow, timezone),
             Booking.start < get_day_end(tomorrow, timezone),
             Booking.status == BookingStatus.SCHEDULED,
-            Booking.reminder_sent_at.is_(None),
+            Booking.reminder_message_id.is_(None),
             ~Client.reminders_opted_out,
             # A client who agreed on the time after the reminder was due does not need one.
             Booking.created_at < due_at,
@@ -59,12 +61,20 @@ def get_due_booking_ids(business: Business, *conditions: ColumnElement[bool]) ->
     return list(db.session.scalars(statement))
 
 
+def enqueue_due_reminders(business: Business) -> None:
+    for booking_id in get_due_booking_ids(business):
+        enqueue_task("reminders.send_reminder", booking_id)
+
+
 def send_reminder(booking_id: UUID) -> None:
     """Send the reminder if it is still due. The booking may have changed since it was enqueued."""
-    # The row lock serializes this with a cancellation, a reschedule and a duplicate task.
-    booking = db.session.get(Booking, booking_id, with_for_update={"key_share": True})
-    if booking is None or not get_due_booking_ids(booking.business, Booking.id == booking.id):
+    booking = db.session.get(Booking, booking_id)
+    if booking is None:
         return
+    booking = lock_booking_for_sending(booking)
+    if not get_due_booking_ids(booking.business, Booking.id == booking.id):
+        return
+
     draft = draft_booking_message(booking, TemplatePurpose.BOOKING_REMINDER)
     if isinstance(draft, MessageDraft):
-        booking.reminder_sent_at = send_draft(booking.client, draft).sent_at
+        booking.reminder_message_id = send_draft(booking, draft).id

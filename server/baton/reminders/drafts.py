@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
-from uuid import uuid4
 
 from babel.dates import format_date
 
@@ -11,17 +10,16 @@ from baton.bookings.models import Booking
 from baton.channels.inbound_events import Contact
 from baton.channels.models import Channel, ChannelLink
 from baton.channels.names import has_fallback_name
-from baton.clients.identities import find_identity, resolve_client_identity
+from baton.clients.identities import find_identity
 from baton.clients.models import Client
+from baton.clients.names import get_greeting_name
 from baton.clients.phones import normalize_channel_phone
 from baton.clients.queries import get_client_conversations
-from baton.conversations.lookup import get_or_create_conversation
 from baton.conversations.models import Conversation
 from baton.conversations.reply_window import is_reply_window_open
 from baton.core.i18n import TextCatalog
 from baton.messages.content import MessageContent
-from baton.messages.models import Message, MessageKind
-from baton.messages.outbound import send_automated_message
+from baton.messages.models import MessageKind
 from baton.reminders.schemas import NoticeUnavailableReason
 from baton.templates.booking_notices import build_booking_content, find_booking_template
 from baton.templates.models import MessageTemplate, TemplatePurpose
@@ -62,16 +60,6 @@ def draft_booking_message(
     return MessageDraft(link, conversation, render_template(booking, template))
 
 
-def send_draft(client: Client, draft: MessageDraft) -> Message:
-    conversation = draft.conversation
-    if conversation is None:
-        contact = build_whatsapp_contact(client)
-        identity = resolve_client_identity(client.business, Channel.WHATSAPP, contact)
-        conversation = get_or_create_conversation(identity, draft.link)
-    # The key is random because callers deduplicate under the booking's row lock.
-    return send_automated_message(conversation, draft.content, idempotency_key=str(uuid4()))
-
-
 def build_whatsapp_contact(client: Client) -> Contact:
     if client.phone is None:
         raise ValueError(f"client {client.id} has no phone")
@@ -106,7 +94,7 @@ def find_link_for_phone(client: Client) -> ChannelLink | None:
 def get_first_name(booking: Booking) -> str:
     if booking.attendee_name is None and any(map(has_fallback_name, booking.client.identities)):
         return TEXTS.format_text(booking.business.locale, "unknown_name")
-    return (booking.attendee_name or booking.client.name).partition(" ")[0]
+    return get_greeting_name(booking.attendee_name or booking.client.name)
 
 
 def format_booking_date(booking: Booking) -> str:

@@ -11,8 +11,9 @@ from baton.core.database import db, get_business_entity
 from baton.core.errors import ConflictError
 from baton.messages.content import MessageContent
 from baton.messages.models import DeliveryState, Message
-from baton.reminders.drafts import draft_booking_message, send_draft
+from baton.reminders.drafts import draft_booking_message
 from baton.reminders.schemas import BookingNoticeSchema, NoticeMethod, NoticeUnavailableReason
+from baton.reminders.sending import lock_booking_for_sending, send_draft
 from baton.templates.models import TemplatePurpose
 
 
@@ -41,15 +42,14 @@ def preview_notice(business: Business, booking_id: UUID) -> BookingNoticeSchema:
 
 def send_notice(business: Business, booking_id: UUID) -> BookingNoticeSchema:
     """Send one notice per state of the booking. Only a failed one is sent again."""
-    # The row lock serializes repeated requests, and keeps the text current until the commit.
-    booking = get_business_entity(Booking, business.id, booking_id, for_update=True)
+    booking = lock_booking_for_sending(get_business_entity(Booking, business.id, booking_id))
     if sent_message := find_notice_message(booking):
         return build_sent_notice(sent_message)
 
     draft = draft_booking_message(booking, get_notice_purpose(booking))
     if isinstance(draft, NoticeUnavailableReason):
         raise NoticeUnavailableError(draft)
-    message = send_draft(booking.client, draft)
+    message = send_draft(booking, draft)
     booking.notice_message_id = message.id
     return build_sent_notice(message)
 

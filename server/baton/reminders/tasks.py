@@ -5,15 +5,13 @@ from sqlalchemy import select
 
 from baton.businesses.models import Business
 from baton.core.database import db
-from baton.core.tasks import enqueue_task
 from baton.reminders import actions
 
 
 @shared_task(name="reminders.enqueue_due_reminders")
 def enqueue_due_reminders() -> None:
     for business in db.session.scalars(select(Business).where(Business.reminders_enabled)).all():
-        for booking_id in actions.get_due_booking_ids(business):
-            enqueue_task("reminders.send_reminder", booking_id)
+        actions.enqueue_due_reminders(business)
 
 
 @shared_task(name="reminders.send_reminder")

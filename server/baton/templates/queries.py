@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from baton.channels.models import ChannelLink
 from baton.channels.names import has_fallback_name
+from baton.clients.names import get_greeting_name
 from baton.conversations.models import Conversation
 from baton.core.database import db, get_business_entity
 from baton.core.errors import NotFoundError
@@ -46,7 +47,7 @@ def get_conversation_template(
 def get_suggested_values(conversation: Conversation) -> dict[str, str]:
     values = {"business_name": conversation.business.name}
     if not has_fallback_name(conversation.client_identity):
-        first_name = conversation.client.name.partition(" ")[0]
+        first_name = get_greeting_name(conversation.client.name)
         values |= dict.fromkeys(["client_name", "customer_name", "first_name", "name"], first_name)
     return values
 

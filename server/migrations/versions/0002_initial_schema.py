@@ -416,7 +416,7 @@ def upgrade() -> None:
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("notice_message_id", sa.Uuid(), nullable=True),
-        sa.Column("reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_message_id", sa.Uuid(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         postgresql.ExcludeConstraint(
@@ -1048,6 +1048,7 @@ def upgrade() -> None:
         ),
         sa.Column("reaction", sa.Text(), nullable=True),
         sa.Column("is_automated", sa.Boolean(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
@@ -1077,6 +1078,7 @@ def upgrade() -> None:
                 "channel_unavailable",
                 "outcome_unknown",
                 "taken_over",
+                "booking_changed",
                 name="failurereason",
                 native_enum=False,
                 length=40,
@@ -1089,6 +1091,9 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_messages_booking_id"), ondelete="CASCADE"
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"],
             ["businesses.id"],
@@ -1114,6 +1119,13 @@ def upgrade() -> None:
             "idempotency_key",
             name=op.f("uq_messages_conversation_id_idempotency_key"),
         ),
+    )
+    op.create_index(
+        op.f("ix_messages_booking_id"),
+        "messages",
+        ["booking_id"],
+        unique=False,
+        postgresql_where="booking_id IS NOT NULL",
     )
     op.create_index(
         op.f("ix_messages_conversation_id_sent_at_sequence_number"),
@@ -1309,6 +1321,11 @@ def downgrade() -> None:
     )
     op.drop_index(
         op.f("ix_messages_conversation_id_sent_at_sequence_number"), table_name="messages"
+    )
+    op.drop_index(
+        op.f("ix_messages_booking_id"),
+        table_name="messages",
+        postgresql_where="booking_id IS NOT NULL",
     )
     op.drop_table("messages")
     op.drop_index(

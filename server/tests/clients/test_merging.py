@@ -73,6 +73,14 @@ def test_merge_keeps_bookings(staff_client, professional, duplicate, target):
     assert [row["id"] for row in record["bookings"]] == [str(booking.id)]
 
 
+def test_merge_clears_an_attendee_who_is_the_target(staff_client, professional, duplicate, target):
+    booking = BookingFactory(professional=professional, client=duplicate, attendee_name=target.name)
+
+    merge_clients(staff_client, duplicate, target)
+
+    assert booking.attendee_name is None
+
+
 def test_merge_joins_the_notes(staff_client, duplicate, target):
     target.note = "Prefers afternoons."
     duplicate.note = "Asked about prices."
@@ -120,6 +128,15 @@ def test_merge_publishes_the_moved_conversation(staff_client, staff_socket, dupl
 
     [payload] = get_event_payloads(staff_socket, "conversation.updated")
     assert payload["client"]["id"] == str(target.id)
+
+
+def test_merge_publishes_the_deleted_id(staff_client, staff_socket, duplicate, target):
+    duplicate_id = str(duplicate.id)
+
+    merge_clients(staff_client, duplicate, target)
+
+    [payload] = get_event_payloads(staff_socket, "client.merged")
+    assert (payload["duplicateId"], payload["id"]) == (duplicate_id, str(target.id))
 
 
 def test_client_cannot_be_merged_into_itself(staff_client, target):

@@ -91,6 +91,17 @@ def test_text_does_not_greet_with_a_fallback_name(staff_client, booking):
     assert get_preview(staff_client, booking)["text"].startswith("Hi there,")
 
 
+@pytest.mark.parametrize(
+    ("client_name", "expected_greeting"),
+    [("Sra. Maria da Silva", "Hi Sra. Maria,"), ("🌸 Mari 🌸", "Hi Mari,"), ("🌸", "Hi 🌸,")],
+)
+def test_text_greets_with_the_first_name(staff_client, booking, client_name, expected_greeting):
+    create_conversation(booking)
+    booking.client.name = client_name
+
+    assert get_preview(staff_client, booking)["text"].startswith(expected_greeting)
+
+
 def test_attended_booking_has_no_notice(staff_client, booking):
     booking.status = BookingStatus.ATTENDED
 

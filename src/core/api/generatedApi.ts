@@ -729,7 +729,7 @@ export type GetBookingApiArg = {
   bookingId: string;
 };
 export type MergeClientApiResponse =
-  /** status 200 Successful response */ ClientRecord;
+  /** status 200 Successful response */ MergedClient;
 export type MergeClientApiArg = {
   clientId: string;
   clientMerge: ClientMerge;
@@ -1452,6 +1452,25 @@ export type ClientUpdate = {
   note?: string | null;
   remindersOptedOut?: boolean | null;
 };
+export type MergedClient = {
+  id: string;
+  name: string;
+  phone: string | null;
+  businessId: string;
+  note: string | null;
+  remindersOptedOut: boolean;
+  isLead: boolean;
+  source: string | null;
+  sourceChannel: Channel | null;
+  adId: string | null;
+  createdAt: string;
+  channelIds: ChannelId[];
+  conversations: ClientConversation[];
+  bookings: Booking[];
+  attendedCount: number;
+  noShowCount: number;
+  duplicateId: string;
+};
 export type ClientMerge = {
   targetClientId: string;
 };
@@ -1584,7 +1603,8 @@ export type FailureReason =
   | 'account_restricted'
   | 'channel_unavailable'
   | 'outcome_unknown'
-  | 'taken_over';
+  | 'taken_over'
+  | 'booking_changed';
 export type Message = {
   id: string;
   conversationId: string;
