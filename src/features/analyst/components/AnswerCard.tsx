@@ -13,7 +13,7 @@ interface AnswerCardProps {
   query: AnalystQuery;
 }
 
-export const AnswerCard = memo(function AnswerCard({query}: AnswerCardProps) {
+export const AnswerCard = memo(({query}: AnswerCardProps) => {
   const {formatDateRange} = useFormatters();
   const {answer, highlight, figures, groupBy, dateRange} = query;
   const Figures = groupBy ? FigureBars : FigureTiles;

@@ -9,7 +9,8 @@ import {
 import type {DailyLeadCount} from '@core/api/generatedApi';
 import {ThemedText, useLayoutWidth} from '@shared/components';
 import {useFormatters} from '@shared/hooks';
-import {CHART_HEIGHT, clampValue, getBarIndex} from '../services/chartLayout';
+import {clampValue} from '@shared/utils/clampValue';
+import {CHART_HEIGHT, getBarIndex} from '../services/chartLayout';
 import {LeadsChartBars} from './LeadsChartBars';
 import {TitledCard} from './TitledCard';
 

@@ -3,8 +3,9 @@ import type {DailyLeadCount} from '@core/api/generatedApi';
 import {FONT_FAMILIES, SPACING_SCALE, TYPOGRAPHY} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
 import {useTheme} from '@shared/theme';
+import {clampValue} from '@shared/utils/clampValue';
 import {LEADS_CHART} from '../results.config';
-import {CHART_HEIGHT, clampValue, getBarFrames} from '../services/chartLayout';
+import {CHART_HEIGHT, getBarFrames} from '../services/chartLayout';
 
 // Labels are centered at least this far from the chart's edges, so that they are not clipped.
 const VALUE_LABEL_INSET = 10;

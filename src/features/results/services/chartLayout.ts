@@ -1,3 +1,4 @@
+import {clampValue} from '@shared/utils/clampValue';
 import {LEADS_CHART} from '../results.config';
 
 export const CHART_BASELINE_Y =
@@ -9,10 +10,6 @@ export interface BarFrame {
   y: number;
   width: number;
   height: number;
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 export function getBarFrames(values: number[], chartWidth: number): BarFrame[] {
