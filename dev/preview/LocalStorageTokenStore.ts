@@ -1,18 +1,18 @@
 import type {Tokens, TokenStore} from '@core/tokens/TokenStore';
 
-const STORAGE_KEY = 'baton.tokens';
-
 /** Keeps the preview signed in across page reloads. */
 export class LocalStorageTokenStore implements TokenStore {
+  constructor(private readonly storageKey: string) {}
+
   async getTokens(): Promise<Tokens | null> {
-    return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
+    return JSON.parse(localStorage.getItem(this.storageKey) ?? 'null');
   }
 
   async saveTokens(tokens: Tokens): Promise<void> {
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(tokens));
+    localStorage.setItem(this.storageKey, JSON.stringify(tokens));
   }
 
   async clearTokens(): Promise<void> {
-    localStorage.removeItem(STORAGE_KEY);
+    localStorage.removeItem(this.storageKey);
   }
 }

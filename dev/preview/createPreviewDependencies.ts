@@ -25,7 +25,8 @@ export async function createPreviewDependencies(
   return {
     apiUrl,
     appVersion: version,
-    tokenStore: new LocalStorageTokenStore(),
+    tokenStore: new LocalStorageTokenStore('baton.tokens'),
+    signedOutTokenStore: new LocalStorageTokenStore('baton.signedOutTokens'),
     hostedLogin: new PopupHostedLogin(apiUrl),
     storage,
     realtimeClient,

@@ -1,6 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {OFFLINE_CACHE} from '@core/api/api.config';
-import {advanceTime, openLink, setAppState} from './support';
+import {OFFLINE_CACHE, OFFLINE_RETRY_INTERVAL_MS} from '@core/api/api.config';
+import {
+  advanceTime,
+  buildErrorResponse,
+  openLink,
+  setAppState,
+} from './support';
 import {
   CLIENT_MESSAGE,
   CONVERSATION_LINK,
@@ -66,6 +71,25 @@ it('hides the banner by itself when the server is reachable again', async () => 
 
   expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
 });
+
+it.each(['PUT /me/device', 'POST /today/views', 'GET /today'])(
+  'hides the banner while only %s keeps answering 500',
+  async route => {
+    const api = createInboxApi().respond(route, async () => {
+      // The delay makes the failure the last response of each retry.
+      await new Promise<void>(resolve => setTimeout(resolve, 100));
+      return buildErrorResponse(500, 'internal_error');
+    });
+    await renderApp({api});
+    await advanceTime(1_000);
+    expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
+
+    await advanceTime(OFFLINE_RETRY_INTERVAL_MS);
+    await advanceTime(1_000);
+
+    expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
+  },
+);
 
 it('refetches when the socket reconnects', async () => {
   const {api, realtime} = await renderApp({api: createInboxApi()});

@@ -1,6 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {selectIsSignedIn} from '@core/session';
-import {AccountLoadingScreen} from '@features/auth';
+import {AccountLoadingScreen, useSessionRevocation} from '@features/auth';
 import {selectQueuedFileNames} from '@features/conversations';
 import {useStoredFileCleanup} from '@features/media';
 import {useNotificationCleanup} from '@features/notifications';
@@ -16,6 +16,7 @@ export function RootNavigator() {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const hasAccount = useAppSelector(state => Boolean(selectAccount(state)));
   useNotificationCleanup();
+  useSessionRevocation();
   useStoredFileCleanup(selectQueuedFileNames);
   useWidgetCleanup();
 

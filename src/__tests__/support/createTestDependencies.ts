@@ -23,6 +23,7 @@ export function createTestDependencies() {
     apiUrl: 'https://baton.test',
     appVersion: '1.0.0',
     tokenStore: new InMemoryTokenStore(),
+    signedOutTokenStore: new InMemoryTokenStore(),
     hostedLogin: new FakeHostedLogin(),
     storage,
     realtimeClient,

@@ -6,7 +6,10 @@ import {
   type FetchBaseQueryArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query/react';
-import {requestSettled} from '../connectivity/connectivitySlice';
+import {
+  requestSettled,
+  type RequestOutcome,
+} from '../connectivity/connectivitySlice';
 import type {AppDependencies} from '../dependencies';
 import {endSession} from '../session';
 import type {Tokens, TokenStore} from '../tokens/TokenStore';
@@ -14,8 +17,12 @@ import {REQUEST_TIMEOUT_MS} from './api.config';
 import {getErrorCode, isTransientError} from './apiError';
 import type {TokenPair} from './generatedApi';
 
-/** `fetchFn` replaces `fetch` for one request, such as an upload that reports progress. */
-export type ApiRequest = FetchArgs & Pick<FetchBaseQueryArgs, 'fetchFn'>;
+export interface ApiRequest extends FetchArgs {
+  /** Replaces `fetch` for one request, such as an upload that reports progress. */
+  fetchFn?: FetchBaseQueryArgs['fetchFn'];
+  /** Replaces the session's access token. A 401 then causes no refresh. */
+  bearerToken?: string;
+}
 
 interface RefreshResult {
   error?: FetchBaseQueryError;
@@ -28,8 +35,7 @@ function getDependencies(api: BaseQueryApi): AppDependencies {
 }
 
 function sendRequest(
-  {fetchFn, ...request}: ApiRequest,
-  bearerToken: string | undefined,
+  {fetchFn, bearerToken, ...request}: ApiRequest,
   api: BaseQueryApi,
 ) {
   const fetchQuery = fetchBaseQuery({
@@ -58,9 +64,13 @@ async function refreshTokens(
     return {};
   }
   const {data, error} = await sendRequest(
-    // No signal: the refresh must outlive the request that started it.
-    {url: '/api/v1/auth/refresh', method: 'POST', signal: undefined},
-    rejectedTokens.refreshToken,
+    {
+      url: '/api/v1/auth/refresh',
+      method: 'POST',
+      bearerToken: rejectedTokens.refreshToken,
+      // The refresh must outlive the request that started it.
+      signal: undefined,
+    },
     api,
   );
   if (await areTokensReplaced()) {
@@ -91,13 +101,13 @@ function refreshTokensOnce(
   return pendingRefresh;
 }
 
-async function sendAuthenticatedRequest(
-  request: ApiRequest,
-  api: BaseQueryApi,
-) {
+async function sendSessionRequest(request: ApiRequest, api: BaseQueryApi) {
   const {tokenStore} = getDependencies(api);
   const tokens = await tokenStore.getTokens();
-  const result = await sendRequest(request, tokens?.accessToken, api);
+  const result = await sendRequest(
+    {...request, bearerToken: tokens?.accessToken},
+    api,
+  );
   if (result.error?.status !== 401 || !tokens) {
     return result;
   }
@@ -109,8 +119,15 @@ async function sendAuthenticatedRequest(
   const currentTokens = await tokenStore.getTokens();
   // The end of a session aborts its requests, so none is repeated as another user.
   return currentTokens && !api.signal.aborted
-    ? sendRequest(request, currentTokens.accessToken, api)
+    ? sendRequest({...request, bearerToken: currentTokens.accessToken}, api)
     : result;
+}
+
+function getRequestOutcome(error: unknown): RequestOutcome {
+  if (!isTransientError(error)) {
+    return 'completed';
+  }
+  return getErrorCode(error) ? 'serverError' : 'unreachable';
 }
 
 export const baseQuery: BaseQueryFn<
@@ -118,13 +135,18 @@ export const baseQuery: BaseQueryFn<
   unknown,
   FetchBaseQueryError
 > = async (request, api) => {
-  const result = await sendAuthenticatedRequest(request, api);
+  const result = request.bearerToken
+    ? await sendRequest(request, api)
+    : await sendSessionRequest(request, api);
   if (api.signal.aborted) {
     return result;
   }
 
   api.dispatch(
-    requestSettled({isServerReachable: !isTransientError(result.error)}),
+    requestSettled({
+      endpoint: api.endpoint,
+      outcome: getRequestOutcome(result.error),
+    }),
   );
   if (getErrorCode(result.error) === 'business_not_set_up') {
     await api.dispatch(endSession('notSetUp'));

@@ -21,6 +21,8 @@ export interface AppDependencies {
   apiUrl: string;
   appVersion: string;
   tokenStore: TokenStore;
+  /** Holds the tokens of a signed-out session until the server has revoked it. */
+  signedOutTokenStore: TokenStore;
   hostedLogin: HostedLogin;
   storage: KeyValueStorage;
   realtimeClient: RealtimeClient;

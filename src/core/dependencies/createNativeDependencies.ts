@@ -27,7 +27,10 @@ export function createNativeDependencies(): Omit<
   return {
     apiUrl,
     appVersion,
-    tokenStore: new KeychainTokenStore(),
+    tokenStore: new KeychainTokenStore('com.baton.console.tokens'),
+    signedOutTokenStore: new KeychainTokenStore(
+      'com.baton.console.signedOutTokens',
+    ),
     hostedLogin: new AppAuthHostedLogin(apiUrl),
     storage,
     realtimeClient,

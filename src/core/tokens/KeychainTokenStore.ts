@@ -1,7 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 import type {Tokens, TokenStore} from './TokenStore';
 
-const SERVICE = 'com.baton.console.tokens';
 const ACCOUNT_NAME = 'session';
 
 /** Stores the tokens in the iOS keychain or the Android keystore. */
@@ -9,9 +8,11 @@ export class KeychainTokenStore implements TokenStore {
   // Every request needs the access token, and each keystore read decrypts it.
   private cachedTokens: Tokens | null | undefined;
 
+  constructor(private readonly service: string) {}
+
   async getTokens(): Promise<Tokens | null> {
     if (this.cachedTokens === undefined) {
-      const entry = await Keychain.getGenericPassword({service: SERVICE});
+      const entry = await Keychain.getGenericPassword({service: this.service});
       this.cachedTokens = entry ? (JSON.parse(entry.password) as Tokens) : null;
     }
     return this.cachedTokens;
@@ -19,7 +20,7 @@ export class KeychainTokenStore implements TokenStore {
 
   async saveTokens(tokens: Tokens): Promise<void> {
     await Keychain.setGenericPassword(ACCOUNT_NAME, JSON.stringify(tokens), {
-      service: SERVICE,
+      service: this.service,
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
     this.cachedTokens = tokens;
@@ -27,6 +28,6 @@ export class KeychainTokenStore implements TokenStore {
 
   async clearTokens(): Promise<void> {
     this.cachedTokens = null;
-    await Keychain.resetGenericPassword({service: SERVICE});
+    await Keychain.resetGenericPassword({service: this.service});
   }
 }

@@ -15,23 +15,23 @@ jest.mock('react-native-keychain', () => {
 });
 
 it('reads the tokens that a previous launch saved', async () => {
-  await new KeychainTokenStore().saveTokens(TOKENS);
+  await new KeychainTokenStore('tokens').saveTokens(TOKENS);
 
-  expect(await new KeychainTokenStore().getTokens()).toEqual(TOKENS);
+  expect(await new KeychainTokenStore('tokens').getTokens()).toEqual(TOKENS);
 });
 
 it('removes cleared tokens from the keychain', async () => {
-  const tokenStore = new KeychainTokenStore();
+  const tokenStore = new KeychainTokenStore('tokens');
   await tokenStore.saveTokens(TOKENS);
 
   await tokenStore.clearTokens();
 
   expect(await tokenStore.getTokens()).toBeNull();
-  expect(await new KeychainTokenStore().getTokens()).toBeNull();
+  expect(await new KeychainTokenStore('tokens').getTokens()).toBeNull();
 });
 
 it('keeps the tokens from migrating to another device', async () => {
-  await new KeychainTokenStore().saveTokens(TOKENS);
+  await new KeychainTokenStore('tokens').saveTokens(TOKENS);
 
   expect(Keychain.setGenericPassword).toHaveBeenLastCalledWith(
     expect.any(String),

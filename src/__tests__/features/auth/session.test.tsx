@@ -109,6 +109,35 @@ describe('sign-out', () => {
     expect(await app.dependencies.tokenStore.getTokens()).toBeNull();
   });
 
+  it('revokes the refresh token later when it happens offline', async () => {
+    const app = await renderApp({api: createInboxApi()});
+    await app.setNetworkConnected(false);
+    await pressSignOut();
+    await app.restartApp();
+
+    await app.setNetworkConnected(true);
+    await advanceTime(100);
+
+    expect(app.api.getRequests('POST /auth/logout')).toMatchObject([
+      {bearerToken: TOKENS.refreshToken},
+    ]);
+  });
+
+  it.each([
+    [401, null],
+    [503, TOKENS],
+  ])('leaves, after status %i, %p to revoke', async (status, expected) => {
+    const api = createInboxApi().reject('POST /auth/logout', status, 'error');
+    const {dependencies} = await renderApp({api});
+
+    await pressSignOut();
+    await advanceTime(100);
+
+    expect(await dependencies.signedOutTokenStore.getTokens()).toEqual(
+      expected,
+    );
+  });
+
   it('asks first when a message is unsent', async () => {
     const app = await renderApp({api: createInboxApi()});
     await queueMessageOffline(app);

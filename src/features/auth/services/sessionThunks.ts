@@ -1,3 +1,4 @@
+import {isTransientError} from '@core/api/apiError';
 import {generatedApi, type Credentials} from '@core/api/generatedApi';
 import {
   endSession,
@@ -16,7 +17,7 @@ const {endpoints, util} = generatedApi.injectEndpoints({
       query: refreshToken => ({
         url: '/api/v1/auth/logout',
         method: 'POST',
-        headers: {Authorization: `Bearer ${refreshToken}`},
+        bearerToken: refreshToken,
       }),
     }),
   }),
@@ -66,17 +67,34 @@ export function signInWithBrowser(language: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Does not wait for the server, so it also works offline. */
+/** Works offline, because it leaves the request to `useSessionRevocation`. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {tokenStore}) => {
+  return async (dispatch, _getState, dependencies) => {
+    const {tokenStore, signedOutTokenStore, crashReporter} = dependencies;
     const tokens = await tokenStore.getTokens();
-    await dispatch(endSession('signedOut'));
     if (tokens) {
-      dispatch(
-        endpoints.revokeRefreshToken.initiate(tokens.refreshToken, {
-          track: false,
-        }),
-      );
+      await signedOutTokenStore
+        .saveTokens(tokens)
+        .catch(error => crashReporter.recordError(error));
+    }
+    await dispatch(endSession('signedOut'));
+  };
+}
+
+/** Ends the signed-out session on the server. A transient error keeps it for the next call. */
+export function revokeSignedOutSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, {signedOutTokenStore}) => {
+    const tokens = await signedOutTokenStore.getTokens();
+    if (!tokens) {
+      return;
+    }
+    const {error} = await dispatch(
+      endpoints.revokeRefreshToken.initiate(tokens.refreshToken, {
+        track: false,
+      }),
+    );
+    if (!isTransientError(error)) {
+      await signedOutTokenStore.clearTokens();
     }
   };
 }
