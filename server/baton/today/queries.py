@@ -38,6 +38,7 @@ def get_today(business: Business, visit_baseline: datetime) -> TodaySchema:
         agent_handled_count=int(agent_resolution.numerator),
         waiting_count=count_waiting_conversations(business.id),
         waiting_conversations=get_waiting_conversations(business.id),
+        missed_count=count_missed_conversations(business.id),
         missed_conversations=get_missed_conversations(business.id),
         since_last_visit=get_visit_activity(business, Interval(visit_baseline, current_day.end)),
         unmarked_bookings=serialize_bookings(
@@ -59,6 +60,12 @@ def get_waiting_conversations(business_id: UUID) -> list[ConversationSchema]:
         .order_by(Conversation.waiting_since, Conversation.id)
         .limit(WAITING_LIST_LIMIT)
     )
+
+
+def count_missed_conversations(business_id: UUID) -> int:
+    return db.session.scalars(
+        select(func.count()).where(Conversation.business_id == business_id, Conversation.is_missed)
+    ).one()
 
 
 def get_missed_conversations(business_id: UUID) -> list[ConversationSchema]:

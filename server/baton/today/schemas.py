@@ -39,6 +39,7 @@ class TodaySchema(ResponseSchema):
     agent_handled_count: int
     waiting_count: int
     waiting_conversations: list[ConversationSchema]
+    missed_count: int
     missed_conversations: list[ConversationSchema]
     since_last_visit: VisitActivity
     unmarked_bookings: list[BookingSchema]

@@ -89,6 +89,16 @@ def test_missed_conversation_is_listed(staff_client, business):
     assert get_ids(staff_client.get(TODAY_URL).json["missedConversations"]) == [str(missed.id)]
 
 
+def test_missed_count_includes_conversations_past_the_list_limit(staff_client, business):
+    ConversationFactory.create_batch(
+        21, business=business, status=ConversationStatus.CLOSED, is_missed=True
+    )
+
+    today = staff_client.get(TODAY_URL).json
+
+    assert (today["missedCount"], len(today["missedConversations"])) == (21, 20)
+
+
 def test_missed_conversation_is_removed_once_opened(staff_client, business):
     missed = ConversationFactory(
         business=business, status=ConversationStatus.CLOSED, is_missed=True

@@ -1068,6 +1068,7 @@ export type Today = {
   agentHandledCount: number;
   waitingCount: number;
   waitingConversations: Conversation[];
+  missedCount: number;
   missedConversations: Conversation[];
   sinceLastVisit: VisitActivity;
   unmarkedBookings: Booking[];

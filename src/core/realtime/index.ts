@@ -1,3 +1,4 @@
+export {collectEvents} from './collectEvents';
 export type {
   RealtimeClient,
   RealtimeEventName,

@@ -27,7 +27,7 @@ interface AvatarProps {
 /** The same `name` has the same tint on every screen. */
 function getAvatarTint({avatarTints}: Theme, name: string): ToneColors {
   const checksum = [...name].reduce(
-    (sum, character, index) => sum + (index + 1) * character.charCodeAt(0),
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 97,
     0,
   );
   return avatarTints[checksum % avatarTints.length];

@@ -86,20 +86,20 @@ const DARK_TONES: Record<Tone, ToneColors> = {
 
 const LIGHT_AVATAR_TINTS: ToneColors[] = [
   LIGHT_TONES.info,
-  LIGHT_TONES.agent,
-  LIGHT_TONES.success,
+  {foreground: '#0E7490', background: '#E2F6FA', border: '#B4DDE7'},
   LIGHT_TONES.warning,
   {foreground: '#BE185D', background: '#FDECF4', border: '#F3C3D8'},
-  {foreground: '#0E7490', background: '#E2F6FA', border: '#B4DDE7'},
+  LIGHT_TONES.success,
+  LIGHT_TONES.agent,
 ];
 
 const DARK_AVATAR_TINTS: ToneColors[] = [
   DARK_TONES.info,
-  DARK_TONES.agent,
-  DARK_TONES.success,
+  {foreground: '#67E8F9', background: '#10333D', border: '#215763'},
   DARK_TONES.warning,
   {foreground: '#F9A8D4', background: '#41182F', border: '#66354F'},
-  {foreground: '#67E8F9', background: '#10333D', border: '#215763'},
+  DARK_TONES.success,
+  DARK_TONES.agent,
 ];
 
 export const PALETTE = {

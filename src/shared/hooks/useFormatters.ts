@@ -6,19 +6,19 @@ import {formatPhone} from '../utils/phone';
 import {useBusiness} from './accountHooks';
 import {useLanguage} from './useLanguage';
 
-/** Formatters for the user's language and the business's timezone, currency and country. */
+/** Formatters for the user's language and the business's timezone and currency. */
 export function useFormatters() {
   const {t} = useTranslation();
   const language = useLanguage();
-  const {timezone, currency, country} = useBusiness();
+  const {timezone, currency} = useBusiness();
 
   return useMemo(
     () => ({
       ...createDateFormatters({timezone, language, t}),
       ...createNumberFormatters({currency, language}),
-      formatPhone: (phone: string) => formatPhone(phone, country),
+      formatPhone,
     }),
-    [t, language, timezone, currency, country],
+    [t, language, timezone, currency],
   );
 }
 

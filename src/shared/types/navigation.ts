@@ -4,11 +4,12 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ConversationFilter} from '@core/api/generatedApi';
 import type {PickedMedia} from '@core/mediaPicker/MediaPicker';
 
 export type TabRouteParams = {
   Today: undefined;
-  Conversations: undefined;
+  Conversations: {filter?: ConversationFilter} | undefined;
   Calendar:
     {date: string; startTime?: string; professionalId?: string} | undefined;
   Results: undefined;

@@ -1,12 +1,14 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 
-/** Formats an E.164 `phone`, omitting the calling code when it belongs to `country`. */
-export function formatPhone(phone: string, country: string): string {
+/** Formats an E.164 `phone` as "+55 11 95550-0142". */
+export function formatPhone(phone: string): string {
   const phoneNumber = parsePhoneNumberFromString(phone);
   if (!phoneNumber) {
     return phone;
   }
-  return phoneNumber.country === country
-    ? phoneNumber.formatNational()
-    : phoneNumber.formatInternational();
+  // `formatInternational` replaces the hyphen of the national format with a space.
+  const international = phoneNumber.formatInternational();
+  return /-\d+$/.test(phoneNumber.formatNational())
+    ? international.replace(/ (\d+)$/, '-$1')
+    : international;
 }

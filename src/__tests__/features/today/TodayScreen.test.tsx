@@ -23,6 +23,12 @@ it('greets by the date and time in the business timezone', async () => {
   expect(screen.getByText(/^Tuesday, 16 February/)).toBeOnTheScreen();
 });
 
+it('greets a user whose name starts with a title', async () => {
+  await renderToday({}, {user: {name: 'Dr. Paula Reis'}});
+
+  expect(screen.getByText('Good morning, Dr. Paula')).toBeOnTheScreen();
+});
+
 it('shows a skeleton until the first response', async () => {
   const api = createTodayApi().neverRespond('GET /today');
 

@@ -36,7 +36,7 @@ export function ContactFields({
   const nameInputRef = useRef<TextInput>(null);
   const [typedContact, setTypedContact] = useState<Partial<Contact>>({});
 
-  const contact = resolveContact(typedContact, client, country);
+  const contact = resolveContact(typedContact, client);
   const rules = {country, storedPhone: client?.phone};
   const contactErrors = useContactErrors(contact, rules);
   const errors = wasSubmitted ? contactErrors : {};
@@ -59,7 +59,7 @@ export function ContactFields({
   };
 
   const applySuggestion = (suggestedClient: ClientSummary) => {
-    changeContact(resolveContact({}, suggestedClient, country));
+    changeContact(resolveContact({}, suggestedClient));
     Keyboard.dismiss();
   };
 

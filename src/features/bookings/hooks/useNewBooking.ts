@@ -63,10 +63,10 @@ export function useNewBooking({
 
   const saveBooking: SaveSlot = async ({allowOutsideHours}) => {
     const slot = slotForm.validateSlot();
-    const contact = parseContact(
-      resolveContact(typedContact.current, client, country),
-      {country, storedPhone: client?.phone},
-    );
+    const contact = parseContact(resolveContact(typedContact.current, client), {
+      country,
+      storedPhone: client?.phone,
+    });
     if (!contact) {
       onInvalidContact();
       return;

@@ -6,11 +6,10 @@ import {formatPhone} from '@shared/utils/phone';
 export function resolveContact(
   typedContact: Partial<Contact>,
   client: ClientSummary | undefined,
-  country: string,
 ): Contact {
   return {
     name: client?.name ?? '',
-    phone: client?.phone ? formatPhone(client.phone, country) : '',
+    phone: client?.phone ? formatPhone(client.phone) : '',
     ...typedContact,
   };
 }

@@ -15,8 +15,7 @@ import {
   CONTROL_SIZES,
   SPACING_SCALE,
 } from '@shared/constants';
-import {useFormatters} from '@shared/hooks';
-import {useIsNarrow} from '../hooks/useIsNarrow';
+import {useFormatters, useIsNarrowScreen} from '@shared/hooks';
 import type {Responder} from '../services/conversationState';
 import {ConversationMenu} from './ConversationMenu';
 import {HandlerTag} from './HandlerTag';
@@ -35,7 +34,7 @@ export function ConversationHeader({
   const {t} = useTranslation('conversations');
   const navigation = useNavigation();
   const {formatDateTime, formatPhone} = useFormatters();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrowScreen();
   const {client, channel} = conversation;
   const contact = client.phone
     ? formatPhone(client.phone)
@@ -48,11 +47,7 @@ export function ConversationHeader({
           aria-label={t('thread.openClient', {name: client.name})}
           style={styles.client}
           onPress={() => navigation.navigate('Client', {clientId: client.id})}>
-          {isNarrow ? (
-            <ChannelBadge channel={channel} />
-          ) : (
-            <Avatar name={client.name} channel={channel} />
-          )}
+          {!isNarrow && <Avatar name={client.name} channel={channel} />}
           <View style={styles.texts}>
             <View style={styles.nameRow}>
               <ThemedText variant="title" numberOfLines={1} style={styles.name}>
@@ -64,17 +59,20 @@ export function ConversationHeader({
                 color="textSecondary"
               />
             </View>
-            <ThemedText
-              variant="small"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.subtitle}>
-              {nextBookingStart
-                ? t('thread.nextVisit', {
-                    dateTime: formatDateTime(nextBookingStart),
-                  })
-                : contact}
-            </ThemedText>
+            <View style={styles.subtitleRow}>
+              {isNarrow && <ChannelBadge channel={channel} size={14} />}
+              <ThemedText
+                variant="small"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.subtitle}>
+                {nextBookingStart
+                  ? t('thread.nextVisit', {
+                      dateTime: formatDateTime(nextBookingStart),
+                    })
+                  : contact}
+              </ThemedText>
+            </View>
           </View>
         </FeedbackPressable>
       }
@@ -101,5 +99,10 @@ const styles = StyleSheet.create({
   texts: {flex: 1},
   nameRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xxs},
   name: {flexShrink: 1},
-  subtitle: {fontSize: 12, lineHeight: 16},
+  subtitleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING_SCALE.xs,
+  },
+  subtitle: {flexShrink: 1, fontSize: 12, lineHeight: 16},
 });

@@ -10,8 +10,7 @@ import {
   ThemedText,
 } from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
-import {useFormatters} from '@shared/hooks';
-import {useIsNarrow} from '../hooks/useIsNarrow';
+import {useFormatters, useIsNarrowScreen} from '@shared/hooks';
 import {ConversationPreview} from './ConversationPreview';
 import {HandlerTag} from './HandlerTag';
 
@@ -30,7 +29,7 @@ export const ConversationRow = memo(
     const {client, channel, status, isMissed, unreadCount, lastMessageAt} =
       conversation;
     const isUnread = unreadCount > 0;
-    const isNarrow = useIsNarrow();
+    const isNarrow = useIsNarrowScreen();
     const attentionTag = (
       <>
         {status === 'waiting' && (

@@ -1,15 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ConversationFilter} from '@core/api/generatedApi';
 import {ScreenContainer, SearchField, TabHeader} from '@shared/components';
 import {useDebouncedValue} from '@shared/hooks';
 import {ConversationResults} from '../components/ConversationResults';
 import {FilterChips} from '../components/FilterChips';
 import {MAX_SEARCH_LENGTH} from '../conversations.config';
+import {useConversationFilter} from '../hooks/useConversationFilter';
 
 export function ConversationListScreen() {
   const {t} = useTranslation('conversations');
-  const [filter, setFilter] = useState<ConversationFilter>('all');
+  const {filter, setFilter} = useConversationFilter();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
 

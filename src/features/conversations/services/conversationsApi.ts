@@ -1,10 +1,7 @@
 import {current} from '@reduxjs/toolkit';
-import {
-  generatedApi,
-  type Conversation,
-  type ConversationPage,
-} from '@core/api/generatedApi';
+import {generatedApi, type ConversationPage} from '@core/api/generatedApi';
 import type {AppDependencies} from '@core/dependencies';
+import {collectEvents} from '@core/realtime';
 import {applyConversation, type ConversationListArgs} from './conversationList';
 import {isOutdated} from './instants';
 import {createThread, mergeLatestPage, type Thread} from './thread';
@@ -38,16 +35,13 @@ export const conversationsApi = generatedApi
           initialPageParam: null,
           getNextPageParam: page => page.nextCursor,
         },
-        // The response replaces the cache, so updates received in the meantime are applied again.
         async onQueryStarted(args, {extra, queryFulfilled, updateCachedData}) {
-          const updates: Conversation[] = [];
           const {realtimeClient} = extra as AppDependencies;
-          const removeListener = realtimeClient.addListener(
+          const updates = await collectEvents(
+            realtimeClient,
             'conversation.updated',
-            update => updates.push(update),
+            queryFulfilled,
           );
-          await Promise.allSettled([queryFulfilled]);
-          removeListener();
           for (const update of updates) {
             updateCachedData(list =>
               applyConversation(current(list), args, update),

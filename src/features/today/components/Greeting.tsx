@@ -7,6 +7,7 @@ import {
   useFormatters,
   useNow,
 } from '@shared/hooks';
+import {getShortName} from '@shared/utils/personNames';
 
 function getDayPeriod(localTime: string) {
   if (localTime < '05:00' || localTime >= '18:00') {
@@ -19,7 +20,7 @@ export function Greeting() {
   const {t} = useTranslation('today');
   const {formatDate, formatZonedTime} = useFormatters();
   const business = useBusiness();
-  const [firstName] = useCurrentUser().name.split(' ');
+  const firstName = getShortName(useCurrentUser().name);
   const now = useNow();
 
   return (

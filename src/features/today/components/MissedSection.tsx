@@ -8,9 +8,10 @@ import {TodaySection} from './TodaySection';
 
 interface MissedSectionProps {
   conversations: Conversation[];
+  totalCount: number;
 }
 
-export function MissedSection({conversations}: MissedSectionProps) {
+export function MissedSection({conversations, totalCount}: MissedSectionProps) {
   const {t} = useTranslation('today');
   const {formatListTimestamp} = useFormatters();
   if (conversations.length === 0) {
@@ -20,10 +21,10 @@ export function MissedSection({conversations}: MissedSectionProps) {
   return (
     <TodaySection
       title={t('missed.title')}
-      count={conversations.length}
+      count={totalCount}
       countTone="danger"
       detail={t('missed.detail')}>
-      <ExpandableRowGroup>
+      <ExpandableRowGroup totalCount={totalCount}>
         {conversations.map(conversation => (
           <EscalationRow
             key={conversation.id}

@@ -37,7 +37,10 @@ export function TodayContent({today}: TodayContentProps) {
         conversations={today.waitingConversations}
         totalCount={today.waitingCount}
       />
-      <MissedSection conversations={today.missedConversations} />
+      <MissedSection
+        conversations={today.missedConversations}
+        totalCount={today.missedCount}
+      />
       <SinceLastVisitSection activity={today.sinceLastVisit} />
       <NextBookingsSection bookings={today.upcomingBookings} />
       <AttendanceSection unmarkedBookings={today.unmarkedBookings} />

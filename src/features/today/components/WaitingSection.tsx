@@ -40,7 +40,10 @@ export function WaitingSection({
             textVariant="small"
             label={t('waiting.seeMore', {hiddenCount})}
             onPress={() =>
-              navigation.navigate('Tabs', {screen: 'Conversations'})
+              navigation.navigate('Tabs', {
+                screen: 'Conversations',
+                params: {filter: 'waiting'},
+              })
             }
           />
         )}

@@ -8,22 +8,29 @@ import {
   applyBookingUpdate,
   applyConversationUpdate,
 } from '../services/todayPatches';
-import {COUNT_REFETCH_DELAY_MS} from '../today.config';
+import {COUNT_REFETCH} from '../today.config';
 
 /** Returns the Today query, and keeps it current from realtime events. */
 export function useToday() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const refetchTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const nextRefetchTime = useRef(0);
 
   const scheduleRefetch = () => {
     // An unfocused Today refetches when its next view is recorded.
-    if (navigation.isFocused()) {
-      refetchTimer.current ??= setTimeout(() => {
-        refetchTimer.current = undefined;
-        dispatch(todayApi.util.invalidateTags(['Today']));
-      }, COUNT_REFETCH_DELAY_MS);
+    if (!navigation.isFocused()) {
+      return;
     }
+    const delayMs = Math.max(
+      COUNT_REFETCH.delayMs,
+      nextRefetchTime.current - Date.now(),
+    );
+    refetchTimer.current ??= setTimeout(() => {
+      refetchTimer.current = undefined;
+      nextRefetchTime.current = Date.now() + COUNT_REFETCH.minIntervalMs;
+      dispatch(todayApi.util.invalidateTags(['Today']));
+    }, delayMs);
   };
 
   const patchToday = (applyUpdate: (today: Today) => void) => {

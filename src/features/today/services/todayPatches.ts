@@ -35,10 +35,14 @@ export function applyConversationUpdate(
     return;
   }
 
+  // Past the end of a truncated list, a conversation may already be in `waitingCount`.
+  const isInRange =
+    today.waitingCount === waiting.length ||
+    waiting.some(({id}) => id === conversation.id);
   today.waitingConversations = setMembership(
     waiting,
     conversation,
-    conversation.status === 'waiting',
+    isInRange && conversation.status === 'waiting',
   ).sort((a, b) => compareAsc(getWaitStart(a), getWaitStart(b)));
   today.waitingCount += today.waitingConversations.length - waiting.length;
   today.missedConversations = setMembership(
@@ -46,6 +50,7 @@ export function applyConversationUpdate(
     conversation,
     conversation.isMissed,
   ).sort((a, b) => compareDesc(a.lastMessageAt, b.lastMessageAt));
+  today.missedCount += today.missedConversations.length - missed.length;
 }
 
 export function applyBookingUpdate(today: Today, booking: Booking): void {
