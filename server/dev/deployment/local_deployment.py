@@ -23,7 +23,7 @@ PRODUCTION_COMMANDS = {
     "web": "gunicorn --config python:baton.production.gunicorn_config",
     "worker": "celery -A baton.worker worker --queues default --pool threads --concurrency 16"
     " --hostname default@%h",
-    "webhook_worker": "celery -A baton.worker worker --queues webhooks --concurrency 2"
+    "webhook_worker": "celery -A baton.worker worker --queues webhooks --concurrency 4"
     " --hostname webhooks@%h",
     "agent_worker": "celery -A baton.worker worker --queues agent --pool gevent --concurrency 500"
     " --hostname agent@%h",
