@@ -17,8 +17,7 @@ from baton.core.errors import ConflictError
 from baton.messages.content import MessageContent
 from baton.messages.errors import ReplyWindowClosedError
 from baton.messages.models import Message, MessageKind
-from baton.messages.outbound import queue_message
-from baton.messages.queries import find_message_by_key
+from baton.messages.outbound import find_repeated_message, queue_message
 
 
 class AgentPausedError(ConflictError):
@@ -31,8 +30,7 @@ class ConversationWaitingError(ConflictError):
 
 def send_agent_reply(business: Business, conversation_id: UUID, reply: AgentReply) -> Message:
     conversation = get_conversation_for_update(business.id, conversation_id)
-    idempotency_key = reply.idempotency_key
-    if idempotency_key and (existing_message := find_message_by_key(conversation, idempotency_key)):
+    if existing_message := find_repeated_message(conversation, reply.idempotency_key, user=None):
         return existing_message
     reject_human_handler(conversation)
     reject_paused_agent(business)
@@ -40,7 +38,7 @@ def send_agent_reply(business: Business, conversation_id: UUID, reply: AgentRepl
         raise ReplyWindowClosedError
 
     content = MessageContent(MessageKind.TEXT, reply.text)
-    return queue_message(conversation, content, idempotency_key)
+    return queue_message(conversation, content, reply.idempotency_key)
 
 
 def escalate_conversation(
@@ -63,6 +61,7 @@ def escalate_conversation(
 def close_conversation(business: Business, conversation_id: UUID) -> Conversation:
     conversation = get_conversation_for_update(business.id, conversation_id)
     reject_human_handler(conversation)
+    reject_paused_agent(business)
     if conversation.needs_attention:
         raise ConversationWaitingError("only staff can close a conversation with status waiting")
 
@@ -74,6 +73,7 @@ def close_conversation(business: Business, conversation_id: UUID) -> Conversatio
 def mark_no_reply_needed(business: Business, conversation_id: UUID) -> Conversation:
     conversation = get_conversation_for_update(business.id, conversation_id)
     reject_human_handler(conversation)
+    reject_paused_agent(business)
 
     cancel_reply_timeout(conversation)
     return conversation

@@ -1,6 +1,7 @@
 """Everything that the agent can read. No schema here has a note, a thread event or a staff name."""
 
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -17,6 +18,7 @@ from baton.messages.schemas import BaseMessageSchema
 
 class AgentReply(RequestSchema):
     idempotency_key: IdempotencyKey | None = None
+    kind: Literal["text"] = "text"
     text: str = Field(min_length=1)
 
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, AliasPath, Field
+from pydantic import AfterValidator, AliasPath, Field, field_validator
 
 from baton.bookings.models import BookingStatus
 from baton.channels.models import Channel
@@ -36,6 +36,11 @@ class ConversationFilter(StrEnum):
 class ConversationListQuery(PageQuery):
     filter: ConversationFilter = ConversationFilter.ALL
     search: str = Field(default="", max_length=100)
+
+    @field_validator("filter", mode="before")
+    @classmethod
+    def replace_empty_filter(cls, value: object) -> object:
+        return value or ConversationFilter.ALL
 
 
 class TakeOverRequest(RequestSchema):

@@ -25,3 +25,7 @@ class MessageNotFailedError(ConflictError):
 
 class MessageNotRetryableError(ConflictError):
     code = "message_not_retryable"
+
+
+class MessageKeyReusedError(ConflictError):
+    code = "idempotency_key_reused"

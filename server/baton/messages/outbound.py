@@ -16,6 +16,7 @@ from baton.conversations.waiting import stop_waiting
 from baton.media.queries import get_uploaded_media
 from baton.messages.content import MessageContent, build_message, validate_text_length
 from baton.messages.delivery import enqueue_dispatch
+from baton.messages.errors import MessageKeyReusedError
 from baton.messages.models import DeliveryState, FailureReason, Message, MessageKind, MessageSender
 from baton.messages.queries import find_message_by_key
 from baton.messages.schemas import NewMessage
@@ -24,7 +25,7 @@ from baton.messages.thread import append_message
 
 def send_staff_message(user: User, conversation_id: UUID, request: NewMessage) -> Message:
     conversation = get_conversation_for_update(get_user_business(user).id, conversation_id)
-    if existing_message := find_message_by_key(conversation, request.idempotency_key):
+    if existing_message := find_repeated_message(conversation, request.idempotency_key, user):
         return existing_message
     if conversation.handler != ConversationHandler.HUMAN:
         raise ConversationNotTakenOverError
@@ -39,7 +40,7 @@ def send_template_message(
 ) -> Message:
     """Send a template and take over, so that the client's response reaches `user`."""
     conversation = get_conversation_for_update(get_user_business(user).id, conversation_id)
-    if existing_message := find_message_by_key(conversation, idempotency_key):
+    if existing_message := find_repeated_message(conversation, idempotency_key, user):
         return existing_message
 
     claim_conversation(conversation, user)
@@ -54,6 +55,16 @@ def send_automated_message(
     if existing_message := find_message_by_key(conversation, idempotency_key):
         return existing_message
     return queue_message(conversation, content, idempotency_key, is_automated=True)
+
+
+def find_repeated_message(
+    conversation: Conversation, idempotency_key: str | None, user: User | None
+) -> Message | None:
+    """Return the message that `user`, or else the agent, already sent with `idempotency_key`."""
+    message = find_message_by_key(conversation, idempotency_key) if idempotency_key else None
+    if message is not None and message.user != user:
+        raise MessageKeyReusedError("idempotencyKey belongs to a message of another sender")
+    return message
 
 
 def claim_conversation(conversation: Conversation, user: User) -> None:

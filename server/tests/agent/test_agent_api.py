@@ -42,6 +42,19 @@ def test_repeated_idempotency_key_sends_one_reply(driver, task_queue, fake_graph
     assert [message.text for message in fake_graph_api.get_sent_messages()] == ["Olá"]
 
 
+def test_staff_message_with_agent_idempotency_key_is_rejected(driver):
+    driver.post_as_agent("messages", text="Olá", idempotencyKey="key")
+    driver.post_as_staff("take-over")
+
+    response = driver.send_staff_text("Hello", idempotency_key="key")
+
+    assert (response.status_code, response.json["code"]) == (409, "idempotency_key_reused")
+
+
+def test_reply_of_kind_other_than_text_is_rejected(driver):
+    assert driver.post_as_agent("messages", kind="image", text="Our map").status_code == 422
+
+
 def test_reply_over_channel_limit_is_rejected(driver):
     assert driver.send_agent_text("a" * 4097).json["code"] == "text_too_long"
 

@@ -1,5 +1,6 @@
 import pytest
 
+from baton.conversations.tasks import AGENT_REPLY_TIMEOUT
 from tests.support.api_client import get_event_payloads
 
 PAUSE_URL = "/api/v1/business/pause-agent"
@@ -52,6 +53,17 @@ def test_paused_agent_cannot_reply(driver, owner_client):
     response = driver.send_agent_text()
 
     assert (response.status_code, response.json["code"]) == (409, "agent_paused")
+
+
+@pytest.mark.parametrize("action", ["close", "no-reply-needed"])
+def test_paused_agent_cannot_dismiss_unanswered_client(driver, owner_client, action):
+    driver.receive_client_text()
+    owner_client.post(PAUSE_URL)
+
+    driver.post_as_agent(action)
+    driver.advance_time(AGENT_REPLY_TIMEOUT)
+
+    assert driver.get_conversation()["status"] == "waiting"
 
 
 def test_unanswered_client_returned_to_paused_agent_waits(driver, owner_client):

@@ -23,6 +23,7 @@ def list_client_names(staff_client, **query):
     ("filter_name", "expected_names"),
     [
         ("all", {"Agent", "Waiting", "Human", "Closed"}),
+        ("", {"Agent", "Waiting", "Human", "Closed"}),
         ("waiting", {"Waiting"}),
         ("human", {"Human"}),
         ("agent", {"Agent", "Waiting"}),

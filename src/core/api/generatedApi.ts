@@ -1685,6 +1685,7 @@ export type AgentMessagePage = {
 };
 export type AgentReply = {
   idempotencyKey?: string | null;
+  kind?: 'text';
   text: string;
 };
 export type Escalation = {
