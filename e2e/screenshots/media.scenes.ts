@@ -1,0 +1,119 @@
+import {getButton} from '../support/controls';
+import {MARINA} from '../support/conversations';
+import {
+  chooseFromLibrary,
+  FAKE_MICROPHONE,
+  holdMicrophone,
+  PHOTO,
+  receiveFile,
+  VIDEO,
+  VIDEO_OF_20_MB,
+  VOICE,
+} from '../support/media';
+import {expect, test} from '../support/sceneFixtures';
+
+test.use(FAKE_MICROPHONE);
+
+test.beforeEach(async ({page, business, staffApi, strings, signIn}) => {
+  const {id} = await business.receiveWhatsAppMessage({
+    ...MARINA,
+    text: 'I was charged twice on Tuesday',
+  });
+  await staffApi.post(`/conversations/${id}/take-over`);
+  await signIn(business.staff);
+  await page.goto(`/conversations/${id}`);
+  await expect(getButton(page, strings.media.attach.open)).toBeVisible();
+});
+
+test('photos and voice messages', async ({
+  page,
+  request,
+  business,
+  strings,
+  capture,
+}) => {
+  const {player, recorder, viewer} = strings.media;
+  await receiveFile(request, business, PHOTO);
+  await receiveFile(request, business, VOICE);
+  await page.getByRole('slider').click();
+  await getButton(page, player.pause).click();
+  await capture('media-thread');
+
+  await holdMicrophone(page, strings.media);
+  await capture('media-recording', {isAnimated: true});
+  await page.mouse.up();
+  await expect(page.getByRole('slider')).toHaveCount(2);
+
+  await getButton(page, recorder.record).tap();
+  await expect(page.getByRole('timer')).not.toHaveText(/0:0[01]/);
+  await capture('media-recording-hands-free', {isAnimated: true});
+  await getButton(page, recorder.stop).click();
+  await expect(page.getByRole('slider')).toHaveCount(3);
+  await capture('media-voice-draft');
+
+  await getButton(page, viewer.openPhoto).click();
+  await capture('media-photo-viewer');
+});
+
+test('attachments', async ({page, strings, capture}) => {
+  const {attach, preview} = strings.media;
+  await chooseFromLibrary(page, PHOTO, strings.media);
+  await page.getByLabel(preview.caption).fill('Here is the corrected receipt');
+  await capture('media-preview');
+
+  await page.route('**/api/v1/media', () => {});
+  await getButton(page, preview.send.image).click();
+  await capture('media-uploading');
+
+  await chooseFromLibrary(page, VIDEO_OF_20_MB, strings.media);
+  await expect(
+    page.getByText(strings.media.tooLarge.video.title),
+  ).toBeVisible();
+  await capture('media-too-large');
+
+  await getButton(page, attach.open).click();
+  await capture('media-attachment-sheet');
+});
+
+test('other kinds and failures', async ({
+  page,
+  context,
+  request,
+  business,
+  strings,
+  capture,
+}) => {
+  const {permissions, recorder, states, viewer} = strings.media;
+  await receiveFile(request, business, {...VOICE, buffer: Buffer.from('?')});
+  await receiveFile(request, business, {
+    name: 'referral.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF-1.7'.padEnd(180_000)),
+  });
+  await business.receiveWhatsAppMessage({
+    ...MARINA,
+    text: '',
+    fields: {
+      type: 'location',
+      location: {
+        latitude: -23.56,
+        longitude: -46.65,
+        name: 'Av. Paulista, 900',
+      },
+    },
+  });
+  await receiveFile(request, business, VIDEO);
+  await expect(page.getByText(states.corrupt)).toBeAttached();
+  await expect(getButton(page, viewer.playVideo)).toBeVisible();
+  await capture('media-kinds');
+
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await getButton(page, recorder.record).tap();
+  await expect(getButton(page, permissions.openSettings)).toBeVisible();
+  await capture('media-permission-denied');
+
+  await getButton(page, viewer.playVideo).click();
+  await expect(page.locator('video')).toHaveJSProperty('ended', true);
+  await capture('media-video-player');
+});
