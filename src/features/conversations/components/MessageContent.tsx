@@ -36,14 +36,12 @@ export function MessageContent({message}: MessageContentProps) {
     }
     if (latitude !== null && longitude !== null) {
       return (
-        <>
-          <LocationLink
-            latitude={latitude}
-            longitude={longitude}
-            surface={surface}
-          />
-          {messageText}
-        </>
+        <LocationLink
+          latitude={latitude}
+          longitude={longitude}
+          text={text}
+          surface={surface}
+        />
       );
     }
   }

@@ -6,7 +6,7 @@ import {
 } from '@shared/components';
 import {CONTROL_SIZES, RADII, SPACING_SCALE} from '@shared/constants';
 import {useTheme} from '@shared/theme';
-import {SURFACE_COLORS, type Surface} from '../media.config';
+import {SURFACE_COLORS, THUMBNAIL_SIZE, type Surface} from '../media.config';
 
 interface AttachmentRowProps {
   icon: MaterialIconName;
@@ -54,10 +54,12 @@ export function AttachmentRow({
 
 const styles = StyleSheet.create({
   row: {
+    minWidth: THUMBNAIL_SIZE.width - SPACING_SCALE.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingTop: SPACING_SCALE.xs,
+    paddingBottom: SPACING_SCALE.xxs,
   },
   tile: {
     width: CONTROL_SIZES.touchTarget,

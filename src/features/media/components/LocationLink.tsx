@@ -8,16 +8,20 @@ import {AttachmentRow} from './AttachmentRow';
 interface LocationLinkProps {
   latitude: number;
   longitude: number;
+  /** The place's name and address, one per line. */
+  text: string | null;
   surface: Surface;
 }
 
 export function LocationLink({
   latitude,
   longitude,
+  text,
   surface,
 }: LocationLinkProps) {
   const {t} = useTranslation('media');
   const openUrl = useOpenUrl();
+  const [name, ...addressLines] = (text ?? '').split('\n');
   const coordinates = `${latitude},${longitude}`;
   const mapUrl =
     Platform.OS === 'android'
@@ -28,8 +32,8 @@ export function LocationLink({
     <FeedbackPressable role="link" onPress={() => openUrl(mapUrl)}>
       <AttachmentRow
         icon="map-marker-outline"
-        title={t('kinds.location')}
-        description={t('location.open')}
+        title={name || t('kinds.location')}
+        description={addressLines.join('\n') || t('location.open')}
         surface={surface}
       />
     </FeedbackPressable>
