@@ -3,16 +3,17 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Conversation} from '@core/api/generatedApi';
 import type {PickedMedia} from '@core/mediaPicker/MediaPicker';
 import {
-  ExitConfirmationDialog,
+  ConfirmationDialog,
   IconButton,
   InlineNotice,
   ThemedText,
+  useNestedConfirmation,
 } from '@shared/components';
 import {CHANNEL_PRESENTATION, SPACING_SCALE} from '@shared/constants';
 import {useAttachmentForm} from '../hooks/useAttachmentForm';
@@ -28,12 +29,18 @@ export function CaptionComposer({conversation, media}: CaptionComposerProps) {
   const {t} = useTranslation('media');
   const navigation = useNavigation();
   const form = useAttachmentForm(conversation, media);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const blockedAction = useRef<NavigationAction>(null);
+  const {requestConfirmation, dialogProps} = useNestedConfirmation(() => {
+    if (blockedAction.current) {
+      navigation.dispatch(blockedAction.current);
+    }
+  });
   const {channel} = conversation;
 
-  usePreventRemove(form.hasUnsentCaption, ({data}) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(form.hasUnsentCaption, ({data}) => {
+    blockedAction.current = data.action;
+    requestConfirmation();
+  });
   useEffect(() => {
     if (form.status === 'queued') {
       navigation.goBack();
@@ -71,14 +78,12 @@ export function CaptionComposer({conversation, media}: CaptionComposerProps) {
           onPress={form.sendAttachment}
         />
       </View>
-      <ExitConfirmationDialog
+      <ConfirmationDialog
+        {...dialogProps}
         isDestructive
-        isVisible={blockedAction !== undefined}
         title={t('preview.discardTitle')}
         confirmLabel={t('preview.discard')}
         cancelLabel={t('preview.keep')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(undefined)}
       />
     </>
   );

@@ -1,11 +1,11 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDependencies} from '@core/dependencies';
 import {
-  ExitConfirmationDialog,
+  ConfirmationDialog,
   IconButton,
   ThemedText,
+  useNestedConfirmation,
 } from '@shared/components';
 import {RADII, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
@@ -23,7 +23,7 @@ export function VoiceDraftBar({draft, onSend, onDelete}: VoiceDraftBarProps) {
   const styles = useStyles();
   const {t} = useTranslation('media');
   const {fileSystem} = useDependencies();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const {requestConfirmation, dialogProps} = useNestedConfirmation(onDelete);
   const {fileName, durationSec} = draft;
 
   return (
@@ -33,7 +33,7 @@ export function VoiceDraftBar({draft, onSend, onDelete}: VoiceDraftBarProps) {
           icon="trash-can-outline"
           color="textSecondary"
           label={t('recorder.discard')}
-          onPress={() => setIsConfirming(true)}
+          onPress={requestConfirmation}
         />
         <View style={styles.player}>
           <VoicePlayer
@@ -59,13 +59,11 @@ export function VoiceDraftBar({draft, onSend, onDelete}: VoiceDraftBarProps) {
         label={t('recorder.send')}
         onPress={onSend}
       />
-      <ExitConfirmationDialog
+      <ConfirmationDialog
+        {...dialogProps}
         isDestructive
-        isVisible={isConfirming}
         title={t('recorder.deleteTitle')}
         confirmLabel={t('recorder.delete')}
-        onConfirm={onDelete}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );
