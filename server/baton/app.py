@@ -17,6 +17,7 @@ from baton.core.error_handlers import register_error_handlers
 from baton.core.openapi import configure_openapi
 from baton.core.rate_limits import rate_limiter
 from baton.core.realtime import socket_server
+from baton.core.requests import SizeLimitedRequest
 from baton.core.security_headers import add_security_headers
 from baton.core.settings import Settings
 from baton.core.tasks import create_celery_app
@@ -32,6 +33,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     app = APIFlask("baton", title="Baton API", version="1.0.0", spec_path=None, docs_path=None)
+    app.request_class = SizeLimitedRequest
     app.extensions.update(settings=settings, gateways=gateways)
     app.config.update(
         SECRET_KEY=settings.secret_key.get_secret_value(),

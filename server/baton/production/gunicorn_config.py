@@ -8,6 +8,7 @@ monkey.patch_all()
 
 from baton.production.logs import create_json_formatter  # noqa: E402
 from baton.production.settings import load_production_settings  # noqa: E402
+from baton.production.unread_bodies import discard_unread_body  # noqa: E402
 
 # Exits with a readable message before any worker starts.
 settings = load_production_settings()
@@ -28,6 +29,7 @@ keepalive = 75
 # Sockets never finish by themselves, so every stop takes this long.
 graceful_timeout = 10
 control_socket_disable = True
+post_request = discard_unread_body
 
 logconfig_dict = {
     "formatters": {"json": {"()": create_json_formatter}},
