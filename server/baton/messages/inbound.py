@@ -2,6 +2,8 @@
 
 from datetime import datetime, timedelta
 
+from sqlalchemy import func, select
+
 from baton.agent.events import create_agent_event
 from baton.agent.models import AgentEventKind
 from baton.channels.models import Channel
@@ -11,6 +13,7 @@ from baton.conversations.reply_timeout import cancel_reply_timeout, start_reply_
 from baton.conversations.transitions import assign_to_human, reopen_conversation
 from baton.conversations.waiting import start_waiting, stop_waiting
 from baton.core.clock import get_current_time
+from baton.core.database import db
 from baton.messages.content import MessageContent, build_message
 from baton.messages.events import publish_message_state
 from baton.messages.models import DeliveryState, Message, MessageSender
@@ -88,11 +91,14 @@ def record_external_reply(
 
 def get_thread_timestamp(conversation: Conversation, sent_at: datetime) -> datetime:
     """Keep arrival order within one second, since WhatsApp truncates its timestamps."""
-    last_message_at = conversation.last_message_at
-    is_same_second = sent_at < last_message_at < sent_at + WHATSAPP_TIMESTAMP_RESOLUTION
-    if conversation.channel == Channel.WHATSAPP and conversation.last_message_id and is_same_second:
-        return last_message_at
-    return sent_at
+    if conversation.channel != Channel.WHATSAPP or conversation.last_message_at <= sent_at:
+        return sent_at
+    statement = select(func.max(Message.sent_at)).where(
+        Message.conversation_id == conversation.id,
+        Message.sent_at >= sent_at,
+        Message.sent_at < sent_at + WHATSAPP_TIMESTAMP_RESOLUTION,
+    )
+    return db.session.scalar(statement) or sent_at
 
 
 def apply_reaction(message: Message, emoji: str | None) -> None:

@@ -7,6 +7,7 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import Select, bindparam, select
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import aliased, joinedload
 
 from baton.channels.event_handlers import handle_inbound_event
@@ -91,7 +92,10 @@ def process_event(event_id: UUID) -> None:
         mark_processed(event)
         commit_transaction()
     except Exception as error:
-        # Whatever the cause, it is stored with the event, where the back office shows it.
+        if isinstance(error, DBAPIError) and error.connection_invalidated:
+            # The event stays due. A retry delay would let the contact's later events overtake it.
+            raise
+        # Any other cause is stored with the event, where the back office shows it.
         roll_back_transaction()
         if event := lock_pending_event(event_id):
             record_failed_attempt(event, error)
