@@ -7,12 +7,10 @@ import pytest
 import time_machine
 from hypothesis import HealthCheck, settings
 from socketio import Manager
-from sqlalchemy import text
 
 from baton.accounts.models import UserRole
 from baton.app import create_app
 from baton.channels.models import Channel
-from baton.core.database import Base, db
 from baton.core.rate_limits import rate_limiter
 from baton.core.tasks import get_celery_app
 from baton.core.transactions import roll_back_transaction
@@ -23,6 +21,7 @@ from dev.settings import DATA_DIRECTORY, build_development_settings
 from tests.support import api_client
 from tests.support.clock import NOW
 from tests.support.conversation_driver import ConversationDriver
+from tests.support.database_snapshot import delete_all_rows
 from tests.support.factories import (
     BusinessFactory,
     ConversationFactory,
@@ -57,13 +56,6 @@ def build_test_gateways(socket_manager, fake_graph_api):
         mail=InMemoryMailGateway(),
         push=RecordingPushGateway(),
     )
-
-
-def delete_all_rows():
-    # One statement defers foreign key checks to its end, and is much faster than TRUNCATE.
-    deletes = [f"delete_{name} AS (DELETE FROM {name})" for name in Base.metadata.tables]
-    db.session.execute(text(f"WITH {', '.join(deletes)} SELECT"))
-    db.session.commit()
 
 
 @pytest.fixture(scope="session")
