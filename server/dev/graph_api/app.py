@@ -145,6 +145,13 @@ def list_sent_messages() -> JsonObject:
     }
 
 
+@root_blueprint.post("/control/files/<channel>")
+def host_client_file(channel: str) -> JsonObject:
+    """Host the request body as a file that a client sent. Returns the fields of `HostedFile`."""
+    file = get_fake().host_file(Channel(channel), request.get_data(), request.mimetype)
+    return {name: value for name, value in vars(file).items() if name != "content"}
+
+
 @root_blueprint.put("/control/faults")
 def set_faults() -> tuple[str, int]:
     """Replace the injected faults. An empty object clears them."""

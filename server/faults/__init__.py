@@ -1,0 +1,1 @@
+"""Injects faults into the production entry points under traffic, and checks the outcome."""
