@@ -41,6 +41,11 @@ class Client(BusinessEntity):
         back_populates="client", order_by="ClientIdentity.created_at", passive_deletes="all"
     )
 
+    @property
+    def channel_ids(self) -> list["ClientIdentity"]:
+        """`identities`, under its name in the API."""
+        return self.identities
+
 
 class ClientIdentity(BusinessEntity):
     """The id under which a channel knows a client. Replies are addressed to it."""

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import select, tuple_
+from sqlalchemy.orm import selectinload
 
 from baton.businesses.models import Business
 from baton.clients.models import Client
@@ -35,6 +36,7 @@ def search_clients(
         select(Client)
         .where(Client.business_id == business.id)
         .where(build_client_search_condition(search, business.country))
+        .options(selectinload(Client.identities))
         .order_by(Client.created_at.desc(), Client.id.desc())
         .limit(PAGE_SIZE + 1)
     )

@@ -3,20 +3,13 @@
 from uuid import UUID
 
 from baton.bookings.schemas import BookingSchema
-from baton.channels.models import Channel
 from baton.clients.schemas import ClientConversationSchema, ClientSchema, ClientSummarySchema
 from baton.core.schemas import ResponseSchema
-
-
-class ChannelIdSchema(ResponseSchema):
-    channel: Channel
-    external_id: str
 
 
 class ClientRecordSchema(ClientSchema):
     """`conversations` and `bookings` are ordered latest first."""
 
-    channel_ids: list[ChannelIdSchema]
     conversations: list[ClientConversationSchema]
     bookings: list[BookingSchema]
     attended_count: int

@@ -12,7 +12,6 @@ from baton.clients.models import Client
 from baton.clients.phones import get_ambiguous_variant, normalize_typed_phone
 from baton.clients.queries import find_client_by_phone, get_client_conversations, search_clients
 from baton.clients.record_schemas import (
-    ChannelIdSchema,
     ClientListItemSchema,
     ClientPage,
     ClientRecordSchema,
@@ -26,7 +25,6 @@ def build_client_record(client: Client) -> ClientRecordSchema:
     conversations = get_client_conversations(client)
     return ClientRecordSchema(
         **dict(ClientSchema.model_validate(client)),
-        channel_ids=[ChannelIdSchema.model_validate(identity) for identity in client.identities],
         conversations=[ClientConversationSchema.model_validate(row) for row in conversations],
         bookings=[BookingSchema.model_validate(row) for row in get_client_bookings(client)],
         attended_count=booking_counts[BookingStatus.ATTENDED],

@@ -44,8 +44,14 @@ class ClientSummarySchema(ResponseSchema):
     phone: str | None
 
 
+class ChannelIdSchema(ResponseSchema):
+    channel: Channel
+    external_id: str
+
+
 class ClientSchema(ClientSummarySchema):
     business_id: UUID
+    channel_ids: list[ChannelIdSchema]
     note: str | None
     reminders_opted_out: bool
     is_lead: bool

@@ -5,7 +5,7 @@ import pytest
 from baton.bookings.models import BookingStatus
 from tests.support.bookings import MARINA_PHONE
 from tests.support.clock import NOW
-from tests.support.factories import BookingFactory, ClientFactory
+from tests.support.factories import BookingFactory, ClientFactory, ConversationFactory
 
 
 @pytest.fixture
@@ -97,3 +97,11 @@ def test_lookup_suggests_the_argentine_variant_as_inexact(staff_client, business
     suggestion = get_suggestion(staff_client, "+54 11 4123-7788")
 
     assert (suggestion["id"], suggestion["isExactMatch"]) == (str(client.id), False)
+
+
+def test_result_lists_the_channel_ids(staff_client, business):
+    identity = ConversationFactory(business=business, client__name="Zoe Park").client_identity
+
+    [client] = staff_client.get("/api/v1/clients?search=zoe").json["items"]
+
+    assert client["channelIds"] == [{"channel": "whatsapp", "externalId": identity.external_id}]
