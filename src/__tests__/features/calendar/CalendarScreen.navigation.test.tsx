@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 
 import {GRID_LAYOUT} from '@features/calendar/calendar.config';
@@ -176,7 +176,7 @@ describe('starting a booking', () => {
     const {navigation} = await renderCalendar({bookings: [buildBooking()]});
     await pressText('Month');
 
-    await pressLabel('Book Fri 8 Jan');
+    await pressText('Marina');
 
     expect(navigation.getCurrentRoute()?.params).toEqual({date: '2027-01-08'});
   });
@@ -191,14 +191,19 @@ describe('starting a booking', () => {
   });
 });
 
-it("opens Day from a day's bookings in Month", async () => {
-  await renderCalendar({bookings: [buildBooking()]});
-  await pressText('Month');
+it.each(['longPress', 'accessibilityAction'])(
+  'opens Day on %s of a day in Month',
+  async eventName => {
+    await renderCalendar({bookings: [buildBooking()]});
+    await pressText('Month');
 
-  await pressLabel('Show Fri 8 Jan, 1 booking');
+    fireEvent(screen.getByLabelText('Book Fri 8 Jan'), eventName);
 
-  expect(screen.getByRole('tab', {selected: true})).toHaveTextContent('Day');
-});
+    expect(await screen.findByRole('tab', {selected: true})).toHaveTextContent(
+      'Day',
+    );
+  },
+);
 
 it('switches the filter to the professional in the route params', async () => {
   const {navigation} = await renderCalendar({professionals: [PAULA, IVAN]});

@@ -3,11 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {FeedbackPressable, MaterialIcon, ThemedText} from '@shared/components';
 import type {MaterialIconName} from '@shared/components';
-import {
-  BOOKING_STATUS_PRESENTATION,
-  CONTROL_SIZES,
-  SPACING_SCALE,
-} from '@shared/constants';
+import {BOOKING_STATUS_PRESENTATION, SPACING_SCALE} from '@shared/constants';
 import type {Tone} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
 import {useTheme} from '@shared/theme';
@@ -52,83 +48,74 @@ function getLabel(entry: CalendarEntry): {
   };
 }
 
-/** The day starts a booking. Its labels, for bookings and whole-day blocks, open the Day view. */
-export function MonthCell({date, emphasis, entries}: MonthCellProps) {
+function EntryLabel({entry}: {entry: CalendarEntry}) {
   const {t} = useTranslation('calendar');
   const {tones} = useTheme();
+  const {text, tone, icon} = getLabel(entry);
+
+  return (
+    <View style={[styles.label, {backgroundColor: tones[tone].background}]}>
+      {icon && <MaterialIcon name={icon} size={9} tone={tone} />}
+      <ThemedText
+        variant="tag"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
+        style={styles.labelText}>
+        {text ?? t('timeBlock.blocked')}
+      </ThemedText>
+    </View>
+  );
+}
+
+/** A press starts a booking, and a long press opens the Day view. */
+export function MonthCell({date, emphasis, entries}: MonthCellProps) {
+  const {t} = useTranslation('calendar');
   const {formatDate} = useFormatters();
   const {startBooking, openDay} = useCalendarActions();
   const labelledEntries = entries.filter(
     entry => isBookingEntry(entry) || isWholeDay(entry),
   );
   const overflowCount = labelledEntries.length - MAX_LABEL_COUNT;
-  const hasLabels = labelledEntries.length > 0;
+  const bookingCount = entries.filter(isBookingEntry).length;
 
   return (
-    <View style={styles.cell}>
-      <FeedbackPressable
-        aria-label={t('bookDay', {date: formatDate(date)})}
-        style={[styles.day, !hasLabels && styles.cell]}
-        onPress={() => startBooking({date})}>
+    <FeedbackPressable
+      aria-label={t('bookDay', {date: formatDate(date)})}
+      aria-valuetext={t('bookingCount', {count: bookingCount})}
+      accessibilityActions={[{name: 'showDay', label: t('showDay')}]}
+      style={styles.cell}
+      onPress={() => startBooking({date})}
+      onLongPress={() => openDay(date)}
+      onAccessibilityAction={() => openDay(date)}>
+      <View style={styles.day}>
         <DayNumber date={date} emphasis={emphasis} />
-      </FeedbackPressable>
-      {hasLabels && (
-        <FeedbackPressable
-          aria-label={t('showDay', {
-            date: formatDate(date),
-            count: entries.filter(isBookingEntry).length,
-          })}
-          style={styles.labels}
-          onPress={() => openDay(date)}>
-          {labelledEntries.slice(0, MAX_LABEL_COUNT).map(entry => {
-            const {text, tone, icon} = getLabel(entry);
-            return (
-              <View
-                key={entry.id}
-                style={[
-                  styles.label,
-                  {backgroundColor: tones[tone].background},
-                ]}>
-                {icon && <MaterialIcon name={icon} size={9} tone={tone} />}
-                <ThemedText
-                  variant="tag"
-                  tone={tone}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
-                  style={styles.labelText}>
-                  {text ?? t('timeBlock.blocked')}
-                </ThemedText>
-              </View>
-            );
-          })}
-          {overflowCount > 0 && (
-            <ThemedText
-              variant="caption"
-              color="textSecondary"
-              align="center"
-              maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}>
-              +{overflowCount}
-            </ThemedText>
-          )}
-        </FeedbackPressable>
+      </View>
+      {labelledEntries.slice(0, MAX_LABEL_COUNT).map(entry => (
+        <EntryLabel key={entry.id} entry={entry} />
+      ))}
+      {overflowCount > 0 && (
+        <ThemedText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}>
+          +{overflowCount}
+        </ThemedText>
       )}
-    </View>
+    </FeedbackPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {flex: 1},
-  day: {
-    minHeight: CONTROL_SIZES.touchTarget,
-    alignItems: 'center',
-    paddingTop: SPACING_SCALE.sm,
-  },
-  labels: {
-    flexGrow: 1,
+  cell: {
+    flex: 1,
     gap: SPACING_SCALE.xxs,
     paddingHorizontal: 1,
+    paddingTop: 6,
     paddingBottom: SPACING_SCALE.xxs,
   },
+  day: {alignItems: 'center'},
   label: {
     flexDirection: 'row',
     alignItems: 'center',

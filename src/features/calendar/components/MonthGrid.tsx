@@ -1,7 +1,8 @@
 import {isSameMonth, parseISO} from 'date-fns';
+import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
+import {FLOATING_BUTTON_CLEARANCE, ThemedText} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
 
@@ -27,6 +28,7 @@ export function MonthGrid({
   onSwipe,
 }: MonthGridProps) {
   const styles = useStyles();
+  const {t} = useTranslation('calendar');
   const weeks = splitIntoWeeks(schedule.dates);
 
   const getEmphasis = (date: string): DayEmphasis => {
@@ -67,6 +69,11 @@ export function MonthGrid({
             </View>
           ))}
         </SwipeArea>
+        <View style={styles.hint}>
+          <ThemedText variant="small" color="textSecondary">
+            {t('monthHint')}
+          </ThemedText>
+        </View>
       </ScrollView>
     </>
   );
@@ -80,7 +87,13 @@ const useStyles = createStylesHook(({colors}) => ({
     borderColor: colors.border,
   },
   weekday: {flex: 1, paddingVertical: 6},
-  content: {flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE},
+  content: {flexGrow: 1},
   swipeArea: {flexGrow: 1},
   week: {minHeight: 97, flexGrow: 1},
+  hint: {
+    minHeight: FLOATING_BUTTON_CLEARANCE,
+    paddingTop: SPACING_SCALE.sm,
+    paddingLeft: SPACING_SCALE.lg,
+    paddingRight: FLOATING_BUTTON_CLEARANCE,
+  },
 }));

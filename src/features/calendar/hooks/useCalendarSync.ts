@@ -5,7 +5,7 @@ import {
   cacheCalendarBooking,
   cacheTimeBlock,
   removeCachedTimeBlock,
-  renameCachedClient,
+  updateCachedClient,
 } from '../services/calendarCache';
 
 /** Patches the cached calendar ranges from socket events. */
@@ -21,6 +21,6 @@ export function useCalendarSync(): void {
     dispatch(removeCachedTimeBlock(id)),
   );
   useRealtimeEvent('client.updated', client =>
-    dispatch(renameCachedClient(client)),
+    dispatch(updateCachedClient(client)),
   );
 }

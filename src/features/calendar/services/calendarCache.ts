@@ -84,13 +84,11 @@ export function removeCachedTimeBlock(timeBlockId: string): AppThunk {
   );
 }
 
-export function renameCachedClient(
-  client: Pick<Client, 'id' | 'name'>,
-): AppThunk {
+export function updateCachedClient({id, name, phone}: Client): AppThunk {
   return updateCachedRanges(({bookings}) => {
     for (const booking of bookings) {
-      if (booking.clientId === client.id) {
-        booking.client.name = client.name;
+      if (booking.clientId === id) {
+        booking.client = {id, name, phone};
       }
     }
   });
