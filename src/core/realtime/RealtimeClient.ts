@@ -4,6 +4,7 @@ import type {
   Client,
   Conversation,
   ConversationEvent,
+  MergedClient,
   Message,
   NotificationUpdate,
   TimeBlock,
@@ -13,6 +14,7 @@ import type {
 export interface RealtimeEvents {
   'booking.updated': Booking;
   'business.updated': Business;
+  'client.merged': MergedClient;
   'client.updated': Client;
   'conversation.event': ConversationEvent;
   'conversation.updated': Conversation;

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {buildFreeTimes} from '../../support/fixtures/booking';
-import {buildBooking} from '../../support/fixtures/calendar';
+import {buildBooking, buildProfessional} from '../../support/fixtures/calendar';
 import {
   enterText,
   getButton,
@@ -95,6 +95,33 @@ describe('slot', () => {
 
     expect(
       await screen.findByText('Sat 9 Jan, 11:00–11:30 with Dr. Paula'),
+    ).toBeOnTheScreen();
+  });
+
+  it('defaults to a professional who works on the prefilled day', async () => {
+    const api = createBookingApi().respond('GET /professionals', {
+      items: [
+        buildProfessional(),
+        buildProfessional({
+          id: 'professional-ivan',
+          name: 'Dr. Ivan Moura',
+          workHours: [{weekday: 6, start: '09:00', end: '15:00'}],
+        }),
+      ],
+    });
+
+    await renderNewBooking({date: '2027-01-09'}, {api});
+
+    expect(
+      await screen.findByText(/^Sat 9 Jan, .* with Dr. Ivan$/),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that today replaces a prefilled day in the past', async () => {
+    await renderNewBooking({date: '2027-01-05'});
+
+    expect(
+      await screen.findByText('Tue 5 Jan has passed, so the date is today.'),
     ).toBeOnTheScreen();
   });
 

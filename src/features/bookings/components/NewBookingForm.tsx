@@ -2,9 +2,15 @@ import {useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type ScrollView} from 'react-native';
 
-import type {ClientSummary, ProfessionalSummary} from '@core/api/generatedApi';
-import {Card, ScreenContainer, ScreenScrollView} from '@shared/components';
+import type {ClientSummary, Professional} from '@core/api/generatedApi';
+import {
+  Card,
+  InlineNotice,
+  ScreenContainer,
+  ScreenScrollView,
+} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
+import {useFormatters} from '@shared/hooks';
 import type {StackRouteParams} from '@shared/types';
 
 import {useDiscardGuard} from '../hooks/useDiscardGuard';
@@ -19,7 +25,7 @@ import {SlotFooter} from './SlotFooter';
 interface NewBookingFormProps {
   header: ReactNode;
   prefill: StackRouteParams['NewBooking'];
-  professionals: ProfessionalSummary[];
+  professionals: Professional[];
   client: ClientSummary | undefined;
 }
 
@@ -30,6 +36,7 @@ export function NewBookingForm({
   client,
 }: NewBookingFormProps) {
   const {t} = useTranslation('bookings');
+  const {formatDate} = useFormatters();
   const scrollViewRef = useRef<ScrollView>(null);
   const {slotForm, ...form} = useNewBooking({
     prefill,
@@ -63,6 +70,14 @@ export function NewBookingForm({
           />
         </Card>
         <Card style={styles.card}>
+          {form.replacedPastDate && (
+            <InlineNotice
+              tone="warning"
+              title={t('newBooking.pastDate', {
+                date: formatDate(form.replacedPastDate),
+              })}
+            />
+          )}
           <SlotFields
             form={slotForm}
             professionals={professionals}

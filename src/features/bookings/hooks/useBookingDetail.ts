@@ -1,11 +1,22 @@
+import {isAfter} from 'date-fns';
+
 import {getErrorCode} from '@core/api/apiError';
 import type {BookingDetail} from '@core/api/generatedApi';
 import {useRealtimeEvent} from '@core/realtime';
-import {useAppSelector, useLiveQueryOptions} from '@shared/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useLiveQueryOptions,
+} from '@shared/hooks';
 
-import {bookingsApi, selectCalendarBooking} from '../services/bookingCache';
+import {
+  bookingsApi,
+  patchBookingDetail,
+  selectCalendarBooking,
+} from '../services/bookingCache';
 
 export function useBookingDetail(bookingId: string) {
+  const dispatch = useAppDispatch();
   const {currentData, error, refetch} = bookingsApi.useGetBookingQuery(
     {bookingId},
     useLiveQueryOptions(),
@@ -18,15 +29,18 @@ export function useBookingDetail(bookingId: string) {
     ? {...calendarBooking, history: [], conversation: null}
     : currentData;
 
-  // An event does not include the booking's history.
-  useRealtimeEvent('booking.updated', ({id}) => {
-    if (id === bookingId) {
+  useRealtimeEvent('booking.updated', updatedBooking => {
+    const isCached =
+      currentData && !isAfter(updatedBooking.updatedAt, currentData.updatedAt);
+    if (updatedBooking.id === bookingId && !isCached) {
+      dispatch(patchBookingDetail(bookingId, updatedBooking));
+      // The event does not include the booking's history.
       refetch();
     }
   });
-  useRealtimeEvent('client.updated', ({id}) => {
+  useRealtimeEvent('client.updated', ({id, name, phone}) => {
     if (id === booking?.clientId) {
-      refetch();
+      dispatch(patchBookingDetail(bookingId, {client: {id, name, phone}}));
     }
   });
 

@@ -4,7 +4,7 @@ import {useRef, useState} from 'react';
 import {
   useCreateBookingMutation,
   type ClientSummary,
-  type ProfessionalSummary,
+  type Professional,
   type Service,
 } from '@core/api/generatedApi';
 import {parseContact, type Contact} from '@features/clients';
@@ -18,7 +18,7 @@ import {useSlotForm, type SaveSlot} from './useSlotForm';
 
 interface NewBookingOptions {
   prefill: StackRouteParams['NewBooking'];
-  professionals: ProfessionalSummary[];
+  professionals: Professional[];
   client: ClientSummary | undefined;
   onInvalidContact: () => void;
   onInvalidSlot: () => void;
@@ -45,6 +45,9 @@ export function useNewBooking({
   // A ref, so that a keystroke does not re-render the whole form.
   const typedContact = useRef<Partial<Contact>>({});
   const [hasTypedText, setHasTypedText] = useState(false);
+
+  const {date: prefilledDate = today} = prefill;
+  const isDateReplaced = prefilledDate < today && slotForm.slot.date === today;
 
   const changeContact = (contact: Partial<Contact>) => {
     typedContact.current = contact;
@@ -102,6 +105,7 @@ export function useNewBooking({
     slotForm,
     service,
     hasTypedText,
+    replacedPastDate: isDateReplaced ? prefilledDate : undefined,
     savedBooking: request.data,
     changeContact,
     changeService,

@@ -5,6 +5,7 @@ import {
   useGetClientQuery,
   useListProfessionalsQuery,
 } from '@core/api/generatedApi';
+import {useMergeRedirect} from '@features/clients';
 import {
   EmptyPlaceholder,
   ErrorPlaceholder,
@@ -29,6 +30,7 @@ export function NewBookingScreen({route}: StackScreenProps<'NewBooking'>) {
     clientId ? {clientId} : skipToken,
     REFETCH_OPTIONS,
   );
+  useMergeRedirect(clientId);
   const header = <StackHeader isModal title={t('newBooking.title')} />;
 
   if (!professionalsQuery.data || (clientId && !clientQuery.data)) {

@@ -34,6 +34,19 @@ export function cacheBookingDetail(booking: BookingDetail): AppThunk {
   };
 }
 
+export function patchBookingDetail(
+  bookingId: string,
+  changes: Partial<Booking>,
+) {
+  return bookingsApi.util.updateQueryData(
+    'getBooking',
+    {bookingId},
+    booking => {
+      Object.assign(booking, changes);
+    },
+  );
+}
+
 export function selectCalendarBooking(
   state: RootState,
   bookingId: string,

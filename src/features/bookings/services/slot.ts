@@ -1,5 +1,7 @@
+import {getISODay, parseISO} from 'date-fns';
+
 import {getApiError, getErrorCode} from '@core/api/apiError';
-import type {FreeTime, ProfessionalSummary} from '@core/api/generatedApi';
+import type {FreeTime, Professional} from '@core/api/generatedApi';
 import type {StackRouteParams} from '@shared/types';
 
 import {CUSTOM_DURATION, DEFAULT_DURATION_MINUTES} from '../bookings.config';
@@ -21,18 +23,25 @@ const FIELDS_BY_ERROR_CODE: Record<string, RejectedField | undefined> = {
   invalid_phone: 'phone',
 };
 
+function hasWorkHoursOn({workHours}: Professional, date: string): boolean {
+  return workHours.some(({weekday}) => weekday === getISODay(parseISO(date)));
+}
+
 /** A prefill in the past becomes `today`, without its time. */
 export function buildInitialSlot(
   {professionalId, date, startTime}: StackRouteParams['NewBooking'],
-  professionals: ProfessionalSummary[],
+  professionals: Professional[],
   today: string,
 ): Slot {
-  const professional =
-    professionals.find(({id}) => id === professionalId) ?? professionals[0];
   const isBookableDate = date !== undefined && date >= today;
+  const slotDate = isBookableDate ? date : today;
+  const professional =
+    professionals.find(({id}) => id === professionalId) ??
+    professionals.find(candidate => hasWorkHoursOn(candidate, slotDate)) ??
+    professionals[0];
   return {
     professionalId: professional.id,
-    date: isBookableDate ? date : today,
+    date: slotDate,
     startTime: isBookableDate ? (startTime ?? null) : null,
     durationMinutes: DEFAULT_DURATION_MINUTES,
   };

@@ -9,7 +9,7 @@ import {
   useIsOffline,
 } from '@shared/hooks';
 
-import {cacheClientRecord} from '../services/clientsApi';
+import {cacheClientRecord} from '../services/clientCache';
 
 interface ReminderSwitchProps {
   client: Client;

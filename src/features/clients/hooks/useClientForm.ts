@@ -13,7 +13,7 @@ import {
   useFormatters,
 } from '@shared/hooks';
 
-import {cacheClientRecord} from '../services/clientsApi';
+import {cacheClientRecord} from '../services/clientCache';
 import {
   buildClientUpdate,
   type ClientFormValues,

@@ -7,7 +7,7 @@ import {
 } from '@core/api/generatedApi';
 import {useAppDispatch} from '@shared/hooks';
 
-import {cacheClientRecord} from '../services/clientsApi';
+import {cacheClientRecord} from '../services/clientCache';
 import {findRoutesByParam} from '../services/routes';
 
 export function useClientMerge(duplicateId: string, targetId: string) {

@@ -1,23 +1,22 @@
 import {getErrorCode} from '@core/api/apiError';
 import {useGetClientQuery} from '@core/api/generatedApi';
 import {useRealtimeEvent} from '@core/realtime';
-import {useLiveQueryOptions} from '@shared/hooks';
+import {useAppDispatch, useLiveQueryOptions} from '@shared/hooks';
+
+import {cacheClientBooking, patchClientRecord} from '../services/clientCache';
 
 export function useClientRecord(clientId: string) {
+  const dispatch = useAppDispatch();
   const {currentData, error, refetch} = useGetClientQuery(
     {clientId},
     useLiveQueryOptions(),
   );
 
-  // An event has neither the record's attendance counts nor its conversations.
-  const handleClientChange = (changedClientId: string) => {
-    if (changedClientId === clientId) {
-      refetch();
-    }
-  };
-  useRealtimeEvent('client.updated', client => handleClientChange(client.id));
+  useRealtimeEvent('client.updated', client =>
+    dispatch(patchClientRecord(client)),
+  );
   useRealtimeEvent('booking.updated', booking =>
-    handleClientChange(booking.clientId),
+    dispatch(cacheClientBooking(booking)),
   );
 
   const isDeleted = getErrorCode(error) === 'not_found';

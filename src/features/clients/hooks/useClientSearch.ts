@@ -20,6 +20,9 @@ export function useClientSearch(search: string) {
     }
   };
   useRealtimeEvent('client.updated', client => handleClientChange(client.id));
+  useRealtimeEvent('client.merged', client =>
+    handleClientChange(client.duplicateId),
+  );
   useRealtimeEvent('booking.updated', booking =>
     handleClientChange(booking.clientId),
   );

@@ -20,6 +20,7 @@ import {EditClientSheet} from '../components/EditClientSheet';
 import {ReminderSwitch} from '../components/ReminderSwitch';
 import {TeamNoteSection} from '../components/TeamNoteSection';
 import {useClientRecord} from '../hooks/useClientRecord';
+import {useMergeRedirect} from '../hooks/useMergeRedirect';
 import type {ClientFormValues} from '../services/clientUpdate';
 
 export function ClientScreen({route}: StackScreenProps<'Client'>) {
@@ -27,6 +28,7 @@ export function ClientScreen({route}: StackScreenProps<'Client'>) {
   const {client, error, refetch} = useClientRecord(route.params.clientId);
   const refreshProps = usePullToRefresh(refetch);
   const [editedField, setEditedField] = useState<keyof ClientFormValues>();
+  useMergeRedirect(route.params.clientId);
 
   if (!client) {
     return (

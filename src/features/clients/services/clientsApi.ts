@@ -1,8 +1,4 @@
-import {
-  generatedApi,
-  type ClientPage,
-  type ClientRecord,
-} from '@core/api/generatedApi';
+import {generatedApi, type ClientPage} from '@core/api/generatedApi';
 
 /** Adds the paged search, which the code generator cannot express. */
 export const clientsApi = generatedApi.injectEndpoints({
@@ -23,9 +19,3 @@ export const clientsApi = generatedApi.injectEndpoints({
     }),
   }),
 });
-
-export function cacheClientRecord(client: ClientRecord) {
-  return generatedApi.util.upsertQueryEntries([
-    {endpointName: 'getClient', arg: {clientId: client.id}, value: client},
-  ]);
-}
