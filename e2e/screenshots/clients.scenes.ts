@@ -80,6 +80,21 @@ test('client record', async ({page, strings, capture}) => {
   await capture('client-edit');
 });
 
+test('client record that does not load', async ({page, strings, capture}) => {
+  const {record} = strings.clients;
+  const {id, name} = SAMPLE_CLIENTS.regular;
+
+  await stubApiError(page, `/clients/${id}`, 500, 'internal_error');
+  await page.getByRole('button', {name}).click();
+  await expect(page.getByText(record.loadFailed)).toBeVisible();
+  await capture('client-error');
+
+  await stubApiError(page, `/clients/${id}`, 404, 'not_found');
+  await getButton(page, strings.components.retry).last().click();
+  await expect(page.getByText(record.notFoundTitle)).toBeVisible();
+  await capture('client-not-found');
+});
+
 test('client without a phone', async ({page, strings, capture}) => {
   const {record, edit, merge, discard} = strings.clients;
   await openClient(page, SAMPLE_CLIENTS.instagram);

@@ -38,9 +38,10 @@ export async function createUserApi(
 export async function createTestBusiness(
   request: APIRequestContext,
   agentMode: AgentMode,
+  timezone = BUSINESS_TIMEZONE,
 ) {
   const response = await request.post(`${API_URL}/dev/businesses`, {
-    data: {timezone: BUSINESS_TIMEZONE, country: 'BR', agentMode},
+    data: {timezone, country: 'BR', agentMode},
     failOnStatusCode: true,
   });
   const business: DevBusiness = await response.json();

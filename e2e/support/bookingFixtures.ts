@@ -8,7 +8,6 @@ import type {
   ProfessionalList,
 } from '@core/api/generatedApi';
 import {test as base, expect} from './fixtures';
-import {BUSINESS_TIMEZONE} from './TestBusiness';
 
 export const MARINA = {name: 'Marina Costa', phone: '+5511955500142'};
 
@@ -27,14 +26,14 @@ interface BookingFixtures {
 }
 
 export const test = base.extend<BookingFixtures>({
-  slot: async ({staffApi}, provide) => {
+  slot: async ({staffApi, businessTimezone}, provide) => {
     const {items} = await staffApi.get<ProfessionalList>('/professionals');
     const [professional] = items.filter(({name}) => name === 'Dr. Paula');
     await provide({
       professionalId: professional.id,
       date: formatInTimeZone(
         addDays(new Date(), 1),
-        BUSINESS_TIMEZONE,
+        businessTimezone,
         'yyyy-MM-dd',
       ),
       startTime: '10:00',

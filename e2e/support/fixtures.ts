@@ -3,6 +3,7 @@ import type {Credentials} from '@core/api/generatedApi';
 import {RESOURCES, type Language} from '@shared/i18n/resources';
 import type {ApiClient} from './ApiClient';
 import {
+  BUSINESS_TIMEZONE,
   createTestBusiness,
   createUserApi,
   type AgentMode,
@@ -16,6 +17,7 @@ export interface PhoneOptions {
 
 interface Fixtures extends PhoneOptions {
   agentMode: AgentMode;
+  businessTimezone: string;
   /** An empty business that belongs to this test alone. */
   business: TestBusiness;
   /** The API as the business's user with the staff role. */
@@ -29,6 +31,7 @@ interface Fixtures extends PhoneOptions {
 export const test = base.extend<Fixtures>({
   safeAreaInsets: [{top: 47, bottom: 34}, {option: true}],
   agentMode: ['manual', {option: true}],
+  businessTimezone: [BUSINESS_TIMEZONE, {option: true}],
 
   page: async ({page, safeAreaInsets}, provide) => {
     const devTools = await page.context().newCDPSession(page);
@@ -38,8 +41,10 @@ export const test = base.extend<Fixtures>({
     await provide(page);
   },
 
-  business: async ({request, agentMode}, provide) => {
-    await provide(await createTestBusiness(request, agentMode));
+  business: async ({request, agentMode, businessTimezone}, provide) => {
+    await provide(
+      await createTestBusiness(request, agentMode, businessTimezone),
+    );
   },
 
   staffApi: async ({request, business}, provide) => {

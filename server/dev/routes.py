@@ -7,10 +7,11 @@ from zoneinfo import ZoneInfo
 from apiflask import APIBlueprint
 from phonenumbers import SUPPORTED_REGIONS
 from pydantic import field_validator
-from sqlalchemy import update
+from sqlalchemy import select
 
 from baton.accounts.models import UserRole
 from baton.bookings.models import Booking
+from baton.bookings.queries import get_booking_history
 from baton.businesses.models import Business
 from baton.channels.models import Channel
 from baton.core.database import db
@@ -83,11 +84,9 @@ def create_business(body: NewDevBusiness) -> DevBusiness:
 @blueprint.post("/businesses/<uuid:business_id>/reminders")
 @blueprint.output({}, status_code=204)
 def run_reminders(business_id: UUID) -> str:
-    """Enqueue the due reminders now, as if every booking had been made a day earlier."""
-    db.session.execute(
-        update(Booking)
-        .filter_by(business_id=business_id)
-        .values(created_at=Booking.created_at - timedelta(days=1))
-    )
+    """Enqueue the due reminders now, as if bookings were made and moved a day earlier."""
+    for booking in db.session.scalars(select(Booking).filter_by(business_id=business_id)).all():
+        for row in (booking, *get_booking_history(booking)):
+            row.created_at -= timedelta(days=1)
     enqueue_due_reminders(db.get_or_404(Business, business_id))
     return ""

@@ -1075,11 +1075,16 @@ export type Today = {
   upcomingBookings: Booking[];
   disconnectedChannels: Channel[];
 };
+export type ChannelId = {
+  channel: Channel;
+  externalId: string;
+};
 export type ClientListItem = {
   id: string;
   name: string;
   phone: string | null;
   businessId: string;
+  channelIds: ChannelId[];
   note: string | null;
   remindersOptedOut: boolean;
   isLead: boolean;
@@ -1098,6 +1103,7 @@ export type Client = {
   name: string;
   phone: string | null;
   businessId: string;
+  channelIds: ChannelId[];
   note: string | null;
   remindersOptedOut: boolean;
   isLead: boolean;
@@ -1425,15 +1431,12 @@ export type ReminderSettings = {
 export type PasswordResetRequest = {
   email: string;
 };
-export type ChannelId = {
-  channel: Channel;
-  externalId: string;
-};
 export type ClientRecord = {
   id: string;
   name: string;
   phone: string | null;
   businessId: string;
+  channelIds: ChannelId[];
   note: string | null;
   remindersOptedOut: boolean;
   isLead: boolean;
@@ -1441,7 +1444,6 @@ export type ClientRecord = {
   sourceChannel: Channel | null;
   adId: string | null;
   createdAt: string;
-  channelIds: ChannelId[];
   conversations: ClientConversation[];
   bookings: Booking[];
   attendedCount: number;
@@ -1458,6 +1460,7 @@ export type MergedClient = {
   name: string;
   phone: string | null;
   businessId: string;
+  channelIds: ChannelId[];
   note: string | null;
   remindersOptedOut: boolean;
   isLead: boolean;
@@ -1465,7 +1468,6 @@ export type MergedClient = {
   sourceChannel: Channel | null;
   adId: string | null;
   createdAt: string;
-  channelIds: ChannelId[];
   conversations: ClientConversation[];
   bookings: Booking[];
   attendedCount: number;
