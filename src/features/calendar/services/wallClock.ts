@@ -1,5 +1,6 @@
 /** The grid is drawn in the business's wall-clock time, as minutes since midnight. */
 
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {differenceInMinutes, subMinutes} from 'date-fns';
 import {fromZonedTime} from 'date-fns-tz';
 import {minutesInDay, minutesInHour} from 'date-fns/constants';
@@ -56,12 +57,15 @@ export function getWallClockTime(
   };
 }
 
+// A conversion calls Intl twice or more. Bookings share a few dozen instants per day.
+const getCachedWallClockTime = weakMapMemoize(getWallClockTime);
+
 /** Like `getWallClockTime`, but midnight is minute 1440 of the day that it ends. */
 export function getWallClockEnd(
   instant: string,
   timezone: string,
 ): WallClockTime {
-  const end = getWallClockTime(instant, timezone);
+  const end = getCachedWallClockTime(instant, timezone);
   return end.minute === 0
     ? {date: addLocalDays(end.date, -1), minute: minutesInDay}
     : end;
@@ -73,7 +77,7 @@ export function splitByDay(
   dates: string[],
   timezone: string,
 ): DaySegment[] {
-  const start = getWallClockTime(interval.start, timezone);
+  const start = getCachedWallClockTime(interval.start, timezone);
   const end = getWallClockEnd(interval.end, timezone);
   return dates
     .filter(date => start.date <= date && date <= end.date)
