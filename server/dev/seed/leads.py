@@ -21,10 +21,12 @@ def create_lead(
     channel: Channel,
     last_step_time: datetime,
     name: str | None = None,
+    phone: str | None = None,
 ) -> Client:
     created_at = last_step_time - (len(script.steps) - 1) * STEP_INTERVAL
     has_phone = channel == Channel.WHATSAPP
     client = schedule.clinic.create_client(created_at, name=name, has_phone=has_phone)
+    client.phone = phone or client.phone
     client.is_lead = True
     client.source = client.source_channel = channel
     ThreadBuilder(schedule, client, channel).run_script(script)
@@ -59,5 +61,13 @@ def seed_routine_leads(schedule: DemoSchedule, ads: list[Ad]) -> None:
 def seed_featured_leads(schedule: DemoSchedule) -> None:
     for script in SCRIPTS.featured:
         last_step_time = get_current_time() - timedelta(minutes=script.last_step_age_minutes)
-        client = create_lead(schedule, script, script.channel, last_step_time, script.client_name)
+        client = create_lead(
+            schedule,
+            script,
+            script.channel,
+            last_step_time,
+            script.client_name,
+            script.client_phone,
+        )
         client.note = script.client_note
+        client.reminders_opted_out = script.reminders_opted_out

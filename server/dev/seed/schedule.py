@@ -63,8 +63,8 @@ class DemoSchedule:
             for work_date in self.work_dates
         )
 
-    def create_agent_booking(
-        self, client: Client, channel: Channel, created_at: datetime
+    def create_upcoming_booking(
+        self, client: Client, channel: Channel | None, created_at: datetime
     ) -> Booking:
         earliest_start = created_at + timedelta(days=1)
         latest_start = created_at + timedelta(days=7)

@@ -9,7 +9,16 @@ from pydantic import BaseModel
 from baton.channels.models import Channel
 
 StepKind = Literal[
-    "client", "client_media", "agent", "staff", "book", "escalate", "take_over", "note", "return"
+    "client",
+    "client_media",
+    "agent",
+    "staff",
+    "book",
+    "book_and_notify",
+    "escalate",
+    "take_over",
+    "note",
+    "return",
 ]
 
 
@@ -27,7 +36,9 @@ class FeaturedScript(Script):
     """Used once, for a named client."""
 
     client_name: str
+    client_phone: str | None = None
     client_note: str | None = None
+    reminders_opted_out: bool = False
     channel: Channel
     last_step_age_minutes: int
 

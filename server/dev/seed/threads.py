@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 
 from baton.accounts.models import User
+from baton.bookings.models import Booking
 from baton.channels.models import Channel
 from baton.clients.models import Client, ClientIdentity
 from baton.conversations.models import (
@@ -17,6 +18,8 @@ from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.media.models import MediaKind
 from baton.messages.models import DeliveryState, Message, MessageKind, MessageSender
+from baton.reminders.drafts import build_text
+from baton.templates.models import TemplatePurpose
 from dev.businesses import generate_account_id
 from dev.seed.media import create_sample_media
 from dev.seed.schedule import DemoSchedule
@@ -66,7 +69,9 @@ class ThreadBuilder:
                 media = create_sample_media(self.business.id, MediaKind(text))
                 self.add_message(MessageSender.CLIENT, MessageKind(text), None).media = media
             case "book":
-                self.add_booking()
+                self.add_booking(user=None)
+            case "book_and_notify":
+                self.add_notice(self.add_booking(self.staff))
             case "escalate":
                 self.escalate_conversation(*text.split(": "))
             case "take_over":
@@ -108,16 +113,27 @@ class ThreadBuilder:
             )
         )
 
-    def add_booking(self) -> None:
-        booking = self.schedule.create_agent_booking(
-            self.conversation.client, self.conversation.channel, self.step_time
-        )
-        self.add_event(ConversationEventKind.BOOKED, booking=booking)
+    def add_booking(self, user: User | None) -> Booking:
+        client = self.conversation.client
+        # A booking needs a phone, which Instagram and Messenger do not provide.
+        client.phone = client.phone or next(self.schedule.clinic.unused_phones)
+        channel = None if user else self.conversation.channel
+        booking = self.schedule.create_upcoming_booking(client, channel, self.step_time)
+        self.add_event(ConversationEventKind.BOOKED, booking=booking, user=user)
         self.text_values = {
             "service": booking.service,
             "professional": booking.professional.name,
             "start": f"{booking.local_start:%A at %H:%M}",
         }
+        return booking
+
+    def add_notice(self, booking: Booking) -> None:
+        content = build_text(booking, TemplatePurpose.BOOKING_CONFIRMED)
+        message = self.add_message(MessageSender.AGENT, content.kind, content.text)
+        message.is_automated = True
+        message.booking = booking
+        db.session.flush()
+        booking.notice_message_id = message.id
 
     def escalate_conversation(self, reason: str, summary: str) -> None:
         cause = EscalationCause.AGENT_REQUEST
