@@ -14,3 +14,10 @@ jest.mock(
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: require('./MockModal').MockModal,
 }));
+jest.mock(
+  'react-native/Libraries/Components/Switch/AndroidSwitchNativeComponent',
+  () => ({
+    __esModule: true,
+    default: require('./MockAndroidSwitch').MockAndroidSwitch,
+  }),
+);

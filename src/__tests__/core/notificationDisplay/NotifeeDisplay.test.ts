@@ -1,15 +1,16 @@
-import notifee, {
-  AndroidImportance,
-  EventType,
-  TriggerType,
-} from '@notifee/react-native';
-import {Platform} from 'react-native';
+import notifee, {EventType, TriggerType} from '@notifee/react-native';
 import {
   checkNotifications,
   openSettings,
   requestNotifications,
 } from 'react-native-permissions';
 import {NotifeeDisplay} from '@core/notificationDisplay/NotifeeDisplay';
+import {
+  emitEvent,
+  NATIVE_NOTIFICATION,
+  NOTIFICATION,
+  PATH,
+} from './notifeeFixtures';
 
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
@@ -18,112 +19,7 @@ jest.mock('react-native-permissions', () =>
   require('react-native-permissions/mock'),
 );
 
-const PATH = '/conversations/conversation-marina';
-const NOTIFICATION = {
-  id: 'notification-1',
-  channelId: 'client_message',
-  title: 'Marina & Davi',
-  body: 'Is <b>3 pm</b> free?',
-  path: PATH,
-};
-const NATIVE_NOTIFICATION = {id: NOTIFICATION.id, data: {path: PATH}};
-const PRESS_DETAIL = {
-  notification: NATIVE_NOTIFICATION,
-  pressAction: {id: 'default'},
-};
-
-function emitEvent(
-  source: 'onForegroundEvent' | 'onBackgroundEvent',
-  type = EventType.PRESS,
-) {
-  const [[observer]] = jest.mocked(notifee[source]).mock.calls;
-  observer({type, detail: PRESS_DETAIL});
-}
-
 beforeEach(() => jest.clearAllMocks());
-
-describe('on Android', () => {
-  let platform: jest.ReplaceProperty<typeof Platform.OS>;
-  beforeEach(() => {
-    platform = jest.replaceProperty(Platform, 'OS', 'android');
-  });
-  afterEach(() => platform.restore());
-
-  it('gives only urgent channels high importance', async () => {
-    await new NotifeeDisplay().createChannels([
-      {id: 'waiting', name: 'Waiting', isUrgent: true},
-      {id: 'summary', name: 'Summary', isUrgent: false},
-    ]);
-
-    expect(jest.mocked(notifee.createChannels).mock.calls[0][0]).toMatchObject([
-      {id: 'waiting', name: 'Waiting', importance: AndroidImportance.HIGH},
-      {id: 'summary', name: 'Summary', importance: AndroidImportance.DEFAULT},
-    ]);
-  });
-
-  it('displays a pressable notification on its channel', async () => {
-    await new NotifeeDisplay().displayNotification(NOTIFICATION);
-
-    expect(
-      jest.mocked(notifee.displayNotification).mock.calls[0][0],
-    ).toMatchObject({
-      ...NATIVE_NOTIFICATION,
-      android: {
-        channelId: 'client_message',
-        smallIcon: 'ic_notification',
-        pressAction: {id: 'default'},
-      },
-    });
-  });
-
-  it('escapes HTML in the text', async () => {
-    await new NotifeeDisplay().displayNotification(NOTIFICATION);
-
-    expect(notifee.displayNotification).toHaveBeenCalledWith(
-      expect.objectContaining({
-        title: 'Marina &amp; Davi',
-        body: 'Is &lt;b&gt;3 pm&lt;/b&gt; free?',
-      }),
-    );
-  });
-
-  it('reports the notification that launched the app', async () => {
-    jest
-      .mocked(notifee.getInitialNotification)
-      .mockResolvedValueOnce(PRESS_DETAIL);
-    const listener = jest.fn();
-
-    new NotifeeDisplay().setPressListener(listener);
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(listener.mock.calls).toEqual([[PATH]]);
-  });
-
-  it('reports a launch once when it is also a background event', async () => {
-    jest
-      .mocked(notifee.getInitialNotification)
-      .mockResolvedValueOnce(PRESS_DETAIL);
-    const display = new NotifeeDisplay();
-    const listener = jest.fn();
-
-    emitEvent('onBackgroundEvent');
-    display.setPressListener(listener);
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(listener).toHaveBeenCalledTimes(1);
-  });
-});
-
-it('displays the text verbatim on iOS', async () => {
-  await new NotifeeDisplay().displayNotification(NOTIFICATION);
-
-  expect(notifee.displayNotification).toHaveBeenCalledWith(
-    expect.objectContaining({
-      title: NOTIFICATION.title,
-      body: NOTIFICATION.body,
-    }),
-  );
-});
 
 it.each(['onForegroundEvent', 'onBackgroundEvent'] as const)(
   'reports a press from %s',
@@ -172,14 +68,12 @@ it('cancels only the notifications of the given path', async () => {
     NATIVE_NOTIFICATION,
     {id: 'notification-2', data: {path: '/today'}},
   ];
-  jest
-    .mocked(notifee.getDisplayedNotifications)
-    .mockResolvedValueOnce(
-      displayed.map(notification => ({
-        notification,
-        trigger: {type: TriggerType.TIMESTAMP, timestamp: 0},
-      })),
-    );
+  jest.mocked(notifee.getDisplayedNotifications).mockResolvedValueOnce(
+    displayed.map(notification => ({
+      notification,
+      trigger: {type: TriggerType.TIMESTAMP, timestamp: 0},
+    })),
+  );
 
   await new NotifeeDisplay().cancelNotificationsByPath(PATH);
 
