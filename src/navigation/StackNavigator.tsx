@@ -43,7 +43,8 @@ export function StackNavigator({isSignedIn}: StackNavigatorProps) {
           <Stack.Screen
             name="NewBooking"
             component={NewBookingScreen}
-            options={{presentation: 'fullScreenModal'}}
+            // Not a native modal: iOS would show any screen opened over it as a sheet, and hide toasts.
+            options={{animation: 'slide_from_bottom', gestureEnabled: false}}
           />
           <Stack.Screen name="Settings" component={AccountSettingsScreen} />
           <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />

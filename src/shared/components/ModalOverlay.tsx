@@ -1,4 +1,12 @@
-import {useEffect, useRef} from 'react';
+import {NavigationContext} from '@react-navigation/native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import type {ReactNode} from 'react';
 import {Modal, Platform, Pressable, StyleSheet} from 'react-native';
 
@@ -6,12 +14,15 @@ import {useReducedMotion, useTheme} from '@shared/theme';
 
 export interface ModalOverlayProps {
   isVisible: boolean;
-  /** Called on a backdrop press and on Android's back button. */
+  /** Called on a backdrop press, on Android's back button, and when another screen opens. */
   onClose: () => void;
   /** Called once the overlay is off screen. iOS cannot present another modal or a system picker before then. */
   onHidden?: () => void;
   children: ReactNode;
 }
+
+/** Lets an overlay report that it covers the one that it is nested in. */
+const SetIsCoveredContext = createContext((_isCovered: boolean) => {});
 
 /** The modal window and backdrop of a sheet or dialog. */
 export function ModalOverlay({
@@ -22,7 +33,27 @@ export function ModalOverlay({
 }: ModalOverlayProps) {
   const {colors} = useTheme();
   const isMotionReduced = useReducedMotion();
+  // Undefined outside the navigator, where `useNavigation` throws.
+  const navigation = useContext(NavigationContext);
+  const setIsParentCovered = useContext(SetIsCoveredContext);
+  const [isCovered, setIsCovered] = useState(false);
   const wasVisible = useRef(isVisible);
+  const handleBlur = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (isVisible) {
+      setIsParentCovered(true);
+      return () => setIsParentCovered(false);
+    }
+  }, [isVisible, setIsParentCovered]);
+
+  // A modal would hide the screen that a notification or a widget opens.
+  // Only the top one closes, because iOS cannot dismiss two at the same time.
+  useEffect(() => {
+    if (isVisible && !isCovered) {
+      return navigation?.addListener('blur', () => handleBlur());
+    }
+  }, [navigation, isVisible, isCovered]);
 
   // Modal does not call `onDismiss` on Android.
   useEffect(() => {
@@ -48,7 +79,7 @@ export function ModalOverlay({
         style={[StyleSheet.absoluteFill, {backgroundColor: colors.backdrop}]}
         onPress={onClose}
       />
-      {children}
+      <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
     </Modal>
   );
 }

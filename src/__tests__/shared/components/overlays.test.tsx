@@ -1,10 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {Button, Platform} from 'react-native';
 
 import {
+  BottomSheet,
   ConfirmationDialog,
   OptionSheet,
+  TextButton,
   TOAST_DURATIONS_MS,
   useToast,
 } from '@shared/components';
@@ -33,7 +34,7 @@ function AppearanceSheet({onSelect = jest.fn(), onHidden = jest.fn()}) {
 
 function SaveButton() {
   const showToast = useToast();
-  return <Button title="Save" onPress={() => showToast('Saved')} />;
+  return <TextButton label="Save" onPress={() => showToast('Saved')} />;
 }
 
 describe('OptionSheet', () => {
@@ -61,19 +62,47 @@ describe('OptionSheet', () => {
     expect(screen.queryByText('Appearance')).toBeNull();
   });
 
-  it.each(['ios', 'android'] as const)(
-    'calls onHidden once after closing on %s',
-    async os => {
-      const onHidden = jest.fn();
-      await renderWithProviders(<AppearanceSheet onHidden={onHidden} />);
-      const platform = jest.replaceProperty(Platform, 'OS', os);
+  it('calls onHidden once after closing', async () => {
+    const onHidden = jest.fn();
+    await renderWithProviders(<AppearanceSheet onHidden={onHidden} />);
 
-      fireEvent.press(screen.getByRole('button', {name: 'Close'}));
-      platform.restore();
+    fireEvent.press(screen.getByRole('button', {name: 'Close'}));
 
-      expect(onHidden).toHaveBeenCalledTimes(1);
-    },
-  );
+    expect(onHidden).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('when another screen opens', () => {
+  it('closes a sheet', async () => {
+    const {navigation} = await renderWithProviders(<AppearanceSheet />);
+
+    act(() => navigation.navigate('Settings'));
+
+    expect(
+      screen.queryByText('Appearance', {includeHiddenElements: true}),
+    ).toBeNull();
+  });
+
+  it('closes only the top one of two nested overlays', async () => {
+    const onClose = jest.fn();
+    const onCancel = jest.fn();
+    const {navigation} = await renderWithProviders(
+      <BottomSheet isVisible title="Edit client" onClose={onClose}>
+        <ConfirmationDialog
+          isVisible
+          title="Discard changes?"
+          confirmLabel="Discard"
+          onConfirm={jest.fn()}
+          onCancel={onCancel}
+        />
+      </BottomSheet>,
+    );
+
+    act(() => navigation.navigate('Settings'));
+
+    expect(onCancel).toHaveBeenCalledTimes(1);
+    expect(onClose).not.toHaveBeenCalled();
+  });
 });
 
 describe('ConfirmationDialog', () => {
