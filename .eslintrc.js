@@ -7,6 +7,14 @@ const FEATURE_INTERNALS = {
   message: 'Import another feature through its index.ts.',
 };
 
+// Tests and the preview accept `aria-*` on every component, so only a phone would show the fault.
+const IGNORED_ARIA_PROPS = {
+  selector:
+    'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch|.*ScrollView)$/] > JSXAttribute[name.name=/^aria-/]',
+  message:
+    'React Native ignores aria-* on this component. Use the accessibility* prop.',
+};
+
 function restrictLayers(...layers) {
   return {
     group: layers.flatMap(layer => [`@${layer}/*`, `**/${layer}/*`]),
@@ -43,7 +51,10 @@ module.exports = {
     },
     {
       files: ['src/**'],
-      rules: {'react-native/no-color-literals': 'error'},
+      rules: {
+        'react-native/no-color-literals': 'error',
+        'no-restricted-syntax': ['error', IGNORED_ARIA_PROPS],
+      },
     },
     restrictImports(
       ['./index.js', './App.tsx', 'src/*.ts', 'src/navigation/**'],

@@ -5,6 +5,7 @@ import type {StyleProp, ViewStyle} from 'react-native';
 import {SPACING_SCALE} from '@shared/constants';
 
 import {ThemedText} from './ThemedText';
+import {useAnnouncement} from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -26,6 +27,7 @@ export function FieldFrame({
   style,
   children,
 }: FieldFrameProps) {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       <ThemedText variant="label" color="textSecondary">
@@ -33,11 +35,7 @@ export function FieldFrame({
       </ThemedText>
       {children}
       {error ? (
-        <ThemedText
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          color="error">
+        <ThemedText role="alert" variant="small" color="error">
           {error}
         </ThemedText>
       ) : null}

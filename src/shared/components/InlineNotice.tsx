@@ -9,6 +9,7 @@ import {useTheme} from '@shared/theme';
 import {MaterialIcon} from './MaterialIcon';
 import type {MaterialIconName} from './MaterialIcon';
 import {ThemedText} from './ThemedText';
+import {useAnnouncement} from './useAnnouncement';
 
 const DEFAULT_ICONS: Record<Tone, MaterialIconName> = {
   info: 'information-outline',
@@ -38,13 +39,13 @@ export function InlineNotice({
   children,
 }: InlineNoticeProps) {
   const {tones} = useTheme();
+  useAnnouncement(title);
   return (
     <View
       style={[styles.notice, {backgroundColor: tones[tone].background}, style]}>
       <View
         accessible
         role={tone === 'danger' ? 'alert' : 'status'}
-        aria-live="polite"
         style={styles.texts}>
         <View style={styles.titleRow}>
           <MaterialIcon name={icon} size={16} tone={tone} style={styles.icon} />

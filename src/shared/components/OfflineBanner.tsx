@@ -35,11 +35,10 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <View style={styles.banner}>
+    <View aria-live="polite" style={styles.banner}>
       <MaterialIcon name="cloud-off-outline" size={16} color="onPrimary" />
       <ThemedText
         role="alert"
-        aria-live="polite"
         variant="small"
         color="onPrimary"
         style={styles.message}>

@@ -22,7 +22,8 @@ export function PageLoader({hasFailed, onRetry}: PageLoaderProps) {
     />
   ) : (
     <ActivityIndicator
-      aria-label={t('paging.loading')}
+      accessible
+      accessibilityLabel={t('paging.loading')}
       color={colors.textSecondary}
       style={styles.spinner}
     />

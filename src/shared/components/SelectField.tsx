@@ -73,6 +73,7 @@ export function SelectField<Value extends string>({
             style={pickerStyles}
             pickerProps={{accessibilityLabel: fieldProps.label}}
             touchableWrapperProps={{
+              accessible: true,
               accessibilityRole: 'combobox',
               accessibilityLabel: fieldProps.label,
               accessibilityValue: {text},

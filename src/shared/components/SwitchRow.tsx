@@ -26,7 +26,7 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           trackColor={{false: colors.borderStrong, true: colors.switchOn}}

@@ -27,7 +27,10 @@ export function AccountLoadingScreen() {
       ) : (
         <>
           <BatonLogo />
-          <ActivityIndicator aria-label={t('account.loading')} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel={t('account.loading')}
+          />
         </>
       )}
     </View>

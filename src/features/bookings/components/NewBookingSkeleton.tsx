@@ -9,7 +9,10 @@ const FIELD_COUNTS_BY_CARD = [2, 3];
 export function NewBookingSkeleton() {
   const {t} = useTranslation('components');
   return (
-    <ScreenScrollView accessible role="progressbar" aria-label={t('loading')}>
+    <ScreenScrollView
+      accessible
+      role="progressbar"
+      accessibilityLabel={t('loading')}>
       {FIELD_COUNTS_BY_CARD.map(fieldCount => (
         <Card key={fieldCount} style={styles.card}>
           {Array.from({length: fieldCount}, (_, index) => (

@@ -26,7 +26,8 @@ export function AttachButton({isPicking, onSelect}: AttachButtonProps) {
     <>
       {isPicking ? (
         <ActivityIndicator
-          aria-label={t('attach.preparing')}
+          accessible
+          accessibilityLabel={t('attach.preparing')}
           color={colors.textSecondary}
           style={styles.spinner}
         />

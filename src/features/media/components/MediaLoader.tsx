@@ -49,7 +49,8 @@ export function MediaLoader({
         <ActivityIndicator
           size="large"
           color={colors.onPrimary}
-          aria-label={t('viewer.loading')}
+          accessible
+          accessibilityLabel={t('viewer.loading')}
           style={[StyleSheet.absoluteFill, styles.spinner]}
         />
       )}

@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDependencies} from '@core/dependencies';
 import {InlineNotice, PillButton, TextButton} from '@shared/components';
 import {SPACING_SCALE, type Tone} from '@shared/constants';
@@ -56,11 +55,6 @@ export function MediaProblemNotice({
   const {t} = useTranslation('media');
   const {permissions} = useDependencies();
   const {title, message} = describeProblem(problem, t, useFileSizeFormatter());
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
 
   const handleOpenSettings = () => {
     permissions.openSettings();
