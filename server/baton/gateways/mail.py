@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from dataclasses import dataclass, field
 from enum import StrEnum
 from typing import Protocol
@@ -51,6 +52,12 @@ class SmtpConnection(Connection):
         super().__init__(current_app.extensions["mail"])
         self.config = config
 
+    def __exit__(self, *_exception_details: object) -> None:
+        # A failed QUIT must neither hide the cause of a rejection nor fail an accepted message.
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
+
     def configure_host(self) -> smtplib.SMTP:
         host = self.open_socket()
         if self.config.security == SmtpSecurity.STARTTLS:
@@ -78,10 +85,12 @@ class SmtpMailGateway:
             recipients=[message.recipient],
             body=message.text_body,
             html=message.html_body,
+            # Flask-Mail writes the bodies as unencoded UTF-8.
+            mail_options=["BODY=8BITMIME"],
         )
         try:
             with SmtpConnection(self.config) as connection:
                 connection.send(mime_message)
-        # SMTP, TLS and timeout errors are all subclasses of OSError.
-        except (OSError, BadHeaderError) as error:
+        # SMTP, TLS and timeout errors are OSErrors. An address or login must be ASCII.
+        except (OSError, BadHeaderError, UnicodeEncodeError) as error:
             raise MailDeliveryError(f"{type(error).__name__}: {error}") from error

@@ -46,7 +46,7 @@ def build_gateways(settings: ProductionSettings) -> Gateways:
             SmtpConfig(
                 host=settings.smtp_host,
                 port=settings.smtp_port,
-                sender=str(settings.mail_sender),
+                sender=settings.mail_sender_header,
                 security=settings.smtp_security,
                 username=settings.smtp_username,
                 password=get_secret_value(settings.smtp_password),

@@ -1,10 +1,11 @@
 """The settings that only the production entry points need: outside services, proxy and logs."""
 
 import sys
+from email.headerregistry import Address
 from typing import Annotated, Literal
-from urllib.parse import urlsplit
+from urllib.parse import parse_qs, urlsplit
 
-from pydantic import Field, NameEmail, SecretStr, ValidationError, field_validator
+from pydantic import Field, NameEmail, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_core import ErrorDetails
 from pydantic_settings import NoDecode, SettingsConfigDict
 
@@ -13,6 +14,10 @@ from baton.gateways.graph_api import META_GRAPH_API_URL, META_MEDIA_ORIGINS
 from baton.gateways.mail import SmtpSecurity
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
+USERNAME_FIELDS_BY_SECRET_FIELD = {
+    "s3_secret_access_key": "s3_access_key_id",
+    "smtp_password": "smtp_username",
+}
 
 
 class ProductionSettings(Settings):
@@ -42,6 +47,11 @@ class ProductionSettings(Settings):
     trusted_proxy_count: int = Field(default=1, ge=0)
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
+    @property
+    def mail_sender_header(self) -> str:
+        # `str(NameEmail)` does not quote a name that contains a comma.
+        return str(Address(self.mail_sender.name, addr_spec=self.mail_sender.email))
+
     @field_validator("public_url")
     @classmethod
     def require_https(cls, public_url: str) -> str:
@@ -49,6 +59,32 @@ class ProductionSettings(Settings):
         if url.scheme != "https" and url.hostname not in LOOPBACK_HOSTS:
             raise ValueError("must start with https:// unless its host is a loopback address")
         return public_url
+
+    @field_validator("public_url")
+    @classmethod
+    def require_origin(cls, public_url: str) -> str:
+        if urlsplit(public_url).path:
+            raise ValueError("must have no path")
+        return public_url
+
+    @field_validator("redis_url")
+    @classmethod
+    def require_certificate_policy(cls, redis_url: str) -> str:
+        url = urlsplit(redis_url)
+        # Without this parameter, Celery accepts any certificate.
+        if url.scheme == "rediss" and "ssl_cert_reqs" not in parse_qs(url.query):
+            raise ValueError("must have the parameter ssl_cert_reqs=required when it uses TLS")
+        return redis_url
+
+    @field_validator(*USERNAME_FIELDS_BY_SECRET_FIELD)
+    @classmethod
+    def require_complete_credentials(
+        cls, secret: SecretStr | None, info: ValidationInfo
+    ) -> SecretStr | None:
+        username_field = USERNAME_FIELDS_BY_SECRET_FIELD[str(info.field_name)]
+        if (secret is None) != (info.data[username_field] is None):
+            raise ValueError(f"must be set together with {username_field.upper()}")
+        return secret
 
     @field_validator("graph_media_origins", mode="before")
     @classmethod

@@ -44,6 +44,8 @@ def test_empty_variable_prevents_start(monkeypatch, name):
     ("name", "value"),
     [
         ("PUBLIC_URL", "http://baton.example"),
+        ("PUBLIC_URL", "https://baton.example/admin"),
+        ("REDIS_URL", "rediss://localhost"),
         ("DATABASE_URL", "mysql://baton:secret@localhost/baton"),
         ("SECRET_KEY", "too-short"),
         ("ENCRYPTION_KEY", "not-a-key"),
@@ -59,6 +61,23 @@ def test_invalid_variable_is_named_without_its_value(monkeypatch, name, value):
         load_production_settings()
 
     assert value not in str(exit_info.value)
+
+
+@pytest.mark.parametrize(
+    "name", ["SMTP_USERNAME", "SMTP_PASSWORD", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"]
+)
+def test_incomplete_credentials_prevent_start(monkeypatch, name):
+    monkeypatch.setenv(name, "value")
+
+    with pytest.raises(SystemExit, match=name):
+        load_production_settings()
+
+
+def test_sender_name_with_comma_stays_quoted(monkeypatch):
+    sender = '"Baton, Inc." <no-reply@baton.example>'
+    monkeypatch.setenv("MAIL_SENDER", sender)
+
+    assert load_production_settings().mail_sender_header == sender
 
 
 def test_media_origins_are_comma_separated(monkeypatch):

@@ -26,6 +26,8 @@ def clean_email(_form: Form, field: Field) -> None:
         _, address = validate_email((field.data or "").strip().removeprefix("mailto:"))
     except ValueError as error:
         raise StopValidation("Enter one e-mail address, like name@clinic.com.") from error
+    if not address.isascii():
+        raise StopValidation("Write the address without accents, like joao@clinica.com.")
     field.data = normalize_email(address)
 
 
