@@ -15,7 +15,9 @@ from baton.core.database import db
 
 def invite_user(user: User) -> None:
     db.session.flush()
-    # A removed user keeps their sessions, which must not open the business that they now join.
+    # A removed user keeps their password and sessions. Neither may open the business, because the
+    # address can be a shared mailbox that now belongs to someone else.
+    user.password_hash = None
     revoke_user_access(user)
     send_password_link(user, "invitation")
 

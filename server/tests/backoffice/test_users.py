@@ -4,7 +4,7 @@ import pytest
 
 from baton.accounts.models import UserRole
 from baton.accounts.queries import find_user_by_email
-from tests.support.factories import BusinessFactory, ConversationFactory
+from tests.support.factories import PASSWORD, BusinessFactory, ConversationFactory
 from tests.support.pages import (
     ESCAPED_SCRIPT_TEXT,
     SCRIPT_TEXT,
@@ -73,6 +73,12 @@ def test_invalid_email_is_rejected(save_user, typed_email):
     errors = get_field_errors(save_user(email=typed_email))
 
     assert errors == {"email": "Enter one e-mail address, like name@clinic.com."}
+
+
+def test_email_with_accent_is_rejected(save_user):
+    errors = get_field_errors(save_user(email="joão@clinic.example"))
+
+    assert errors == {"email": "Write the address without accents, like joao@clinica.com."}
 
 
 def test_invitation_form_preselects_business_language(provider_client):
@@ -177,3 +183,13 @@ def test_new_invitation_revokes_sessions_of_removed_user(post_form, save_user, s
     save_user(email=staff.email)
 
     assert staff_client.get("/api/v1/me").status_code == 401
+
+
+def test_new_invitation_revokes_password_of_removed_user(
+    post_form, save_user, staff, anonymous_client
+):
+    post_form(f"/users/{staff.id}/remove")
+
+    save_user(email=staff.email)
+
+    assert request_sign_in(anonymous_client, staff.email, PASSWORD).status_code == 401
