@@ -7,7 +7,9 @@ from baton.mail.layout import EmailContent, render_html_body, render_text_body
 from baton.mail.models import Email
 
 
-def queue_email(recipient: str, content: EmailContent) -> None:
+def queue_email(
+    recipient: str, content: EmailContent, *, conversation_id: UUID | None = None
+) -> None:
     """Store the e-mail in the current transaction. A worker sends it after the commit."""
     email = Email(
         id=uuid4(),
@@ -16,6 +18,7 @@ def queue_email(recipient: str, content: EmailContent) -> None:
         subject=" ".join(content.subject.split()),
         text_body=render_text_body(content),
         html_body=render_html_body(content),
+        conversation_id=conversation_id,
     )
     db.session.add(email)
     enqueue_delivery(email.id)

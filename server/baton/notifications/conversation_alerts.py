@@ -52,7 +52,8 @@ def email_unacknowledged_wait(notification: Notification) -> None:
     user = notification.user
     is_recipient = user.business_id == notification.business_id and user.notify_waiting
     if is_recipient and not is_wait_acknowledged(notification):
-        queue_email(user.email, build_waiting_email(notification))
+        content = build_waiting_email(notification)
+        queue_email(user.email, content, conversation_id=notification.conversation_id)
 
 
 def build_waiting_notification(conversation: Conversation, user: User) -> Notification:

@@ -32,31 +32,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("agent_api_key_hash", name=op.f("uq_businesses_agent_api_key_hash")),
     )
     op.create_table(
-        "emails",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("recipient", sa.Text(), nullable=False),
-        sa.Column("subject", sa.Text(), nullable=False),
-        sa.Column("text_body", sa.Text(), nullable=False),
-        sa.Column("html_body", sa.Text(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum("pending", "sent", "failed", name="emailstate", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("last_error", sa.Text(), nullable=True),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_emails")),
-    )
-    op.create_index(op.f("ix_emails_created_at"), "emails", ["created_at"], unique=False)
-    op.create_index(
-        op.f("ix_emails_state_next_attempt_at"),
-        "emails",
-        ["state", "next_attempt_at"],
-        unique=False,
-    )
-    op.create_table(
         "provider_accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -1012,6 +987,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "emails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "sent", "failed", name="emailstate", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_error", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_emails_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emails")),
+    )
+    op.create_index(op.f("ix_emails_conversation_id"), "emails", ["conversation_id"], unique=False)
+    op.create_index(op.f("ix_emails_created_at"), "emails", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_emails_state_next_attempt_at"),
+        "emails",
+        ["state", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1328,6 +1336,10 @@ def downgrade() -> None:
         postgresql_where="booking_id IS NOT NULL",
     )
     op.drop_table("messages")
+    op.drop_index(op.f("ix_emails_state_next_attempt_at"), table_name="emails")
+    op.drop_index(op.f("ix_emails_created_at"), table_name="emails")
+    op.drop_index(op.f("ix_emails_conversation_id"), table_name="emails")
+    op.drop_table("emails")
     op.drop_index(
         op.f("ix_conversation_events_conversation_id_created_at"), table_name="conversation_events"
     )
@@ -1444,7 +1456,4 @@ def downgrade() -> None:
     )
     op.drop_table("webhook_events")
     op.drop_table("provider_accounts")
-    op.drop_index(op.f("ix_emails_state_next_attempt_at"), table_name="emails")
-    op.drop_index(op.f("ix_emails_created_at"), table_name="emails")
-    op.drop_table("emails")
     op.drop_table("businesses")

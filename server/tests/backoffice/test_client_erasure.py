@@ -1,16 +1,17 @@
-import pytest
-from sqlalchemy import select, text
+from datetime import timedelta
 
+import pytest
+from sqlalchemy import select
+
+from baton.channels.webhooks.models import WebhookEvent
 from baton.clients.models import Client
-from baton.core.database import Base, db
+from baton.core.database import db
 from baton.gateways.storage import StorageError
 from baton.media.models import Media, MediaKind, MediaState
+from tests.support.database_snapshot import take_snapshot
+from tests.support.devices import Device
 from tests.support.factories import BookingFactory, ClientFactory, MessageFactory
-
-
-def dump_database():
-    statements = [f"SELECT CAST(entry AS text) FROM {name} entry" for name in Base.metadata.tables]
-    return "\n".join(db.session.scalars(text(" UNION ALL ".join(statements))))
+from tests.support.webhooks import get_webhook_events
 
 
 def test_search_finds_typed_phone_in_chosen_business(provider_client, business):
@@ -37,8 +38,42 @@ def test_erasure_leaves_no_personal_data(
 
     post_form(f"/clients/{client.id}/erase")
 
-    database_text = dump_database()
+    database_text = str(take_snapshot())
     assert [value for value in personal_values if value in database_text] == []
+
+
+def test_erasure_deletes_emails_that_name_the_client(
+    post_form, driver, conversation, task_queue, clock, gateways
+):
+    driver.escalate_conversation()
+    clock.shift(timedelta(minutes=5))
+    task_queue.run_task("notifications.email_unacknowledged_waits")
+    task_queue.run_due_tasks()
+    [email] = gateways.mail.messages
+
+    post_form(f"/clients/{conversation.client_id}/erase")
+
+    assert email.subject not in str(take_snapshot())
+
+
+def test_erasure_withdraws_displayed_notifications(post_form, driver, conversation, staff):
+    device = Device(staff)
+    driver.escalate_conversation()
+    [notification] = device.get_notifications()
+
+    post_form(f"/clients/{conversation.client_id}/erase")
+
+    assert device.get_withdrawn_ids() == [notification["id"]]
+
+
+def test_erasure_deletes_unprocessed_events_from_the_clients_phone(post_form, business, webhooks):
+    client = ClientFactory(business=business, phone="+5531988124455")
+    account_id = webhooks.get_account_id()
+    db.session.add(WebhookEvent(fingerprint="1", account_id=account_id, contact_id="5531988124455"))
+
+    post_form(f"/clients/{client.id}/erase")
+
+    assert get_webhook_events() == []
 
 
 def test_erasure_deletes_media_files(post_form, conversation, gateways, task_queue, tmp_path):

@@ -85,6 +85,9 @@ def delete_client_webhook_events(client: Client) -> None:
         for identity in client.identities
         for contact_id in (identity.external_id, identity.whatsapp_user_id)
     ]
+    if client.phone:
+        # A WhatsApp sender has no identity until one of their events is processed.
+        contact_ids.append(client.phone.removeprefix("+"))
     db.session.execute(
         delete(WebhookEvent).where(
             WebhookEvent.account_id.in_(account_ids), WebhookEvent.contact_id.in_(contact_ids)
