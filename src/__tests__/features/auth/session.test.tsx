@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {OFFLINE_RETRY_INTERVAL_MS} from '@core/api/api.config';
 import {advanceTime, openLink} from '../../support';
 import {CONVERSATION_LINK, createInboxApi} from '../../support/createInboxApi';
 import {buildAccount, buildUser, TOKENS} from '../../support/fixtures/account';
@@ -116,7 +117,7 @@ describe('sign-out', () => {
     await app.restartApp();
 
     await app.setNetworkConnected(true);
-    await advanceTime(100);
+    await advanceTime(OFFLINE_RETRY_INTERVAL_MS);
 
     expect(app.api.getRequests('POST /auth/logout')).toMatchObject([
       {bearerToken: TOKENS.refreshToken},
