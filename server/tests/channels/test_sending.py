@@ -45,6 +45,7 @@ def test_text_reaches_the_client_without_a_tag(
     [
         (Channel.WHATSAPP, 131047, None, "reply_window_closed"),
         (Channel.WHATSAPP, 131026, None, "recipient_unreachable"),
+        (Channel.WHATSAPP, 130403, None, "recipient_unreachable"),
         (Channel.WHATSAPP, 131042, None, "account_restricted"),
         (Channel.WHATSAPP, 999999, None, "content_rejected"),
         (Channel.MESSENGER, 10, 2018278, "reply_window_closed"),
@@ -65,9 +66,15 @@ def test_error_code_becomes_a_failure_reason(
     assert message.conversation.channel_link.is_connected
 
 
-def test_throttled_message_is_sent_later(queue_agent_reply, fake_graph_api, run_retries):
-    fake_graph_api.reject_next_send(131056)
-    message = queue_agent_reply()
+@pytest.mark.parametrize(
+    ("channel", "code"),
+    [(Channel.WHATSAPP, 131056), (Channel.INSTAGRAM, 80002), (Channel.MESSENGER, 80001)],
+)
+def test_throttled_message_is_sent_later(
+    queue_agent_reply, fake_graph_api, run_retries, channel, code
+):
+    fake_graph_api.reject_next_send(code)
+    message = queue_agent_reply(channel)
 
     run_retries(10)
 
