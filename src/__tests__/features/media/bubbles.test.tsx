@@ -1,11 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {PhotoViewerScreen} from '@features/media';
 import {renderScreen} from '../../support';
 import {buildMessage} from '../../support/fixtures/conversation';
 import {getButton, pressButton} from '../../support/formControls';
 import {renderConversationScreen} from '../conversations/renderConversations';
-import {renderMediaMessages} from './renderMedia';
+import {buildMedia, renderMediaMessages} from './renderMedia';
 
 const FILE_URL = 'https://baton.test/files/1';
 
@@ -39,6 +39,30 @@ it.each([
   await renderMediaMessages({...media, url: null});
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('keeps the height of a photo whose dimensions arrive after its bubble', async () => {
+  const {realtime} = await renderMediaMessages({
+    state: 'processing',
+    url: null,
+  });
+  const media = buildMedia({width: 900, height: 1600});
+
+  await act(async () =>
+    realtime.emit(
+      'message.state',
+      buildMessage({id: `message-${media.id}`, kind: 'image', media}),
+    ),
+  );
+
+  await screen.findByTestId('thumbnail');
+  expect(screen.getByTestId('thumbnail-frame')).toHaveStyle({height: 220});
+});
+
+it('shows an uploaded photo during its conversion', async () => {
+  await renderMediaMessages({state: 'processing', url: FILE_URL});
+
+  expect(getButton('Open photo')).toBeOnTheScreen();
 });
 
 it('shows an Instagram photo that does not load as expired', async () => {

@@ -22,7 +22,7 @@ export const PICKED_PHOTO: PickedMedia = {
   height: 1200,
 };
 
-function buildMedia(overrides: Partial<Media>): Media {
+export function buildMedia(overrides: Partial<Media>): Media {
   return {
     id: 'media-1',
     kind: 'image',

@@ -31,8 +31,7 @@ export function MediaContent({
   caption,
 }: MediaContentProps) {
   const {t} = useTranslation('media');
-  const {id, kind, state, width, height, isExternal} = media;
-  const uri = state === 'ready' ? media.url : null;
+  const {id, kind, state, width, height, isExternal, url: uri} = media;
   const isProcessing = state === 'processing';
   const statusText = t(
     isProcessing
@@ -42,16 +41,15 @@ export function MediaContent({
 
   if (kind === 'image' || kind === 'video') {
     return (
-      <ThumbnailFrame dimensions={media} caption={caption}>
+      // The list recycles rows. The key discards the previous row's height and image.
+      <ThumbnailFrame key={id} dimensions={media} caption={caption}>
         {uri === null ? (
           <ThumbnailPlaceholder
             icon={isProcessing ? undefined : FAILURE_ICONS[kind]}
             message={statusText}
           />
         ) : (
-          // The list recycles rows. The key keeps a previous image from showing while this one loads.
           <MediaThumbnail
-            key={id}
             kind={kind}
             thumbnailUri={media.thumbnailUrl ?? (kind === 'image' ? uri : null)}
             durationSec={media.durationSec}

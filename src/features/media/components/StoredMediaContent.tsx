@@ -43,9 +43,8 @@ export function StoredMediaContent({
   }
 
   return (
-    <ThumbnailFrame dimensions={media} caption={caption}>
+    <ThumbnailFrame key={fileName} dimensions={media} caption={caption}>
       <MediaThumbnail
-        key={fileName}
         kind={kind}
         thumbnailUri={kind === 'image' ? uri : null}
         durationSec={media.durationSec}

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {RADII, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
@@ -19,15 +19,17 @@ interface ThumbnailFrameProps {
   children: ReactNode;
 }
 
+/** Keeps its first height, so the thread does not jump when a conversion reports `dimensions`. */
 export function ThumbnailFrame({
   dimensions,
   caption,
   children,
 }: ThumbnailFrameProps) {
   const styles = useStyles();
+  const [height] = useState(() => getThumbnailHeight(dimensions));
   return (
     <View style={styles.container}>
-      <View style={[styles.frame, {height: getThumbnailHeight(dimensions)}]}>
+      <View testID="thumbnail-frame" style={[styles.frame, {height}]}>
         {children}
       </View>
       {caption}

@@ -1,7 +1,8 @@
 import {clampValue} from '@shared/utils/clampValue';
 import {THUMBNAIL_SIZE} from '../media.config';
 
-const DEFAULT_ASPECT_RATIO = 4 / 3;
+/** A square crops a portrait and a landscape photo equally. */
+const DEFAULT_ASPECT_RATIO = 1;
 
 export interface MediaDimensions {
   width?: number | null;
