@@ -1,5 +1,6 @@
 import {getButton} from '../support/controls';
 import {MARINA} from '../support/conversations';
+import {PREVIEW_URL} from '../support/environment';
 import {
   chooseFromLibrary,
   FAKE_MICROPHONE,
@@ -116,4 +117,36 @@ test('other kinds and failures', async ({
   await getButton(page, viewer.playVideo).click();
   await expect(page.locator('video')).toHaveJSProperty('ended', true);
   await capture('media-video-player');
+});
+
+test('quoted replies and stories', async ({
+  page,
+  business,
+  strings,
+  capture,
+}) => {
+  const accountId = business.channelAccountIds.instagram;
+  const storyUrl = `${PREVIEW_URL}/cdn/story`;
+  const expiredUrl = `${PREVIEW_URL}/cdn/expired`;
+  await page.route(storyUrl, route => route.fulfill({body: PHOTO.buffer}));
+  await page.route(expiredUrl, route => route.fulfill({body: ''}));
+  const messages = [
+    {mid: '1', attachments: [{type: 'image', payload: {url: expiredUrl}}]},
+    {mid: '2', text: 'How much is it?', reply_to: {story: {url: storyUrl}}},
+    {mid: '3', text: 'Still waiting', reply_to: {mid: '2'}},
+  ];
+  const messaging = messages.map(message => ({
+    sender: {id: '4821'},
+    recipient: {id: accountId},
+    message,
+  }));
+  await business.postWebhook({
+    object: 'instagram',
+    entry: [{id: accountId, messaging}],
+  });
+
+  await page.goto('/conversations');
+  await page.getByText('Still waiting').click();
+  await expect(page.getByText(strings.media.states.expired)).toBeAttached();
+  await capture('media-replies');
 });

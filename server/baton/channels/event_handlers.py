@@ -78,18 +78,30 @@ def create_parts(
     """Yield each part's channel message id and content."""
     for index, part in enumerate(event.parts):
         suffix = f"{PART_SEPARATOR}{index}" if index else ""
-        yield event.channel_message_id + suffix, create_content(conversation.channel_link, part)
+        yield event.channel_message_id + suffix, create_content(conversation, part)
 
 
-def create_content(link: ChannelLink, part: events.InboundContent) -> MessageContent:
+def create_content(conversation: Conversation, part: events.InboundContent) -> MessageContent:
+    link = conversation.channel_link
     media = None
-    if part.media_reference is not None:
+    if part.kind.value in list(MediaKind):
         kind = MediaKind(part.kind)
         media = create_inbound_media(link, kind, part.media_reference, part.file_name)
     text = part.text
     if part.is_story_mention and not text:
         text = TEXTS.format_text(link.business.locale, "story_mention")
-    return MessageContent(part.kind, text, media, part.latitude, part.longitude)
+    quoted_message = None
+    if part.quoted_channel_message_id is not None:
+        quoted_message = find_channel_message(conversation, part.quoted_channel_message_id)
+    return MessageContent(
+        part.kind,
+        text,
+        media,
+        part.latitude,
+        part.longitude,
+        quoted_message_id=quoted_message.id if quoted_message else None,
+        story_url=part.story_url,
+    )
 
 
 def delete_all_parts(message: Message) -> None:

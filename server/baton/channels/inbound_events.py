@@ -27,6 +27,9 @@ class InboundContent:
     file_name: str | None = None
     latitude: float | None = None
     longitude: float | None = None
+    quoted_channel_message_id: str | None = None
+    # The story that the message answers, or that mentions the business.
+    story_url: str | None = None
     is_story_mention: bool = False
 
 

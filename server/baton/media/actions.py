@@ -13,7 +13,7 @@ from baton.gateways import get_gateways
 from baton.media import limits
 from baton.media.errors import MediaTooLargeError, MediaTooLongError
 from baton.media.formats.inspection import FileProperties, inspect_file
-from baton.media.models import Media, MediaKind, MediaState
+from baton.media.models import Media, MediaFailureReason, MediaKind, MediaState
 
 PROCESS_TASK_NAME = "media.process_media"
 # The app's send queue can hold an uploaded file while the phone is offline.
@@ -59,7 +59,7 @@ def validate_upload(properties: FileProperties, size_bytes: int) -> None:
 
 
 def create_inbound_media(
-    link: ChannelLink, kind: MediaKind, reference: str, file_name: str | None
+    link: ChannelLink, kind: MediaKind, reference: str | None, file_name: str | None
 ) -> Media:
     """`reference` is a WhatsApp media id, or a Messenger or Instagram attachment URL."""
     media = Media(
@@ -69,7 +69,10 @@ def create_inbound_media(
         kind=kind,
         file_name=clean_file_name(file_name or ""),
     )
-    if link.channel is Channel.INSTAGRAM:
+    if reference is None:
+        media.state = MediaState.FAILED
+        media.failure_reason = MediaFailureReason.UNAVAILABLE
+    elif link.channel is Channel.INSTAGRAM:
         media.state = MediaState.READY
         media.external_url = reference
     else:

@@ -1,6 +1,7 @@
 """What a message says, independent of its channel and direction."""
 
 from dataclasses import dataclass
+from uuid import UUID
 
 from pydantic import JsonValue
 
@@ -19,6 +20,8 @@ class MessageContent:
     latitude: float | None = None
     longitude: float | None = None
     template: dict[str, JsonValue] | None = None
+    quoted_message_id: UUID | None = None
+    story_url: str | None = None
 
 
 def validate_text_length(content: MessageContent, limits: TextLimits) -> None:
@@ -45,4 +48,6 @@ def build_message(
         latitude=content.latitude,
         longitude=content.longitude,
         template=content.template,
+        quoted_message_id=content.quoted_message_id,
+        story_url=content.story_url,
     )

@@ -17,7 +17,7 @@ from baton.core.database import db
 from baton.messages.content import MessageContent, build_message
 from baton.messages.events import publish_message_state
 from baton.messages.models import DeliveryState, Message, MessageSender
-from baton.messages.queries import find_channel_message
+from baton.messages.queries import find_channel_message, select_messages
 from baton.messages.thread import append_message
 from baton.notifications.conversation_alerts import (
     notify_client_message,
@@ -112,7 +112,7 @@ def apply_edit(message: Message, text: str | None) -> None:
         return
     message.text = text
     message.edited_at = get_current_time()
-    publish_message_state(message)
+    publish_content_change(message)
 
 
 def apply_deletion(message: Message) -> None:
@@ -123,6 +123,15 @@ def apply_deletion(message: Message) -> None:
     message.latitude = None
     message.longitude = None
     message.reaction = None
-    publish_message_state(message)
+    message.story_url = None
+    publish_content_change(message)
     if message.id == message.conversation.last_message_id:
         withdraw_message_notifications(message.conversation)
+
+
+def publish_content_change(message: Message) -> None:
+    """Publish `message` and the replies that quote it."""
+    publish_message_state(message)
+    statement = select_messages(message.conversation, Message.quoted_message_id == message.id)
+    for reply in db.session.scalars(statement).all():
+        publish_message_state(reply)

@@ -68,6 +68,7 @@ class Message(BusinessEntity):
             "ix_messages_pending", "conversation_id", postgresql_where="delivery_state = 'pending'"
         ),
         Index(None, "booking_id", postgresql_where="booking_id IS NOT NULL"),
+        Index(None, "quoted_message_id", postgresql_where="quoted_message_id IS NOT NULL"),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(
@@ -85,6 +86,11 @@ class Message(BusinessEntity):
     # The WhatsApp template that is sent in place of `text`, which holds its rendered body.
     template: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
     reaction: Mapped[str | None]
+    quoted_message_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("messages.id", ondelete="SET NULL")
+    )
+    # The CDN URL of the story that the message answers, or that mentions the business.
+    story_url: Mapped[str | None]
     # A reminder or booking notice. It does not count as an answer to the client.
     is_automated: Mapped[bool] = mapped_column(default=False)
     # The booking that an automated message describes.
@@ -109,6 +115,7 @@ class Message(BusinessEntity):
     user: Mapped[User | None] = relationship()
     media: Mapped[Media | None] = relationship()
     booking: Mapped[Booking | None] = relationship()
+    quoted_message: Mapped["Message | None"] = relationship(remote_side="Message.id", viewonly=True)
 
     @property
     def is_agent_reply(self) -> bool:

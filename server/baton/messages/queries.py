@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, Select, bindparam, exists, literal_column, select, tuple_
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, selectinload
 
 from baton.accounts.models import User
 from baton.bookings.models import Booking
@@ -98,7 +98,11 @@ def select_message_page() -> Select[Message]:
     return (
         select(Message)
         .where(Message.conversation_id == bindparam("conversation_id"))
-        .options(joinedload(Message.user).load_only(User.name), joinedload(Message.media))
+        .options(
+            joinedload(Message.user).load_only(User.name),
+            joinedload(Message.media),
+            selectinload(Message.quoted_message),
+        )
         .order_by(*NEWEST_FIRST)
         .limit(PAGE_SIZE + 1)
     )

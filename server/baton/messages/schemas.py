@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AliasPath, Field, model_validator
 
-from baton.conversations.schemas import ConversationEventSchema, IdempotencyKey
+from baton.conversations.schemas import ConversationEventSchema, IdempotencyKey, PreviewText
 from baton.core.schemas import RequestSchema, ResponseSchema
 from baton.media.schemas import MediaSchema
 from baton.messages.models import DeliveryState, FailureReason, MessageKind, MessageSender
@@ -27,6 +27,15 @@ class NewMessage(RequestSchema):
         return self
 
 
+class QuotedMessage(ResponseSchema):
+    id: UUID
+    sender: MessageSender
+    kind: MessageKind
+    text: PreviewText | None
+    is_automated: bool
+    deleted_at: datetime | None
+
+
 class BaseMessageSchema(ResponseSchema):
     """The fields that both staff and the agent can read."""
 
@@ -39,6 +48,8 @@ class BaseMessageSchema(ResponseSchema):
     latitude: float | None
     longitude: float | None
     reaction: str | None
+    quoted_message: QuotedMessage | None
+    story_url: str | None = Field(description="A photo or video that expires after 24 hours.")
     is_automated: bool
     sent_at: datetime
     edited_at: datetime | None

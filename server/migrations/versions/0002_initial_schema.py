@@ -1055,6 +1055,8 @@ def upgrade() -> None:
             "template", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("reaction", sa.Text(), nullable=True),
+        sa.Column("quoted_message_id", sa.Uuid(), nullable=True),
+        sa.Column("story_url", sa.Text(), nullable=True),
         sa.Column("is_automated", sa.Boolean(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
@@ -1115,6 +1117,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_messages_media_id")),
+        sa.ForeignKeyConstraint(
+            ["quoted_message_id"],
+            ["messages.id"],
+            name=op.f("fk_messages_quoted_message_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_messages_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
         sa.UniqueConstraint(
@@ -1156,6 +1164,13 @@ def upgrade() -> None:
         ["conversation_id"],
         unique=False,
         postgresql_where="delivery_state = 'pending'",
+    )
+    op.create_index(
+        op.f("ix_messages_quoted_message_id"),
+        "messages",
+        ["quoted_message_id"],
+        unique=False,
+        postgresql_where="quoted_message_id IS NOT NULL",
     )
     op.create_table(
         "notifications",
@@ -1317,6 +1332,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_conversation_id_is_withdrawn"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_booking_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_messages_quoted_message_id"),
+        table_name="messages",
+        postgresql_where="quoted_message_id IS NOT NULL",
+    )
     op.drop_index(
         "ix_messages_pending", table_name="messages", postgresql_where="delivery_state = 'pending'"
     )

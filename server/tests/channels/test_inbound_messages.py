@@ -34,7 +34,7 @@ def get_contents():
         ("interactive", {"list_reply": {"title": "15:00"}}, ("text", "15:00")),
         ("interactive", {"nfm_reply": {"response_json": "{}"}}, ("unsupported", None)),
         ("poll", {"question": "?"}, ("unsupported", None)),
-        ("image", {"caption": "No media id"}, ("unsupported", "No media id")),
+        ("image", {"caption": "No media id"}, ("image", "No media id")),
         ("location", {"latitude": "NaN", "longitude": 0}, ("unsupported", None)),
         ("text", ["malformed"], ("unsupported", None)),
     ],
@@ -51,7 +51,7 @@ def test_whatsapp_message_is_stored_as_its_kind(webhooks, message_type, content,
         ({"text": "Lindo!", "reply_to": {"story": {"id": "1"}}}, [("text", "Lindo!")]),
         ({"quick_reply": {"payload": "YES"}}, [("text", "YES")]),
         ({"is_unsupported": True}, [("unsupported", None)]),
-        ({"attachments": [{"type": "image", "payload": None}]}, [("unsupported", None)]),
+        ({"attachments": [{"type": "image", "payload": None}]}, [("image", None)]),
         ({"attachments": [build_attachment("ig_reel")]}, [("unsupported", "https://cdn.test/1")]),
         ({"attachments": [build_attachment("file")]}, [("document", None)]),
         (
@@ -60,7 +60,11 @@ def test_whatsapp_message_is_stored_as_its_kind(webhooks, message_type, content,
         ),
         (
             {"attachments": [build_attachment("story_mention")]},
-            [("image", "Mentioned you in a story")],
+            [("text", "Mentioned you in a story")],
+        ),
+        (
+            {"text": "Quero igual", "attachments": [build_attachment("ig_post")]},
+            [("unsupported", "Quero igual\nhttps://cdn.test/1")],
         ),
         ({"text": "Link", "attachments": [build_attachment("fallback")]}, [("text", "Link")]),
         (
@@ -73,6 +77,15 @@ def test_instagram_message_is_stored_as_its_parts(webhooks, fields, expected):
     webhooks.send_messenger(Channel.INSTAGRAM, message={"mid": "m-1", **fields})
 
     assert get_contents() == expected
+
+
+@pytest.mark.parametrize("channel", [Channel.INSTAGRAM, Channel.MESSENGER])
+def test_photo_without_a_web_url_is_unavailable(webhooks, channel):
+    attachment = {"type": "image", "payload": {"url": "not a URL"}}
+
+    webhooks.send_messenger(channel, message={"mid": "m-1", "attachments": [attachment]})
+
+    assert get_messages()[0].media.failure_reason == "unavailable"
 
 
 def test_messenger_location_keeps_its_coordinates(webhooks):

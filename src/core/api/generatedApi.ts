@@ -1597,6 +1597,14 @@ export type Media = {
   /** The URL is Instagram's, and fails once it has expired. */
   isExternal: boolean;
 };
+export type QuotedMessage = {
+  id: string;
+  sender: MessageSender;
+  kind: MessageKind;
+  text: string | null;
+  isAutomated: boolean;
+  deletedAt: string | null;
+};
 export type FailureReason =
   | 'reply_window_closed'
   | 'recipient_unreachable'
@@ -1618,6 +1626,9 @@ export type Message = {
   latitude: number | null;
   longitude: number | null;
   reaction: string | null;
+  quotedMessage: QuotedMessage | null;
+  /** A photo or video that expires after 24 hours. */
+  storyUrl: string | null;
   isAutomated: boolean;
   sentAt: string;
   editedAt: string | null;
@@ -1674,6 +1685,9 @@ export type AgentMessage = {
   latitude: number | null;
   longitude: number | null;
   reaction: string | null;
+  quotedMessage: QuotedMessage | null;
+  /** A photo or video that expires after 24 hours. */
+  storyUrl: string | null;
   isAutomated: boolean;
   sentAt: string;
   editedAt: string | null;

@@ -12,7 +12,6 @@ from baton.messages.models import MessageKind
 MEDIA_KINDS = {
     "image": MessageKind.IMAGE,
     "sticker": MessageKind.IMAGE,
-    "story_mention": MessageKind.IMAGE,
     "audio": MessageKind.AUDIO,
     "video": MessageKind.VIDEO,
     "file": MessageKind.DOCUMENT,
@@ -82,17 +81,22 @@ def build_text_content(text: str | None) -> events.InboundContent:
 
 
 def parse_parts(message: payloads.Message) -> list[events.InboundContent]:
-    """Return one part per attachment. The text is the caption of a first media part."""
+    """Return one part per attachment. The first part has the text and what it answers."""
     text = message.text or message.quick_reply_payload
     # A `fallback` attachment beside text is the preview of a link in that text.
     attachments = [item for item in message.attachments if not (text and item.type == "fallback")]
     # A sticker can arrive twice, as an `image` and as a `sticker`.
     parts = list(dict.fromkeys(map(parse_attachment, attachments)))
-    if text and parts and parts[0].media_reference:
-        return [replace(parts[0], text=text), *parts[1:]]
-    if text or not parts:
-        return [build_text_content(text), *parts]
-    return parts
+    if parts:
+        first_part = replace(parts[0], text=join_lines(text, parts[0].text))
+    else:
+        first_part = build_text_content(text)
+    first_part = replace(
+        first_part,
+        quoted_channel_message_id=message.quoted_id,
+        story_url=message.story_url or first_part.story_url,
+    )
+    return [first_part, *parts[1:]]
 
 
 def parse_attachment(attachment: payloads.Attachment) -> events.InboundContent:
@@ -100,16 +104,17 @@ def parse_attachment(attachment: payloads.Attachment) -> events.InboundContent:
         return events.InboundContent(
             MessageKind.LOCATION, attachment.title, latitude=point.lat, longitude=point.long
         )
+    if attachment.type == "story_mention":
+        # Not media, because the webhook does not say whether the story is a photo or a video.
+        return events.InboundContent(
+            MessageKind.TEXT, story_url=attachment.url, is_story_mention=True
+        )
     kind = MEDIA_KINDS.get(attachment.type)
-    if kind is None or attachment.url is None:
+    if kind is None:
         description = join_lines(attachment.title, attachment.url)
         return events.InboundContent(MessageKind.UNSUPPORTED, description)
-    return events.InboundContent(
-        kind,
-        media_reference=attachment.url,
-        file_name=get_url_file_name(attachment.url) if kind is MessageKind.DOCUMENT else None,
-        is_story_mention=attachment.type == "story_mention",
-    )
+    file_name = get_url_file_name(attachment.url or "") if kind is MessageKind.DOCUMENT else None
+    return events.InboundContent(kind, media_reference=attachment.url, file_name=file_name)
 
 
 def get_url_file_name(url: str) -> str:

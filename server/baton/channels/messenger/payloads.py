@@ -25,7 +25,10 @@ class Attachment(WireModel):
         ),
     )
     title: str | None = Field(
-        None, validation_alias=AliasChoices(AliasPath("payload", "title"), "title")
+        None,
+        validation_alias=AliasChoices(
+            AliasPath("payload", "title"), AliasPath("payload", "text"), "title"
+        ),
     )
     coordinates: Coordinates | None = Field(
         None, validation_alias=AliasPath("payload", "coordinates")
@@ -39,6 +42,8 @@ class Message(WireModel):
         None, validation_alias=AliasPath("quick_reply", "payload")
     )
     attachments: list[Attachment] = Field(default_factory=list)
+    quoted_id: MessageId | None = Field(None, validation_alias=AliasPath("reply_to", "mid"))
+    story_url: WebUrl | None = Field(None, validation_alias=AliasPath("reply_to", "story", "url"))
     is_echo: bool = False
     is_deleted: bool = False
     metadata: str | None = None

@@ -1,6 +1,7 @@
 """Converts one WhatsApp webhook event to an inbound event."""
 
 import re
+from dataclasses import replace
 
 from baton.channels import inbound_events as events
 from baton.channels.errors import classify_error_code
@@ -73,7 +74,7 @@ def parse_message(
         message.user_id or profile.user_id,
         profile.name or profile.username,
     )
-    parts = [parse_content(message)]
+    parts = [replace(parse_content(message), quoted_channel_message_id=message.quoted_id)]
     if isinstance(message, payloads.MessageEcho):
         return events.Echo(contact, message.id, message.timestamp, parts)
     referral = message.referral
@@ -105,7 +106,7 @@ def build_contact(
 def parse_content(content: payloads.Content) -> events.InboundContent:
     if media := content.media:
         kind = MEDIA_KINDS.get(content.type or "")
-        if kind is None or media.id is None:
+        if kind is None:
             return events.InboundContent(MessageKind.UNSUPPORTED, media.caption or None)
         return events.InboundContent(kind, media.caption or None, media.id, media.filename)
     if location := content.location:

@@ -82,6 +82,7 @@ class Message(Content):
     wa_id: WireId | None = Field(None, validation_alias="from")
     user_id: WireId | None = Field(None, validation_alias="from_user_id")
     group_id: str | None = None
+    quoted_id: WireId | None = Field(None, validation_alias=AliasPath("context", "id"))
     referral: Referral | None = None
     reaction: ReactionObject | None = None
     edit: EditObject | None = None

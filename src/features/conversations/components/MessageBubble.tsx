@@ -1,17 +1,20 @@
 import {memo} from 'react';
 import type {Message} from '@core/api/generatedApi';
+import {StoryLink} from '@features/media';
 import {BubbleFrame} from './BubbleFrame';
 import {DeliveryFailure} from './DeliveryFailure';
 import {MessageAuthor} from './MessageAuthor';
 import {MessageContent} from './MessageContent';
 import {MessageMetadata} from './MessageMetadata';
+import {MessageQuote} from './MessageQuote';
 
 interface MessageBubbleProps {
   message: Message;
 }
 
 export const MessageBubble = memo(({message}: MessageBubbleProps) => {
-  const {sender, deliveryState, media} = message;
+  const {sender, deliveryState, media, quotedMessage, storyUrl} = message;
+  const surface = sender === 'staff' ? 'primary' : 'neutral';
 
   return (
     <BubbleFrame
@@ -24,7 +27,18 @@ export const MessageBubble = memo(({message}: MessageBubbleProps) => {
         )
       }>
       <MessageAuthor message={message} />
-      <MessageContent message={message} />
+      {quotedMessage && message.deletedAt === null && (
+        <MessageQuote message={quotedMessage} surface={surface} />
+      )}
+      {storyUrl ? (
+        <StoryLink
+          key={storyUrl}
+          uri={storyUrl}
+          sentAt={message.sentAt}
+          surface={surface}
+        />
+      ) : null}
+      <MessageContent message={message} surface={surface} />
       <MessageMetadata
         sender={sender}
         sentAt={message.sentAt}

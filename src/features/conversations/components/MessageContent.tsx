@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Message} from '@core/api/generatedApi';
-import {LocationLink, MediaContent} from '@features/media';
+import {LocationLink, MediaContent, type Surface} from '@features/media';
 import {MaterialIcon, ThemedText} from '@shared/components';
 import {BUBBLE_COLORS} from '../conversations.config';
 import {summarizeMessage} from '../services/messageSummary';
@@ -9,13 +9,13 @@ import {MessageText} from './MessageText';
 
 interface MessageContentProps {
   message: Message;
+  surface: Surface;
 }
 
-export function MessageContent({message}: MessageContentProps) {
+export function MessageContent({message, surface}: MessageContentProps) {
   const {t} = useTranslation('conversations');
   const {kind, text, media, latitude, longitude, deletedAt} = message;
   const colors = BUBBLE_COLORS[message.sender];
-  const surface = message.sender === 'staff' ? 'primary' : 'neutral';
   const messageText = text ? (
     <MessageText text={text} color={colors.text} />
   ) : null;

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {
   MaterialIcon,
@@ -14,15 +15,18 @@ interface AttachmentRowProps {
   description: string;
   surface: Surface;
   state?: 'ready' | 'processing' | 'failed';
+  /** Drawn over the icon. */
+  thumbnail?: ReactNode;
 }
 
-/** An icon and two lines, for a document, a location, or a file that is not ready. */
+/** An icon and two lines, for a document, a location, a story, or a file that is not ready. */
 export function AttachmentRow({
   icon,
   title,
   description,
   surface,
   state = 'ready',
+  thumbnail,
 }: AttachmentRowProps) {
   const {colors} = useTheme();
   const {accent, fill, text, secondaryText} = SURFACE_COLORS[surface];
@@ -39,6 +43,7 @@ export function AttachmentRow({
             color={state === 'ready' ? accent : secondaryText}
           />
         )}
+        {thumbnail}
       </View>
       <View style={styles.texts}>
         <ThemedText weight="medium" color={text} numberOfLines={2}>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.input,
+    overflow: 'hidden',
   },
   texts: {flexShrink: 1},
 });
