@@ -3,11 +3,12 @@
 import json
 from datetime import timedelta
 from functools import cache
+from typing import cast
 from uuid import UUID
 
+import psycopg
 import structlog
 from sqlalchemy import Select, bindparam, select
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import aliased, joinedload
 
 from baton.channels.event_handlers import handle_inbound_event
@@ -87,12 +88,14 @@ def process_event(event_id: UUID) -> None:
     event = lock_pending_event(event_id)
     if event is None:
         return
+    connection = cast(psycopg.Connection, db.session.connection().connection.driver_connection)
     try:
         apply_event(event)
         mark_processed(event)
         commit_transaction()
     except Exception as error:
-        if isinstance(error, DBAPIError) and error.connection_invalidated:
+        # The type of `error` does not tell: pydantic wraps a failed lazy load in a ValueError.
+        if connection.closed:
             # The event stays due. A retry delay would let the contact's later events overtake it.
             raise
         # Any other cause is stored with the event, where the back office shows it.
