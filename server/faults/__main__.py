@@ -83,6 +83,7 @@ def run_scenario(system: System, name: str) -> ScenarioRun:
     SCENARIOS[name](system)
     sleep(FAULTLESS_SECONDS)
     traffic.stop()
+    system.require_running_processes()
     return ScenarioRun(name, system, traffic, app)
 
 

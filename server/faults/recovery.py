@@ -30,6 +30,7 @@ def wait_for_recovery(system: System) -> dict[str, int]:
     """Return each table's count of rows that are still pending at the timeout, if any."""
     deadline = monotonic() + RECOVERY_TIMEOUT_SECONDS
     while (pending_counts := count_pending_rows(system)) and monotonic() < deadline:
+        system.require_running_processes()
         sleep(POLL_INTERVAL_SECONDS)
     return pending_counts
 

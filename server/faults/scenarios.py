@@ -62,6 +62,9 @@ def flush_redis(system: System) -> None:
 
 
 def restart_redis(system: System) -> None:
+    """Kill Redis while a worker holds unacknowledged tasks: the retries of rejected sends."""
+    system.set_graph_api_faults(error_count=2)
+    sleep(PHASE_SECONDS)
     system.redis_process.kill()
     sleep(PHASE_SECONDS)
     system.redis_process.restart()

@@ -31,6 +31,10 @@ class System:
     def get_process(self, name: str) -> psutil.Process:
         return psutil.Process(self.deployment.processes[name].popen.pid)
 
+    def require_running_processes(self) -> None:
+        for process in self.deployment.processes.values():
+            process.require_running()
+
     def set_graph_api_faults(self, *, delay_sec: float = 0, error_count: int = 0) -> None:
         url = f"{self.deployment.graph_api_url}/control/faults"
         faults = {"responseDelaySec": delay_sec, "errorCount": error_count}

@@ -37,7 +37,11 @@ def create_celery_app(app: Flask, redis_url: str) -> Celery:
         task_routes=QUEUES_BY_TASK_PATTERN,
         # A request must not wait for an unavailable broker: its pending rows are re-enqueued.
         task_publish_retry=False,
-        broker_transport_options={"max_retries": 0},
+        broker_transport_options={
+            "max_retries": 0,
+            # With it, a worker that holds a prefetched or delayed task exits when it loses Redis.
+            "ack_emulation": False,
+        },
     )
     celery_app.set_default()
     return celery_app

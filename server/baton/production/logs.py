@@ -25,6 +25,9 @@ VERBOSE_LOGGERS = [
     "celery.app.trace",
     "celery.beat",
     "celery.worker.strategy",
+    # Without a level, these two also add a plain-text handler.
+    "engineio.server",
+    "socketio.server",
 ]
 
 
