@@ -1,6 +1,7 @@
 /** Sizes in points at a font scale of 1. */
 export const GRID_LAYOUT = {
-  gutterWidth: 46,
+  /** Fits an hour label at `NARROW_COLUMN_MAX_FONT_SCALE`. */
+  gutterWidth: 50,
   topPadding: 16,
   dayHourHeight: 88,
   weekHourHeight: 60,

@@ -3,6 +3,7 @@ import {
   format,
   isSameMonth,
   parseISO,
+  type Locale,
 } from 'date-fns';
 import {formatInTimeZone, getTimezoneOffset} from 'date-fns-tz';
 import {minutesInDay, minutesInHour} from 'date-fns/constants';
@@ -23,7 +24,16 @@ interface DateFormatterOptions {
   t: TFunction;
 }
 
-const DATE_LOCALES = {en: enUS, 'pt-BR': ptBR, es};
+/** date-fns abbreviates "sábado" without its accent. */
+const PT_BR_LOCALE: Locale = {
+  ...ptBR,
+  localize: {
+    ...ptBR.localize,
+    day: (day, options) =>
+      ptBR.localize.day(day, options).replace('sab', 'sáb'),
+  },
+};
+const DATE_LOCALES = {en: enUS, 'pt-BR': PT_BR_LOCALE, es};
 const LOCAL_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const DAYS_IN_WEEK = 7;
 

@@ -17,6 +17,10 @@ it('formats an instant in the business timezone', () => {
   expect(formatDateTime('2027-02-17T00:30:00Z')).toBe('Tue 16 Feb, 21:30');
 });
 
+it('abbreviates Saturday with its accent in Portuguese', () => {
+  expect(createFormatters('pt-BR').formatDate('2027-01-09')).toBe('Sáb 9 jan');
+});
+
 it('does not shift a local date', () => {
   expect(createFormatters().formatDate('2027-02-17')).toBe('Wed 17 Feb');
 });

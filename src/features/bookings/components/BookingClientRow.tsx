@@ -11,7 +11,7 @@ import {
   ThemedText,
 } from '@shared/components';
 import {CONTROL_SIZES, SPACING_SCALE} from '@shared/constants';
-import {useFormatters, useOpenUrl} from '@shared/hooks';
+import {useFormatters, useIsNarrowScreen, useOpenUrl} from '@shared/hooks';
 
 type BookingClientRowProps = Pick<BookingDetail, 'client' | 'conversation'>;
 
@@ -24,6 +24,7 @@ export function BookingClientRow({
   const {formatPhone} = useFormatters();
   const openConversation = useOpenConversation();
   const openUrl = useOpenUrl();
+  const isNarrow = useIsNarrowScreen();
   const {id, name, phone} = client;
 
   return (
@@ -32,11 +33,13 @@ export function BookingClientRow({
         aria-label={t('detail.openClient', {name})}
         style={styles.client}
         onPress={() => navigation.navigate('Client', {clientId: id})}>
-        <Avatar
-          name={name}
-          channel={conversation?.channel}
-          size={CONTROL_SIZES.iconTile}
-        />
+        {!isNarrow && (
+          <Avatar
+            name={name}
+            channel={conversation?.channel}
+            size={CONTROL_SIZES.iconTile}
+          />
+        )}
         <View style={styles.texts}>
           <ThemedText weight="medium" numberOfLines={3}>
             {name}

@@ -23,7 +23,12 @@ export function ActionTile({icon, label, disabled, onPress}: ActionTileProps) {
       style={[styles.tile, disabled && styles.disabled]}
       onPress={onPress}>
       <MaterialIcon name={icon} tone="info" />
-      <ThemedText variant="small" weight="semibold" tone="info" align="center">
+      <ThemedText
+        variant="small"
+        weight="semibold"
+        tone="info"
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {label}
       </ThemedText>
     </FeedbackPressable>
