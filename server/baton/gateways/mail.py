@@ -4,6 +4,7 @@ import smtplib
 import ssl
 from contextlib import closing, suppress
 from dataclasses import dataclass, field
+from email.utils import make_msgid, parseaddr
 from enum import StrEnum
 from typing import Protocol
 
@@ -88,6 +89,9 @@ class SmtpMailGateway:
             # Flask-Mail writes the bodies as unencoded UTF-8.
             mail_options=["BODY=8BITMIME"],
         )
+        # The default id ends in the host's name, such as localhost, which spam filters penalize.
+        _, sender_address = parseaddr(self.config.sender)
+        mime_message.msgId = make_msgid(domain=sender_address.rpartition("@")[2])
         try:
             with SmtpConnection(self.config) as connection:
                 connection.send(mime_message)

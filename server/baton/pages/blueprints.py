@@ -6,7 +6,7 @@ from pathlib import Path
 from apiflask import APIBlueprint
 from flask import Blueprint, Flask, Response, request
 from flask_wtf.csrf import CSRFError, CSRFProtect
-from werkzeug.exceptions import BadRequest, HTTPException
+from werkzeug.exceptions import BadRequest, HTTPException, NotFound
 
 from baton.core.i18n import TextCatalog
 from baton.core.settings import Settings
@@ -44,6 +44,7 @@ def configure_pages(app: Flask, settings: Settings) -> None:
     )
     csrf_protection.init_app(app)
     app.register_blueprint(assets_blueprint)
+    app.before_request(render_unknown_url_page)
 
 
 def configure_page_blueprint(blueprint: Blueprint) -> None:
@@ -69,3 +70,11 @@ def render_error_page(error: HTTPException) -> tuple[str, int]:
     if isinstance(error, CSRFError):
         name = "expired"
     return render_message_page(name, TEXTS, get_request_language()), status_code
+
+
+def render_unknown_url_page() -> tuple[str, int] | None:
+    """Give a browser the HTML error page. Other callers get the API's JSON error."""
+    error = request.routing_exception
+    if isinstance(error, NotFound) and request.accept_mimetypes.best == "text/html":
+        return render_error_page(error)
+    return None

@@ -6,7 +6,7 @@ from gevent import monkey
 # The master imports the settings, and thereby `ssl`, which gevent must patch first.
 monkey.patch_all()
 
-from baton.production.logs import create_json_formatter  # noqa: E402
+from baton.production.logs import VERBOSE_LOGGERS, create_json_formatter  # noqa: E402
 from baton.production.settings import load_production_settings  # noqa: E402
 from baton.production.unread_bodies import discard_unread_body  # noqa: E402
 
@@ -42,6 +42,7 @@ logconfig_dict = {
     },
     "root": {"level": settings.log_level, "handlers": ["stdout"]},
     "loggers": {
+        **{logger_name: {"level": "WARNING"} for logger_name in VERBOSE_LOGGERS},
         "gunicorn.error": {"propagate": True},
         # The access log has full URLs. The app logs each request without them.
         "gunicorn.access": {"level": "WARNING", "propagate": False},

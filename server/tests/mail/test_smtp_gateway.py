@@ -84,6 +84,12 @@ def test_subject_longer_than_one_header_line_arrives_unchanged(smtp_server, subj
     assert smtp_server.handler.messages[0]["Subject"] == subject
 
 
+def test_message_id_has_the_domain_of_the_sender(smtp_server):
+    build_gateway(smtp_server.port).send_message(MESSAGE)
+
+    assert smtp_server.handler.messages[0]["Message-ID"].endswith("@provider.example>")
+
+
 def test_8bit_body_is_declared(smtp_server):
     build_gateway(smtp_server.port).send_message(MESSAGE)
 

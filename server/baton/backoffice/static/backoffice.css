@@ -96,8 +96,10 @@ a.row::after { content: "›" / ""; color: var(--text-secondary); font-size: 1.2
 .search .input { padding-left: 40px; background: var(--card); }
 
 .table-card { padding: 0; overflow-x: auto; }
-table { width: 100%; border-collapse: collapse; font-size: 0.875rem; }
-th, td { padding: 14px 16px; text-align: left; }
+table { width: 100%; min-width: 720px; border-collapse: collapse; font-size: 0.875rem; }
+th, td { padding: 14px 10px; text-align: left; }
+:is(th, td):first-child { padding-left: 16px; }
+:is(th, td):last-child { padding-right: 16px; }
 th { color: var(--text-secondary); font-size: 0.8125rem; font-weight: 600; white-space: nowrap; }
 th a { display: inline-flex; align-items: center; color: inherit; }
 tbody td { border-top: 1px solid var(--border); }

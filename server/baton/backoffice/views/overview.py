@@ -1,4 +1,3 @@
-from flask import abort
 from flask_admin.base import expose
 from sqlalchemy import select
 
@@ -27,8 +26,3 @@ class OverviewView(ProviderView):
             failed_delivery_count=count_rows(AgentEvent.state == AgentEventState.FAILED),
             failed_email_count=count_rows(Email.state == EmailState.FAILED),
         )
-
-    @expose("/<path:path>")
-    def reject_unknown_path(self, path: str) -> str:
-        """Answer with the HTML error page instead of the API's JSON one."""
-        abort(404)
