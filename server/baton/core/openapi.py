@@ -10,6 +10,7 @@ from baton.core.schemas import ErrorBody
 
 SCHEMA_REFERENCE = re.compile(r'(?<=#/components/schemas/)[^"]+')
 
+# APIFlask provides the document as untyped, nested dictionaries.
 OpenApiDocument = dict[str, Any]
 
 

@@ -5,6 +5,7 @@ from typing import Any, cast
 
 import httpx
 
+# Untyped, because the agent is an outside service that does not share the server's schemas.
 JsonObject = dict[str, Any]
 
 

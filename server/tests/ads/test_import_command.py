@@ -12,14 +12,14 @@ HEADER = "Campaign name,Ad ID,Day,Amount spent (BRL)"
 
 @pytest.fixture
 def run_import(app, business):
-    def run(*rows, header=HEADER, business_id=business.id):
+    def invoke_command(*rows, header=HEADER, business_id=business.id):
         result = app.test_cli_runner().invoke(
             args=["import-ad-spend", str(business_id), "-"], input="\n".join([header, *rows])
         )
         db.session.rollback()
         return result
 
-    return run
+    return invoke_command
 
 
 def get_spend_rows(business):

@@ -32,11 +32,11 @@ def send_request(app, operation, rows, monkeypatch):
     headers = {"Authorization": f"Bearer {token}"} if token else {}
     valid_values = operation.build_valid_values(rows)
 
-    def send(changes, **request_overrides):
+    def send_changed_request(changes, **request_overrides):
         request = operation.build_request(valid_values | changes) | request_overrides
         return app.test_client().open(**request, headers=headers)
 
-    return send
+    return send_changed_request
 
 
 @pytest.fixture

@@ -46,14 +46,14 @@ def rows(business, professional, other_booking):
 def send_request(staff_client, agent_client, professional, rows):
     """Sends a body that is valid for every route. `{name}` in a route is the id of that row."""
 
-    def send(route, **fields):
+    def send_to_route(route, **fields):
         method, path = route.format(**{name: row.id for name, row in rows.items()}).split()
         body = build_booking_body(professional, "15:00", endTime="16:00")
         body |= {"targetClientId": rows["client"].id, **fields}
         api_client = agent_client if path.startswith("/agent/") else staff_client
         return api_client.open(f"/api/v1{path}", method=method, json=body)
 
-    return send
+    return send_to_route
 
 
 @pytest.mark.parametrize(
