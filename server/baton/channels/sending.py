@@ -8,7 +8,7 @@ import structlog
 from pydantic import ValidationError
 
 from baton.channels.errors import SendError, classify_error_code
-from baton.channels.links import set_link_connected
+from baton.channels.links import disconnect_if_token_rejected, set_link_connected
 from baton.channels.messenger import sender as messenger_sender
 from baton.channels.models import Channel
 from baton.channels.outbound import OutboundAttachment, OutboundMessage
@@ -69,10 +69,8 @@ def send_channel_message(message: Message) -> str:
         channel_message_id = post_body(outbound_message, prepare_body(outbound_message, media))
     except GraphApiRejectionError as error:
         logger.warning("send_rejected", message_id=str(message.id), cause=str(error))
-        reason = classify_error_code(error.code, error.subcode)
-        if reason is FailureReason.CHANNEL_DISCONNECTED:
-            set_link_connected(link, False)
-        raise SendError(reason) from error
+        disconnect_if_token_rejected(link, error)
+        raise SendError(classify_error_code(error.code, error.subcode)) from error
     set_link_connected(link, True)
     return channel_message_id
 

@@ -7,15 +7,13 @@ import structlog
 from pydantic import AliasPath, BaseModel, Field
 from sqlalchemy import select
 
-from baton.channels.errors import classify_error_code
-from baton.channels.links import set_link_connected
+from baton.channels.links import disconnect_if_token_rejected
 from baton.channels.models import ChannelLink
 from baton.core.database import db, get_business_entity
 from baton.core.tasks import enqueue_task
 from baton.core.transactions import commit_transaction
 from baton.gateways import get_gateways
-from baton.gateways.graph_api import GraphApiError, GraphApiRejectionError
-from baton.messages.models import FailureReason
+from baton.gateways.graph_api import GraphApiError
 from baton.templates.models import MessageTemplate
 
 SYNC_TASK_NAME = "templates.sync_link_templates"
@@ -87,17 +85,9 @@ def sync_link_templates(link_id: UUID) -> None:
         remote_templates = list(fetch_templates(link.whatsapp_business_account_id, token))
     except GraphApiError as error:
         logger.warning("template_sync_failed", link_id=str(link_id), cause=str(error))
-        if is_token_rejection(error):
-            set_link_connected(link, False)
+        disconnect_if_token_rejected(link, error)
         return
     replace_templates(link, [template for template in remote_templates if template.is_sendable()])
-
-
-def is_token_rejection(error: GraphApiError) -> bool:
-    return (
-        isinstance(error, GraphApiRejectionError)
-        and classify_error_code(error.code, error.subcode) is FailureReason.CHANNEL_DISCONNECTED
-    )
 
 
 def fetch_templates(account_id: str, token: str) -> Iterator[RemoteTemplate]:

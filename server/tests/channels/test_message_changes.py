@@ -39,6 +39,14 @@ def test_edit_changes_only_the_senders_message(webhooks):
     assert [message.text for message in get_messages()] == ["14h", "15h"]
 
 
+def test_unreadable_edit_keeps_the_text(webhooks):
+    webhooks.send_whatsapp_message("text", {"body": "14h"}, id="m-1")
+
+    webhooks.send_whatsapp_message("edit", {"original_message_id": "m-1", "message": {}})
+
+    assert [message.text for message in get_messages()] == ["14h"]
+
+
 def test_edit_that_arrives_before_its_message_is_applied(webhooks, run_retries):
     edit = {"original_message_id": "m-1", "message": {"type": "text", "text": {"body": "15h"}}}
     webhooks.send_whatsapp_message("edit", edit)

@@ -1,8 +1,10 @@
 from baton.channels.models import Channel
 from baton.media import processing
 from baton.messages.schemas import MessageSchema
+from dev.graph_api.app import EXPIRED_ACCESS_TOKEN
 from tests.support import media_files
 from tests.support.api_client import get_event_payloads
+from tests.support.factories import get_channel_link
 from tests.support.webhooks import get_messages
 
 
@@ -104,6 +106,15 @@ def test_failed_download_is_retried(receive_whatsapp_file, fake_graph_api, task_
     task_queue.run_due_tasks()
 
     assert get_only_message().media.state == "ready"
+
+
+def test_token_rejected_by_a_download_disconnects_the_link(receive_whatsapp_file, business):
+    link = get_channel_link(business, Channel.WHATSAPP)
+    link.access_token = EXPIRED_ACCESS_TOKEN
+
+    receive_whatsapp_file("image", media_files.create_image())
+
+    assert not link.is_connected
 
 
 def test_download_fails_after_its_last_retry(

@@ -65,7 +65,7 @@ def parse_message(
     if reaction := message.reaction:
         return events.Reaction(contact_id, reaction.message_id, reaction.emoji or None)
     if edit := message.edit:
-        return events.Edit(contact_id, edit.original_message_id, parse_content(edit.message).text)
+        return parse_edit(edit, contact_id)
     if message.revoked_id:
         return events.Deletion(contact_id, message.revoked_id)
 
@@ -80,6 +80,13 @@ def parse_message(
     referral = message.referral
     ad_id = referral.source_id if referral and referral.source_type != "post" else None
     return events.ClientMessage(contact, message.id, message.timestamp, parts, ad_id)
+
+
+def parse_edit(edit: payloads.EditObject, contact_id: str | None) -> events.Edit:
+    content = parse_content(edit.message)
+    if content.kind is MessageKind.UNSUPPORTED:
+        raise ValueError("edit.message has no readable content")
+    return events.Edit(contact_id, edit.original_message_id, content.text)
 
 
 def parse_system_notice(
