@@ -19,6 +19,8 @@ from baton.messages.queries import get_pending_messages, select_messages
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (4, 16, 64)]
 # Longer than the Graph API timeouts of a media upload and a send together.
 DISPATCH_TIMEOUT = timedelta(minutes=3)
+# Bounds how long an unfinished conversion blocks the conversation's later messages.
+MEDIA_WAIT_TIMEOUT = timedelta(minutes=5)
 
 
 def dispatch_next_message(conversation_id: UUID) -> None:
@@ -54,9 +56,16 @@ def find_failure_reason(message: Message) -> FailureReason | None:
         return FailureReason.BOOKING_CHANGED
     if not is_within_reply_window(message):
         return FailureReason.REPLY_WINDOW_CLOSED
-    if message.media is not None and message.media.state == MediaState.FAILED:
+    return find_media_failure_reason(message)
+
+
+def find_media_failure_reason(message: Message) -> FailureReason | None:
+    if message.media is None or message.media.state == MediaState.READY:
+        return None
+    if message.media.state == MediaState.FAILED:
         return FailureReason.MEDIA_REJECTED
-    return None
+    has_timed_out = message.sent_at <= get_current_time() - MEDIA_WAIT_TIMEOUT
+    return FailureReason.MEDIA_NOT_READY if has_timed_out else None
 
 
 def is_ready_to_send(message: Message) -> bool:

@@ -43,6 +43,7 @@ class FailureReason(StrEnum):
     RECIPIENT_UNREACHABLE = "recipient_unreachable"
     CONTENT_REJECTED = "content_rejected"
     MEDIA_REJECTED = "media_rejected"
+    MEDIA_NOT_READY = "media_not_ready"
     CHANNEL_DISCONNECTED = "channel_disconnected"
     ACCOUNT_RESTRICTED = "account_restricted"
     CHANNEL_UNAVAILABLE = "channel_unavailable"

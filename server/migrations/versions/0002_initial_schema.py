@@ -1083,6 +1083,7 @@ def upgrade() -> None:
                 "recipient_unreachable",
                 "content_rejected",
                 "media_rejected",
+                "media_not_ready",
                 "channel_disconnected",
                 "account_restricted",
                 "channel_unavailable",

@@ -4,8 +4,18 @@ import pytest
 
 from baton.channels.models import Channel
 from baton.media.processing import ATTEMPT_TIMEOUT, start_attempt
+from baton.messages.dispatch import MEDIA_WAIT_TIMEOUT
 from dev.graph_api.webhooks import build_status_webhook
 from tests.support import media_files
+
+
+@pytest.fixture
+def stalled_message(send_staff_file, task_queue):
+    """A queued photo whose conversion has lost its worker."""
+    message = send_staff_file(media_files.create_image())
+    start_attempt(message.media_id)
+    task_queue.queued_tasks.clear()
+    return message
 
 
 @pytest.mark.parametrize("channel", Channel)
@@ -66,13 +76,24 @@ def test_corrupt_upload_fails_its_message(send_staff_file, task_queue):
     assert (message.failure_reason, message.media.failure_reason) == ("media_rejected", "corrupt")
 
 
-def test_conversion_restarts_after_its_worker_is_lost(send_staff_file, task_queue, clock):
-    message = send_staff_file(media_files.create_image())
-    start_attempt(message.media_id)
-    task_queue.queued_tasks.clear()
-
+def test_conversion_restarts_after_its_worker_is_lost(stalled_message, task_queue, clock):
     clock.shift(ATTEMPT_TIMEOUT + timedelta(minutes=1))
     task_queue.run_task("media.requeue_stale_media")
     task_queue.run_due_tasks()
 
-    assert message.delivery_state == "sent"
+    assert stalled_message.delivery_state == "sent"
+
+
+def test_stalled_conversion_stops_blocking_later_messages(
+    stalled_message, staff_client, fake_graph_api, task_queue, clock
+):
+    staff_client.post(
+        f"/api/v1/conversations/{stalled_message.conversation_id}/messages",
+        json={"idempotencyKey": "key-2", "kind": "text", "text": "Até amanhã!"},
+    )
+
+    clock.shift(MEDIA_WAIT_TIMEOUT)
+    task_queue.run_due_tasks()
+
+    assert stalled_message.failure_reason == "media_not_ready"
+    assert [message.text for message in fake_graph_api.get_sent_messages()] == ["Até amanhã!"]

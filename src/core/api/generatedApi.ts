@@ -1610,6 +1610,7 @@ export type FailureReason =
   | 'recipient_unreachable'
   | 'content_rejected'
   | 'media_rejected'
+  | 'media_not_ready'
   | 'channel_disconnected'
   | 'account_restricted'
   | 'channel_unavailable'
