@@ -125,5 +125,13 @@ class LocalDeployment:
         return (
             all(is_port_open(port) for port in self.ports)
             and all(" ready." in worker.log_path.read_text() for worker in workers)
-            and httpx.get(f"{self.web_url}/health/ready", timeout=START_TIMEOUT_SECONDS).is_success
+            and self.is_web_ready()
         )
+
+    def is_web_ready(self) -> bool:
+        try:
+            response = httpx.get(f"{self.web_url}/health/ready", timeout=START_TIMEOUT_SECONDS)
+        except httpx.TransportError:
+            # After a restart, the killed workers keep the port open for a moment.
+            return False
+        return response.is_success
