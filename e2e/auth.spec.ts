@@ -1,7 +1,7 @@
 import accounts from '../dev/accounts.json';
 import {expect, test} from './support/fixtures';
 
-test('a user without a business is told so and sees no tabs', async ({
+test('acceptance 1: a user without a business is told so and sees no tabs', async ({
   page,
 }) => {
   const {email, password} = accounts.withoutBusiness;

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
-import {expect, MARINA, test} from './support/bookingFixtures';
+import {expect, test} from './support/bookingFixtures';
 import {getButton, getTextField, pickValue} from './support/controls';
-import {getDeliveredMessages} from './support/conversations';
+import {getDeliveredMessages, MARINA} from './support/conversations';
 
 const FREE_SLOT = /^Book .* at 10:00 with Dr\. Paula$/;
 const MARINA_BOOKING = /^Marina Costa, .* 10:00 – 10:30, Dr\. Paula/;

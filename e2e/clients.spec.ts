@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import type {Page} from '@playwright/test';
-import {expect, MARINA, test} from './support/bookingFixtures';
+import {expect, test} from './support/bookingFixtures';
 import {getButton, getTextField, pickValue} from './support/controls';
+import {MARINA} from './support/conversations';
 import {receiveInstagramMessage} from './support/receiveInstagramMessage';
 
 const CLIENT_MESSAGE = 'Can I come tomorrow';

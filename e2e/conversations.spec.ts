@@ -3,20 +3,15 @@ import {subHours, subSeconds} from 'date-fns';
 import {getButton} from './support/controls';
 import {getDeliveredTexts, MARINA, sendText} from './support/conversations';
 import {expect, test} from './support/fixtures';
+import {CLIENT_MESSAGE, escalateConversation} from './support/notifications';
 
 test('acceptance 3: taking over and replying delivers the text and ends the wait', async ({
   page,
   business,
   signIn,
 }) => {
-  const {id} = await business.receiveWhatsAppMessage({
-    ...MARINA,
-    text: 'I was charged twice',
-  });
-  await business.agentApi.post(`/agent/conversations/${id}/escalate`, {
-    reason: 'Asks about a refund',
-    summary: 'Her card was charged twice.',
-  });
+  const {id} = await business.receiveWhatsAppMessage(CLIENT_MESSAGE);
+  await escalateConversation(business, id);
   await signIn(business.staff);
   await page.getByRole('tab', {name: 'Conversations'}).click();
   await getButton(page, 'Waiting 1').click();

@@ -9,7 +9,7 @@ import {
   getNotification,
 } from './support/notifications';
 
-test('an escalation notifies within 5 s, and a tap opens the conversation', async ({
+test('acceptance 2: an escalation is listed and notified within 5 s', async ({
   page,
   business,
   signIn,

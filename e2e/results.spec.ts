@@ -6,7 +6,7 @@ import {BUSINESS_TIMEZONE} from './support/TestBusiness';
 
 const AD_ID = '120210000000000007';
 
-test('cost per lead is 25 for a spend of 100 and 4 ad leads', async ({
+test('acceptance 10: cost per lead is 25 for a spend of 100 and 4 ad leads', async ({
   page,
   business,
   signIn,
@@ -40,7 +40,7 @@ test('touching a bar shows the leads of its day', async ({
   await expect(page.getByText(/· no leads$/)).toBeVisible();
 });
 
-test('the Analyst counts the 3 leads of this week', async ({
+test('acceptance 11: the Analyst counts the 3 leads of this week', async ({
   page,
   business,
   signIn,

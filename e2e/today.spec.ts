@@ -1,8 +1,9 @@
 import type {Booking} from '@core/api/generatedApi';
+import {MARINA} from './support/conversations';
 import {createRelativeBooking} from './support/createRelativeBooking';
 import {expect, test} from './support/fixtures';
+import {CLIENT_MESSAGE, escalateConversation} from './support/notifications';
 
-const MARINA = {name: 'Marina Costa', phone: '+5511955500142'};
 const MARINA_BOOKING = {clientName: MARINA.name, clientPhone: MARINA.phone};
 
 test('an escalated client appears in Waiting for team within 5 s', async ({
@@ -12,18 +13,12 @@ test('an escalated client appears in Waiting for team within 5 s', async ({
 }) => {
   await signIn(business.staff);
   const waitingList = page.getByRole('region', {name: 'Waiting for team'});
-  const {id} = await business.receiveWhatsAppMessage({
-    ...MARINA,
-    text: 'I was charged twice',
-  });
+  const {id} = await business.receiveWhatsAppMessage(CLIENT_MESSAGE);
   await expect(waitingList).toContainText('Nobody is waiting');
   // Only the socket can update the list from here on.
   await page.route('**/api/v1/today', () => {});
 
-  await business.agentApi.post(`/agent/conversations/${id}/escalate`, {
-    reason: 'Asks about a refund',
-    summary: 'Says her card was charged twice.',
-  });
+  await escalateConversation(business, id);
 
   await expect(waitingList).toContainText(MARINA.name, {timeout: 5_000});
   await expect(waitingList).toContainText('Asks about a refund');

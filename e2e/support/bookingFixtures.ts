@@ -7,9 +7,8 @@ import type {
   ClientPage,
   ProfessionalList,
 } from '@core/api/generatedApi';
+import {MARINA} from './conversations';
 import {test as base, expect} from './fixtures';
-
-export const MARINA = {name: 'Marina Costa', phone: '+5511955500142'};
 
 interface BookingFixtures {
   /** Tomorrow from 10:00 to 10:30, with Dr. Paula. */

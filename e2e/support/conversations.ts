@@ -4,7 +4,7 @@ import {getButton} from './controls';
 import {API_URL} from './environment';
 import type {TestBusiness} from './TestBusiness';
 
-export const MARINA = {name: 'Marina Costa', phone: '+5511955500101'};
+export const MARINA = {name: 'Marina Costa', phone: '+5511955500142'};
 
 interface DeliveredMessage {
   kind: string;

@@ -1,12 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
 import {getButton} from './controls';
+import {MARINA} from './conversations';
 import type {TestBusiness} from './TestBusiness';
 
-export const CLIENT_MESSAGE = {
-  name: 'Marina Costa',
-  phone: '+5511955500142',
-  text: 'I was charged twice',
-};
+export const CLIENT_MESSAGE = {...MARINA, text: 'I was charged twice'};
 
 /** The banner with which the preview displays a notification. */
 export function getNotification(page: Page): Locator {
