@@ -33,3 +33,12 @@ test('debug builds request the development entry point', () => {
 
   assert.deepEqual(entryPaths, listFiles('dev/index.js'));
 });
+
+test('Android and iOS use the bundle id com.baton.console', () => {
+  const bundleIds = findCaptures(
+    ['android/app/build.gradle', 'ios/Config/Base.xcconfig'],
+    /(?:applicationId "|APP_BUNDLE_IDENTIFIER = )([\w.]+)/g,
+  );
+
+  assert.deepEqual(bundleIds, ['com.baton.console']);
+});

@@ -16,23 +16,24 @@ interface TabWaveProps {
  * and widens only below them, so it covers no neighboring label.
  */
 function buildWavePath(tabWidth: number, height: number): string {
-  const waistX = Math.min(tabWidth, MAX_WAVE_WIDTH) / 2;
-  const waistY = (TAB_BAR_LAYOUT.labelTop + TAB_BAR_LAYOUT.labelBottom) / 2;
-  const skirtHeight = height - waistY;
-  const baseX = Math.min(waistX + skirtHeight, tabWidth);
-  const skirtX = waistX + skirtHeight * 0.15;
-  const skirtY = waistY + skirtHeight * 0.65;
-  const footX = waistX + skirtHeight * 0.4;
-  const shoulderX = waistX - waistY * 0.14;
-  const shoulderY = waistY * 0.4;
-  const crownX = waistX * 0.58;
+  const inflectionX = Math.min(tabWidth, MAX_WAVE_WIDTH) / 2;
+  const inflectionY =
+    (TAB_BAR_LAYOUT.labelTop + TAB_BAR_LAYOUT.labelBottom) / 2;
+  const lowerHeight = height - inflectionY;
+  const baseX = Math.min(inflectionX + lowerHeight, tabWidth);
+  const lowerControlX = inflectionX + lowerHeight * 0.15;
+  const lowerControlY = inflectionY + lowerHeight * 0.65;
+  const baseControlX = inflectionX + lowerHeight * 0.4;
+  const upperControlX = inflectionX - inflectionY * 0.14;
+  const upperControlY = inflectionY * 0.4;
+  const peakControlX = inflectionX * 0.58;
 
   return [
     `M ${-baseX} ${height}`,
-    `C ${-footX} ${height} ${-skirtX} ${skirtY} ${-waistX} ${waistY}`,
-    `C ${-shoulderX} ${shoulderY} ${-crownX} 0 0 0`,
-    `C ${crownX} 0 ${shoulderX} ${shoulderY} ${waistX} ${waistY}`,
-    `C ${skirtX} ${skirtY} ${footX} ${height} ${baseX} ${height}`,
+    `C ${-baseControlX} ${height} ${-lowerControlX} ${lowerControlY} ${-inflectionX} ${inflectionY}`,
+    `C ${-upperControlX} ${upperControlY} ${-peakControlX} 0 0 0`,
+    `C ${peakControlX} 0 ${upperControlX} ${upperControlY} ${inflectionX} ${inflectionY}`,
+    `C ${lowerControlX} ${lowerControlY} ${baseControlX} ${height} ${baseX} ${height}`,
     'Z',
   ].join(' ');
 }

@@ -1,4 +1,3 @@
-export {HandlerTag} from './components/HandlerTag';
 export {useConversationSync} from './hooks/useConversationSync';
 export {useEscalationReason} from './hooks/useEscalationReason';
 export {useSendQueue} from './hooks/useSendQueue';

@@ -11,7 +11,7 @@ export const REGISTER_ROUTE = 'PUT /me/device';
 export const ACKNOWLEDGE_ROUTE =
   'POST /notifications/notification-1/acknowledge';
 
-export const WAITING_NOTIFICATION: PushNotification = {
+const WAITING_NOTIFICATION: PushNotification = {
   id: 'notification-1',
   kind: 'client_waiting',
   title: 'Marina Costa is waiting',

@@ -31,7 +31,7 @@ export function fetchAccount() {
 }
 
 /** Loads the account of `tokens` and opens the signed-in screens. Rejects with the request's error. */
-export function startSession(tokens: Tokens): AppThunk<Promise<void>> {
+function startSession(tokens: Tokens): AppThunk<Promise<void>> {
   return async (dispatch, getState, {tokenStore}) => {
     await tokenStore.saveTokens(tokens);
     const {data: account, error} = await dispatch(fetchAccount());

@@ -1,7 +1,7 @@
 import {clampValue} from '@shared/utils/clampValue';
 import {LEADS_CHART} from '../results.config';
 
-export const CHART_BASELINE_Y =
+const CHART_BASELINE_Y =
   LEADS_CHART.valueLabelHeight + LEADS_CHART.barAreaHeight;
 export const CHART_HEIGHT = CHART_BASELINE_Y + LEADS_CHART.dayLabelHeight;
 
