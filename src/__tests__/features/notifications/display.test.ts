@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {openLink, setAppState} from '../../support';
+import {advanceTime, openLink, setAppState} from '../../support';
 import {CLIENT_MESSAGE, CONVERSATION_LINK} from '../../support/createInboxApi';
 import {buildBookingDetail} from '../../support/fixtures/booking';
 import {pressButton, renderResponses} from '../../support/formControls';
@@ -65,6 +65,36 @@ describe('a pushed notification', () => {
     await pushUpdate(WITHDRAWAL_UPDATE);
 
     expect(display.notifications).toEqual([]);
+  });
+
+  it('is removed when it is withdrawn during its display', async () => {
+    const {display, pushUpdate} = await renderNotifiedApp();
+    const displayNotification = display.displayNotification.bind(display);
+    jest
+      .spyOn(display, 'displayNotification')
+      .mockImplementation(async notification => {
+        await new Promise<void>(resolve => setTimeout(resolve, 5_000));
+        await displayNotification(notification);
+      });
+    await pushUpdate(WAITING_UPDATE);
+
+    await pushUpdate(WITHDRAWAL_UPDATE);
+    await advanceTime(5_000);
+
+    expect(display.notifications).toEqual([]);
+  });
+
+  it('is displayed on redelivery after its display failed', async () => {
+    const {dependencies, display, pushUpdate} = await renderNotifiedApp();
+    jest.spyOn(dependencies.crashReporter, 'recordError').mockImplementation();
+    jest
+      .spyOn(display, 'displayNotification')
+      .mockRejectedValueOnce(new Error('channel does not exist'));
+    await pushUpdate(WAITING_UPDATE);
+
+    await pushUpdate(WAITING_UPDATE);
+
+    expect(display.notifications).toHaveLength(1);
   });
 
   it('is not displayed after its own withdrawal', async () => {

@@ -20,6 +20,7 @@ export function useNotificationPresenter(): PushListener {
   const visibleConversationId = useVisibleConversationId();
   // A notification can arrive twice, or after its own withdrawal.
   const handledIds = useRef(new Set<string>());
+  const lastUpdate = useRef(Promise.resolve());
 
   useEffect(() => {
     if (visibleConversationId) {
@@ -38,13 +39,12 @@ export function useNotificationPresenter(): PushListener {
       return;
     }
 
-    const isNew = !handledIds.current.has(id);
-    handledIds.current.add(id);
-    if (isNew && !isThreadVisible) {
+    if (!isThreadVisible && !handledIds.current.has(id)) {
       await notificationDisplay.displayNotification(
         buildLocalNotification(notification),
       );
     }
+    handledIds.current.add(id);
     dispatch(
       generatedApi.endpoints.acknowledgeNotification.initiate(
         {notificationId: id},
@@ -64,6 +64,10 @@ export function useNotificationPresenter(): PushListener {
     }
   }
 
-  return update =>
-    applyUpdate(update).catch(error => crashReporter.recordError(error));
+  // Updates run in order, so that a withdrawal cannot overtake the display that it cancels.
+  return update => {
+    lastUpdate.current = lastUpdate.current
+      .then(() => applyUpdate(update))
+      .catch(error => crashReporter.recordError(error));
+  };
 }
