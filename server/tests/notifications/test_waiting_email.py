@@ -91,10 +91,16 @@ def test_user_with_pending_invitation_gets_no_email(driver, business, staff, get
     assert [email.recipient for email in get_emails_after(FIVE_MINUTES)] == [staff.email]
 
 
-def test_email_link_redirects_to_conversation(driver, anonymous_client, get_emails_after):
+def test_email_link_opens_conversation(driver, anonymous_client, get_emails_after):
     driver.escalate_conversation()
     [email] = get_emails_after(FIVE_MINUTES)
 
     response = anonymous_client.get(re.search(r"http\S+", email.text_body)[0])
 
-    assert response.location == f"baton://conversations/{driver.conversation.id}"
+    assert response.headers["Refresh"] == f"0; url=baton://conversations/{driver.conversation.id}"
+
+
+def test_link_page_has_button_in_browser_language(anonymous_client):
+    response = anonymous_client.get("/open/today", headers={"Accept-Language": "pt-BR"})
+
+    assert 'href="baton://today">Abrir o Baton</a>' in response.text
