@@ -9,7 +9,7 @@ import type {
   WidgetSnapshot,
 } from '@core/widgetStore/WidgetStore';
 import type {createDateFormatters} from '@shared/utils/dateFormatters';
-import {getAttendeeName} from '@shared/utils/personNames';
+import {getAttendeeName, getShortName} from '@shared/utils/personNames';
 import {WIDGET_BOOKING_LIMIT, WIDGET_ROW_COUNT} from '../widget.config';
 
 interface SnapshotContext {
@@ -67,7 +67,7 @@ function buildRow(
     url: `baton://bookings/${booking.id}`,
     timeLabel: shownAtMs < dayStartMs ? `${dayLabel} ${time}` : time,
     clientName: getAttendeeName(booking),
-    professionalName: booking.professional.name,
+    professionalName: getShortName(booking.professional.name),
   };
 }
 
