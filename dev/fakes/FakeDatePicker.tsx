@@ -1,4 +1,4 @@
-import {TextInput} from 'react-native';
+import {Platform, TextInput} from 'react-native';
 import type {DatePickerProps} from '@core/datePicker/DatePicker';
 
 /** A test chooses a value with `fireEvent.changeText`. */
@@ -6,12 +6,20 @@ export function FakeDatePicker({
   value,
   accessibilityLabel,
   onChange,
+  onClose,
 }: DatePickerProps) {
+  const handleChangeText = (text: string) => {
+    onChange(text);
+    if (Platform.OS === 'android') {
+      onClose();
+    }
+  };
+
   return (
     <TextInput
       value={value}
       accessibilityLabel={accessibilityLabel}
-      onChangeText={onChange}
+      onChangeText={handleChangeText}
     />
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 
 import {CONTROL_SIZES} from '@shared/constants';
@@ -71,7 +71,12 @@ export function SelectField<Value extends string>({
             doneText={t('done')}
             fixAndroidTouchableBug
             style={pickerStyles}
-            pickerProps={{accessibilityLabel: fieldProps.label}}
+            // On Android the wrapper is the labelled element, and `prompt` is the dialog's title.
+            pickerProps={
+              Platform.OS === 'android'
+                ? {prompt: fieldProps.label}
+                : {accessibilityLabel: fieldProps.label}
+            }
             touchableWrapperProps={{
               accessible: true,
               accessibilityRole: 'combobox',

@@ -101,6 +101,12 @@ it('names the attendee of a booking made for another person', () => {
   expect(snapshot.entries[0].rows[0].clientName).toBe('Davi Queiroz');
 });
 
+it("omits the professional's surname", () => {
+  const snapshot = buildSnapshot(buildBookings('2027-01-08T11:00'));
+
+  expect(snapshot.entries[0].rows[0].professionalName).toBe('Dr. Paula');
+});
+
 it('formats days in the given language', () => {
   const snapshot = buildSnapshot(buildBookings('2027-01-11T09:00'), 'es');
 

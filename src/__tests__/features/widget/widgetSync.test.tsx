@@ -1,7 +1,7 @@
 import {fireEventAsync, screen} from '@testing-library/react-native';
 import {useTranslation} from 'react-i18next';
-import {Button} from 'react-native';
 import {useWidgetSync} from '@features/widget';
+import {TextButton} from '@shared/components';
 import {InMemoryWidgetStore} from '../../../../dev/fakes/InMemoryWidgetStore';
 import {
   advanceTime,
@@ -25,7 +25,9 @@ function listClientNames({snapshot}: InMemoryWidgetStore) {
 function WidgetSyncHost() {
   const {i18n} = useTranslation();
   useWidgetSync();
-  return <Button title="Español" onPress={() => i18n.changeLanguage('es')} />;
+  return (
+    <TextButton label="Español" onPress={() => i18n.changeLanguage('es')} />
+  );
 }
 
 async function renderWidgetSync(widgetStore = new InMemoryWidgetStore()) {
