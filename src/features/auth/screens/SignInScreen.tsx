@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {BatonLogo, ScreenContainer, ThemedText} from '@shared/components';
@@ -11,19 +11,29 @@ export function SignInScreen() {
   const formTop = useRef(0);
 
   // On a small phone, the keyboard would otherwise cover the Sign in button.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollView.current?.scrollTo({y: formTop.current - SPACING_SCALE.md}),
-    );
-    return () => subscription.remove();
+  const scrollToForm = useCallback(() => {
+    scrollView.current?.scrollTo({y: formTop.current - SPACING_SCALE.md});
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToForm);
+    return () => subscription.remove();
+  }, [scrollToForm]);
+
+  // On Android the view shrinks after `keyboardDidShow`, and only then can it scroll.
+  const handleLayout = () => {
+    if (Keyboard.isVisible()) {
+      scrollToForm();
+    }
+  };
 
   return (
     <ScreenContainer background="card">
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
+        contentContainerStyle={styles.content}
+        onLayout={handleLayout}>
         <View style={styles.topSpacer} />
         <BatonLogo />
         <View style={styles.heading}>
