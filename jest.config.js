@@ -3,6 +3,9 @@
 const ANDROID_TESTS = [
   '**/*.android.test.*',
   '**/core/notificationDisplay/*.test.*',
+  '**/features/{bookings,media,settings}/*.test.*',
+  '**/features/calendar/*Sheet.test.*',
+  '**/navigation/*.test.*',
   '**/shared/components/*.test.*',
 ];
 

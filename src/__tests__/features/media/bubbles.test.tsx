@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {PhotoViewerScreen} from '@features/media';
 import {renderScreen} from '../../support';
 import {buildMessage} from '../../support/fixtures/conversation';
@@ -112,7 +112,9 @@ it('opens a location in the maps app', async () => {
   fireEvent.press(screen.getByText('Marco Zero'));
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(
-    expect.stringContaining('ll=0,-51.07'),
+    expect.stringContaining(
+      Platform.OS === 'ios' ? 'll=0,-51.07' : 'geo:0,-51.07',
+    ),
   );
 });
 
