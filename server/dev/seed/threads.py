@@ -79,7 +79,7 @@ class ThreadBuilder:
                 self.add_event(ConversationEventKind.TAKEN_OVER, user=self.staff)
             case "return":
                 self.set_handler(None)
-                self.add_event(ConversationEventKind.RETURNED, user=self.staff)
+                self.add_event(ConversationEventKind.RETURNED, user=self.staff, text=text or None)
             case "note":
                 self.add_event(ConversationEventKind.NOTE, user=self.staff, text=text)
 
