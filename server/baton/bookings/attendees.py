@@ -57,5 +57,6 @@ def get_attendee_name(client: Client, typed_name: str | None) -> str | None:
     """Return `typed_name` unless it is the client's name, ignoring case, accents and spacing."""
     if typed_name is None:
         return None
-    search_name = db.session.scalars(select(func.normalize_search_text(typed_name))).one()
-    return None if search_name.split() == client.search_name.split() else typed_name
+    statement = select(*(func.normalize_search_text(name) for name in (typed_name, client.name)))
+    typed_text, client_text = db.session.execute(statement).one()
+    return None if typed_text.split() == client_text.split() else typed_name

@@ -24,9 +24,8 @@ class Client(BusinessEntity):
     )
 
     name: Mapped[str]
-    search_name: Mapped[str] = mapped_column(
-        Computed("normalize_search_text(name)", persisted=True)
-    )
+    # The name, then each of its words after a space: "Ju.Alves" gives "ju.alves ju alves".
+    search_name: Mapped[str] = mapped_column(Computed("build_search_name(name)", persisted=True))
     phone: Mapped[str | None]
     note: Mapped[str | None]
     reminders_opted_out: Mapped[bool] = mapped_column(default=False)

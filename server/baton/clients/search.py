@@ -25,8 +25,7 @@ def build_name_condition(search_name: SQLColumnExpression[str], search: str) -> 
     """Match names that contain every word of `search`, in any order."""
     if SHORT_LATIN_WORD.fullmatch(search):
         # The trigram index finds fewer than three letters only at the start of a word.
-        word_starts = [func.normalize_search_text(f"{start}{search}%") for start in ("", "% ")]
-        return or_(*(search_name.like(pattern) for pattern in word_starts))
+        return search_name.like(func.normalize_search_text(f"% {search}%"))
     escaped_words = LIKE_METACHARACTERS.sub(r"\\\g<0>", search).split()
     patterns = [func.normalize_search_text(f"%{word}%") for word in escaped_words]
     return and_(true(), *(search_name.like(pattern) for pattern in patterns))

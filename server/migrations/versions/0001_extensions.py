@@ -20,9 +20,18 @@ def upgrade() -> None:
         RETURN lower(public.unaccent('public.unaccent', value))
         """
     )
+    op.execute(
+        """
+        CREATE FUNCTION build_search_name(value text) RETURNS text
+        LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
+        RETURN normalize_search_text(value) || ' '
+            || regexp_replace(normalize_search_text(value), '[^a-z]+', ' ', 'g')
+        """
+    )
 
 
 def downgrade() -> None:
+    op.execute("DROP FUNCTION build_search_name")
     op.execute("DROP FUNCTION normalize_search_text")
     for extension in EXTENSIONS:
         op.execute(f"DROP EXTENSION {extension}")

@@ -164,7 +164,7 @@ def upgrade() -> None:
         sa.Column(
             "search_name",
             sa.Text(),
-            sa.Computed("normalize_search_text(name)", persisted=True),
+            sa.Computed("build_search_name(name)", persisted=True),
             nullable=False,
         ),
         sa.Column("phone", sa.Text(), nullable=True),

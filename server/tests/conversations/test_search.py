@@ -18,6 +18,13 @@ def test_two_letters_match_only_the_start_of_a_word(staff_client, business, sear
     assert search_client_names(staff_client, search) == expected_names
 
 
+@pytest.mark.parametrize("name", ["ju.alves", "ju_alves", "Ana-Alice", "D'Alessandro", "🌸Al🌸"])
+def test_two_letters_match_a_word_after_a_symbol(staff_client, business, name):
+    ConversationFactory(business=business, client__name=name)
+
+    assert search_client_names(staff_client, "al") == [name]
+
+
 def test_search_finds_conversation_started_by_a_webhook(staff_client, webhooks):
     webhooks.send_whatsapp_message(name="Marina Queiroz")
 
