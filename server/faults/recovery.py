@@ -1,5 +1,6 @@
 """Waits until the workers and the scheduler have finished all pending work."""
 
+from datetime import timedelta
 from time import monotonic, sleep
 
 from sqlalchemy import func, select, update
@@ -9,7 +10,9 @@ from baton.channels.webhooks.models import WebhookEvent, WebhookEventState
 from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.mail.models import Email, EmailState
+from baton.mail.tasks import ATTEMPT_LEASE
 from baton.media.models import Media, MediaState
+from baton.media.processing import ATTEMPT_TIMEOUT
 from baton.messages.dispatch import DISPATCH_TIMEOUT
 from baton.messages.models import DeliveryState, Message
 from faults.system import System
@@ -17,6 +20,10 @@ from faults.system import System
 # Longer than the longest lease, which is that of a media conversion.
 RECOVERY_TIMEOUT_SECONDS = 420
 POLL_INTERVAL_SECONDS = 1
+# No scenario causes a longer attempt or a longer retry delay.
+MAX_ATTEMPT_DURATION = timedelta(seconds=30)
+MAX_RETRY_DELAY = timedelta(seconds=60)
+LEASE_DURATIONS = {Media: ATTEMPT_TIMEOUT, Email: ATTEMPT_LEASE}
 PENDING_CONDITIONS = {
     WebhookEvent: WebhookEvent.state == WebhookEventState.PENDING,
     Message: Message.delivery_state == DeliveryState.PENDING,
@@ -26,11 +33,13 @@ PENDING_CONDITIONS = {
 }
 
 
-def wait_for_recovery(system: System) -> dict[str, int]:
+def wait_for_recovery(system: System, *, keep_leases: bool) -> dict[str, int]:
     """Return each table's count of rows that are still pending at the timeout, if any."""
     deadline = monotonic() + RECOVERY_TIMEOUT_SECONDS
     while (pending_counts := count_pending_rows(system)) and monotonic() < deadline:
         system.require_running_processes()
+        if not keep_leases:
+            expire_abandoned_leases(system)
         sleep(POLL_INTERVAL_SECONDS)
     return pending_counts
 
@@ -44,14 +53,19 @@ def count_pending_rows(system: System) -> dict[str, int]:
         }
 
 
-def expire_leases(system: System) -> None:
-    """End the leases of 3 to 5 minutes that killed workers hold. No worker may be running."""
+def expire_abandoned_leases(system: System) -> None:
+    """Skip the 3 to 5 minutes for which an interrupted attempt keeps its row reserved."""
+    now = get_current_time()
+    abandoned_before = now - MAX_ATTEMPT_DURATION
     with system.deployment.open_transaction():
         db.session.execute(
             update(Message)
-            .where(PENDING_CONDITIONS[Message])
-            .values(dispatch_started_at=Message.dispatch_started_at - DISPATCH_TIMEOUT)
+            .where(PENDING_CONDITIONS[Message], Message.dispatch_started_at < abandoned_before)
+            .values(dispatch_started_at=now - DISPATCH_TIMEOUT)
         )
         for model in (Media, Email):
-            statement = update(model).where(PENDING_CONDITIONS[model])
-            db.session.execute(statement.values(next_attempt_at=get_current_time()))
+            is_abandoned = model.next_attempt_at.between(
+                now + MAX_RETRY_DELAY, abandoned_before + LEASE_DURATIONS[model]
+            )
+            statement = update(model).where(PENDING_CONDITIONS[model], is_abandoned)
+            db.session.execute(statement.values(next_attempt_at=abandoned_before))

@@ -10,7 +10,6 @@ from redis import Redis
 from dev.databases import connect_to_server, get_database_name
 from dev.deployment.local_deployment import PRODUCTION_COMMANDS, START_TIMEOUT_SECONDS
 from dev.deployment.processes import wait_until
-from faults.recovery import expire_leases
 from faults.system import DATABASE_URL, System
 
 PHASE_SECONDS = 3
@@ -29,8 +28,6 @@ def kill_workers(system: System) -> None:
     for name in CELERY_PROCESS_NAMES:
         system.deployment.processes[name].kill()
     set_all_response_delays(system, 0)
-    if not system.keeps_leases:
-        expire_leases(system)
     for name in CELERY_PROCESS_NAMES:
         system.deployment.start_process(name, PRODUCTION_COMMANDS[name])
     wait_until(system.deployment.is_ready, "the workers were ready", START_TIMEOUT_SECONDS)

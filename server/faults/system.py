@@ -26,7 +26,6 @@ class System:
     redis_process: ChildProcess
     # Its base URL is the web process.
     http_client: httpx.Client
-    keeps_leases: bool
 
     def get_process(self, name: str) -> psutil.Process:
         return psutil.Process(self.deployment.processes[name].popen.pid)
@@ -57,7 +56,7 @@ class System:
 
 
 @contextmanager
-def run_system(*, keeps_leases: bool) -> Iterator[System]:
+def run_system() -> Iterator[System]:
     LOG_DIRECTORY.mkdir(parents=True, exist_ok=True)
     [redis_port] = find_free_ports(1)
     redis_command = ["redis-server", "--bind", HOST, "--port", str(redis_port), "--save", ""]
@@ -76,4 +75,4 @@ def run_system(*, keeps_leases: bool) -> Iterator[System]:
         http_client = httpx.Client(
             base_url=deployment.web_url, timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False
         )
-        yield System(deployment, redis_process, stack.enter_context(http_client), keeps_leases)
+        yield System(deployment, redis_process, stack.enter_context(http_client))
