@@ -3,7 +3,6 @@
 from dataclasses import dataclass, field
 from functools import partial
 from io import BytesIO
-from itertools import count
 from threading import Event
 from time import sleep
 from uuid import UUID
@@ -93,10 +92,10 @@ class Traffic:
         gevent.joinall(self.senders, raise_error=True)
 
     def exchange_messages(self, log: ConversationLog) -> None:
-        for round_index in count():
+        while True:
             for send_message in (self.send_inbound_message, self.send_outbound_message):
                 for message_index in range(BURST_SIZE):
-                    send_message(log, has_photo=message_index == 0 and round_index % 2 == 0)
+                    send_message(log, has_photo=message_index == 0)
                 if self.stop_event.wait(BURST_INTERVAL_SECONDS):
                     return
 
