@@ -4,7 +4,7 @@ chosen per column: the one that fits every cell. Two fitting formats that disagr
 import re
 from collections.abc import Callable, Sequence
 from datetime import date
-from decimal import Decimal
+from decimal import Decimal, InvalidOperation
 from functools import partial
 from typing import Literal, TypeVar
 
@@ -106,5 +106,6 @@ def _parse_amount(text: str, currency: str, locale: str) -> Decimal | None:
         return None
     try:
         return parse_decimal(number_text, locale=locale, strict=True)
-    except NumberFormatError:
+    # InvalidOperation: the number has more digits than the precision of Decimal.
+    except (NumberFormatError, InvalidOperation):
         return None
