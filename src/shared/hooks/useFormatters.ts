@@ -6,19 +6,19 @@ import {formatPhone} from '../utils/phone';
 import {useBusiness} from './accountHooks';
 import {useLanguage} from './useLanguage';
 
-/** Formatters for the user's language and the business's timezone and currency. */
+/** Formatters for the user's language and the business's timezone, country and currency. */
 export function useFormatters() {
   const {t} = useTranslation();
   const language = useLanguage();
-  const {timezone, currency} = useBusiness();
+  const {timezone, country, currency} = useBusiness();
 
   return useMemo(
     () => ({
       ...createDateFormatters({timezone, language, t}),
-      ...createNumberFormatters({currency, language}),
+      ...createNumberFormatters({country, currency, language}),
       formatPhone,
     }),
-    [t, language, timezone, currency],
+    [t, language, timezone, country, currency],
   );
 }
 

@@ -1,30 +1,41 @@
 import type {Language} from '../i18n';
 
 interface NumberFormatterOptions {
+  country: string;
   currency: string;
   language: Language;
 }
 
-/** The formatters accept strings because the API serializes decimals as strings. */
 export function createNumberFormatters({
+  country,
   currency,
   language,
 }: NumberFormatterOptions) {
-  function formatNumber(value: number | string): string {
-    return Number(value).toLocaleString(language, {maximumFractionDigits: 1});
+  // The country selects the separators: Mexico writes 1,250.50 and Argentina 1.250,50.
+  const [languageCode] = language.split('-');
+  const locale = `${languageCode}-${country}`;
+
+  function formatNumber(value: number): string {
+    return value.toLocaleString(locale, {maximumFractionDigits: 1});
   }
 
-  function formatMoney(amount: number | string): string {
-    return Number(amount).toLocaleString(language, {
+  function formatMoney(amount: number): string {
+    return amount.toLocaleString(locale, {style: 'currency', currency});
+  }
+
+  function formatWholeMoney(amount: number): string {
+    return amount.toLocaleString(locale, {
       style: 'currency',
       currency,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
     });
   }
 
   /** A `ratio` of 0.25 gives "25%". */
-  function formatPercent(ratio: number | string): string {
-    return Number(ratio).toLocaleString(language, {style: 'percent'});
+  function formatPercent(ratio: number): string {
+    return ratio.toLocaleString(locale, {style: 'percent'});
   }
 
-  return {formatNumber, formatMoney, formatPercent};
+  return {formatNumber, formatMoney, formatWholeMoney, formatPercent};
 }

@@ -7,7 +7,7 @@ function createFormatters(language: Language = 'en') {
   const {t} = createI18n(language);
   return {
     ...createDateFormatters({timezone: 'America/Sao_Paulo', language, t}),
-    ...createNumberFormatters({currency: 'BRL', language}),
+    ...createNumberFormatters({country: 'BR', currency: 'BRL', language}),
   };
 }
 
@@ -69,7 +69,7 @@ it.each([
   ['en', 'R$1,234.50'],
   ['pt-BR', 'R$\u00a01.234,50'],
 ] as const)('formats money in %s', (language, expected) => {
-  expect(createFormatters(language).formatMoney('1234.5')).toBe(expected);
+  expect(createFormatters(language).formatMoney(1234.5)).toBe(expected);
 });
 
 it.each([
@@ -79,4 +79,17 @@ it.each([
   ['+999', '+999'],
 ])('formats the phone %s as %s', (phone, expected) => {
   expect(formatPhone(phone)).toBe(expected);
+});
+
+it.each([
+  ['MX', 'MXN', '$12,500.50'],
+  ['AR', 'ARS', '$\u00a012.500,50'],
+])('formats money in the Spanish of %s', (country, currency, expected) => {
+  const {formatMoney} = createNumberFormatters({
+    country,
+    currency,
+    language: 'es',
+  });
+
+  expect(formatMoney(12500.5)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import {secondsInMinute} from 'date-fns/constants';
 import {useTranslation} from 'react-i18next';
-import {useBusiness, useFormatters, useLanguage} from '@shared/hooks';
+import {useFormatters} from '@shared/hooks';
 
 const NO_VALUE = '—';
 /** From this amount up, cents are omitted so that a figure fits its card. */
@@ -9,23 +9,15 @@ const MIN_ROUNDED_AMOUNT = 100;
 /** Formatters for metrics, which have no value when there is nothing to measure. */
 export function useMetricFormatters() {
   const {t} = useTranslation('results');
-  const language = useLanguage();
-  const {currency} = useBusiness();
-  const {formatDuration, formatMoney, formatPercent} = useFormatters();
+  const {formatDuration, formatMoney, formatWholeMoney, formatPercent} =
+    useFormatters();
 
   function formatAmount(amount: number | null): string {
     if (amount === null) {
       return NO_VALUE;
     }
-    if (amount < MIN_ROUNDED_AMOUNT && !Number.isInteger(amount)) {
-      return formatMoney(amount);
-    }
-    return amount.toLocaleString(language, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: 0,
-      maximumFractionDigits: 0,
-    });
+    const showsCents = amount < MIN_ROUNDED_AMOUNT && !Number.isInteger(amount);
+    return showsCents ? formatMoney(amount) : formatWholeMoney(amount);
   }
 
   function formatRate(rate: number | null): string {
