@@ -1,3 +1,4 @@
+from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
@@ -22,6 +23,8 @@ class AdSpendImportResult:
     first_day: date
     last_day: date
     ad_count: int
+    # The deleted spend of each campaign that the export does not have.
+    removed_spend_by_campaign: dict[str, Decimal]
 
     def format_summary(self) -> str:
         summary = (
@@ -30,6 +33,15 @@ class AdSpendImportResult:
         )
         if self.ad_count == 0:
             summary += " The file has no ad ids, so leads cannot be matched to these campaigns."
+        if self.removed_spend_by_campaign:
+            campaigns = ", ".join(
+                f'"{campaign}" ({self.currency} {spend:.2f})'
+                for campaign, spend in sorted(self.removed_spend_by_campaign.items())
+            )
+            summary += (
+                f" Removed from these days, because the file does not have them: {campaigns}."
+                " To restore them, import an export with every campaign."
+            )
         return summary
 
 
@@ -42,12 +54,11 @@ def import_ad_spend(
     """
     export = read_ad_spend_export(content, business.currency, date_order)
     days = {day for day, _ in export.spend_by_day_and_campaign}
+    campaigns = {campaign for _, campaign in export.spend_by_day_and_campaign}
 
     # The row lock serializes concurrent imports.
     db.session.refresh(business, with_for_update={"key_share": True})
-    db.session.execute(
-        delete(AdSpendDay).where(AdSpendDay.business_id == business.id, AdSpendDay.date.in_(days))
-    )
+    deleted_spends = _delete_spend_days(business, days)
     _insert_spend_days(business, export.spend_by_day_and_campaign)
     if export.campaigns_by_ad_id:
         _upsert_ads(business, export.campaigns_by_ad_id)
@@ -63,7 +74,25 @@ def import_ad_spend(
         first_day=min(days),
         last_day=max(days),
         ad_count=len(export.campaigns_by_ad_id),
+        removed_spend_by_campaign={
+            campaign: spend
+            for campaign, spend in deleted_spends.items()
+            if spend and campaign not in campaigns
+        },
     )
+
+
+def _delete_spend_days(business: Business, days: set[date]) -> dict[str, Decimal]:
+    """Return the deleted spend of each campaign."""
+    deleted_rows = db.session.execute(
+        delete(AdSpendDay)
+        .where(AdSpendDay.business_id == business.id, AdSpendDay.date.in_(days))
+        .returning(AdSpendDay.campaign, AdSpendDay.spend)
+    )
+    spends: dict[str, Decimal] = defaultdict(Decimal)
+    for campaign, spend in deleted_rows:
+        spends[campaign] += spend
+    return spends
 
 
 def _insert_spend_days(business: Business, spends: dict[tuple[date, str], Decimal]) -> None:

@@ -52,6 +52,14 @@ def test_second_import_replaces_only_its_days(run_import, business):
     }
 
 
+def test_import_names_the_campaigns_that_it_removes(run_import):
+    run_import("Braces,11,2027-02-02,20", "Implants,12,2027-02-01,5", "Implants,12,2027-02-02,30")
+
+    result = run_import("Braces,11,2027-02-02,25")
+
+    assert 'the file does not have them: "Implants" (BRL 30.00).' in result.output
+
+
 def test_import_leaves_other_businesses_unchanged(run_import):
     other_business = BusinessFactory()
     other_lead = create_lead(other_business, ad_id="11")

@@ -4,7 +4,7 @@
 {% block subtitle %}{{ business.name }} · {{ business.currency }}{% endblock %}
 
 {% block fields %}
-  <p>Export a report from Meta Ads Manager with the breakdown by day. The days in the file replace the same days of earlier uploads.</p>
+  <p>Export a report from Meta Ads Manager with every campaign and the breakdown by day. The days in the file replace the same days of earlier uploads.</p>
   {{ super() }}
 {% endblock %}
 
