@@ -1,5 +1,6 @@
 from datetime import date
 
+from baton.ads.queries import get_last_spend_day
 from baton.businesses.models import Business
 from baton.channels.models import Channel
 from baton.core.clock import get_current_time
@@ -40,6 +41,7 @@ def get_results(business: Business, results_period: ResultsPeriod) -> ResultsSch
         date_range=DateRange.model_validate(period),
         currency=business.currency,
         ad_account_linked=business.ad_account_linked,
+        last_ad_spend_date=get_last_spend_day(business),
         previous=_get_totals(business, previous_period),
         previous_date_range=DateRange.model_validate(previous_period),
         leads_by_day=_get_daily_lead_counts(business, period),

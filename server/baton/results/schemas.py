@@ -59,6 +59,7 @@ class ResultsSchema(ResultTotals):
     date_range: DateRange
     currency: str
     ad_account_linked: bool
+    last_ad_spend_date: date | None = Field(description="Later days have not been imported.")
     previous: ResultTotals
     previous_date_range: DateRange
     leads_by_day: list[DailyLeadCount]

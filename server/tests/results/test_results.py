@@ -4,7 +4,7 @@ import pytest
 
 from baton.bookings.models import BookingStatus
 from baton.channels.models import Channel
-from tests.support.clock import NOW
+from tests.support.clock import NOW, TODAY
 from tests.support.factories import BookingFactory
 from tests.support.metric_data import (
     create_ad,
@@ -59,6 +59,12 @@ def test_cost_per_lead_is_spend_divided_by_ad_leads(business, owner_client):
     results = get_results(owner_client)
 
     assert (results["adSpend"], results["costPerLead"]) == (100, 25)
+
+
+def test_results_name_the_last_imported_day(business, owner_client):
+    create_ad_spend(business, "100", day=TODAY - timedelta(days=3))
+
+    assert get_results(owner_client)["lastAdSpendDate"] == "2027-02-07"
 
 
 def test_spend_is_null_when_the_ad_account_is_not_linked(business, owner_client):

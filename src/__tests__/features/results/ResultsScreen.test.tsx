@@ -51,6 +51,18 @@ it('marks both spend cards when the ad account is not linked', async () => {
   expect(screen.getAllByText('Not connected')).toHaveLength(2);
 });
 
+it('names the last imported day of ad spend', async () => {
+  await renderResults({lastAdSpendDate: '2027-01-04'});
+
+  expect(screen.getByText('Ad spend imported through 4 Jan')).toBeOnTheScreen();
+});
+
+it('shows no change for outdated ad spend', async () => {
+  await renderResults({lastAdSpendDate: '2027-01-04', adSpend: 40});
+
+  expect(screen.getByLabelText('Ad spend, R$40')).toBeOnTheScreen();
+});
+
 it('explains an empty source breakdown', async () => {
   await renderResults({leadCount: 0, sources: []});
 

@@ -14,8 +14,8 @@ interface ResultsContentProps {
 
 export function ResultsContent({results}: ResultsContentProps) {
   const {t} = useTranslation('results');
-  const {formatDateRange} = useFormatters();
-  const {period, dateRange, campaigns} = results;
+  const {formatDate, formatDateRange} = useFormatters();
+  const {period, dateRange, campaigns, lastAdSpendDate} = results;
 
   return (
     <>
@@ -25,6 +25,13 @@ export function ResultsContent({results}: ResultsContentProps) {
         })}
       </ThemedText>
       <TotalsGrid results={results} />
+      {lastAdSpendDate !== null && lastAdSpendDate < dateRange.to && (
+        <ThemedText variant="small" color="textSecondary">
+          {t('totals.lastAdSpendDate', {
+            date: formatDate(lastAdSpendDate, 'short'),
+          })}
+        </ThemedText>
+      )}
       <LeadsChart days={results.leadsByDay} />
       <LeadSourcesCard sources={results.sources} />
       {campaigns.length > 0 && (

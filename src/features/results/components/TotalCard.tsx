@@ -4,10 +4,9 @@ import {Card, Tag, ThemedText} from '@shared/components';
 import {SPACING_SCALE, TYPOGRAPHY} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
 import type {Change} from '../services/change';
+import {TotalValue} from './TotalValue';
 
 const CHANGE_SYMBOLS = {up: '↑', down: '↓', none: '='};
-/** A longer value is set smaller, which leaves room for its change. */
-const MAX_LARGE_VALUE_LENGTH = 6;
 
 interface TotalCardProps {
   label: string;
@@ -43,13 +42,7 @@ export function TotalCard({
             {value}
           </ThemedText>
         ) : (
-          <ThemedText
-            variant="figure"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={value.length > MAX_LARGE_VALUE_LENGTH && styles.longValue}>
-            {value}
-          </ThemedText>
+          <TotalValue value={value} />
         )}
         {change && (
           <Tag
@@ -63,14 +56,11 @@ export function TotalCard({
 }
 
 const styles = StyleSheet.create({
-  card: {flex: 1, paddingHorizontal: 14, paddingVertical: SPACING_SCALE.md},
-  longValue: {fontSize: 20},
+  card: {flexGrow: 1, paddingHorizontal: 14, paddingVertical: SPACING_SCALE.md},
   valueRow: {
     minHeight: TYPOGRAPHY.figure.lineHeight,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING_SCALE.xs,
   },
