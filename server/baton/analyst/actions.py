@@ -58,8 +58,9 @@ def _answer_question(user: User, question: str) -> tuple[AnalystAnswer, MetricQu
 
 
 def _get_previous_query(user: User) -> MetricQuery | None:
-    stored_queries = (row.metric_query for row in queries.get_history(user) if row.metric_query)
-    return METRIC_QUERY_ADAPTER.validate_python(next(stored_queries, None))
+    """Return `None` after a refusal, whose follow-up is about the refused subject."""
+    previous = db.session.scalar(queries.select_history(user).limit(1))
+    return METRIC_QUERY_ADAPTER.validate_python(previous.metric_query) if previous else None
 
 
 def _delete_expired_queries(user: User) -> None:

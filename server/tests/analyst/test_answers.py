@@ -6,7 +6,7 @@ from baton.bookings.models import BookingStatus
 from baton.channels.models import Channel
 from baton.core.i18n import Language
 from tests.support.analyst import ask_analyst
-from tests.support.clock import NOW
+from tests.support.clock import NOW, TODAY
 from tests.support.factories import BookingFactory, ProfessionalFactory
 from tests.support.metric_data import create_ad, create_ad_spend, create_lead, create_leads
 
@@ -117,6 +117,22 @@ def test_answer_names_its_filter(business, owner_client):
     assert response.json["answer"] == "You had 1 no-show in the last 30 days (Dr. Paula)."
 
 
+def test_name_that_is_also_a_month_gets_no_figure(business, owner_client):
+    ProfessionalFactory(business=business, name="Dr. Julio Vega")
+
+    answer = ask_analyst(owner_client, "inasistencias de Julio").json["answer"]
+
+    assert answer.startswith("“Julio” puede ser un profesional o un mes.")
+
+
+def test_title_makes_a_month_name_a_professional(business, owner_client):
+    create_no_shows(business, "Dr. Julio Vega", 1)
+
+    answer = ask_analyst(owner_client, "inasistencias del dr julio").json["answer"]
+
+    assert answer.endswith("(Dr. Julio Vega).")
+
+
 def test_professional_of_another_business_is_not_understood(owner_client):
     ProfessionalFactory(name="Dr. Quintana")
 
@@ -148,6 +164,30 @@ def test_follow_up_keeps_the_metric_and_the_filter(business, owner_client):
     response = ask_analyst(owner_client, "and last month?")
 
     assert response.json["answer"] == "You got 1 new lead last month (Instagram)."
+
+
+def test_follow_up_of_a_refused_question_gets_no_figure(owner_client):
+    ask_analyst(owner_client, "leads this month")
+    ask_analyst(owner_client, "revenue this month")
+
+    assert ask_analyst(owner_client, "and last month?").json["metric"] is None
+
+
+def test_spend_answer_names_the_last_imported_day(business, owner_client):
+    create_ad_spend(business, "100", day=TODAY - timedelta(days=5))
+
+    response = ask_analyst(owner_client, "ad spend this month")
+
+    assert response.json["answer"].endswith("Ad spend is imported only through Feb 5, 2027.")
+
+
+def test_money_has_the_separators_of_the_business_country(business, owner_client):
+    business.country, business.currency = "MX", "MXN"
+    create_ad_spend(business, "1250.50")
+
+    response = ask_analyst(owner_client, "¿cuánto gasté hoy?")
+
+    assert response.json["figures"][0]["formattedValue"] == "$1,250.50"
 
 
 def test_answer_discloses_a_corrected_typo(owner_client):

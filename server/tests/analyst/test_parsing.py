@@ -9,6 +9,7 @@ from hypothesis import strategies as st
 from baton.analyst.parsing.typos import correct_typo
 from baton.analyst.parsing.vocabulary import expand_pattern
 from baton.analyst.types import Ranking, RefusalReason, UnanswerableQuestionError
+from baton.metrics.periods import Period
 from tests.support.analyst import CONTEXT, parse_text
 
 DATE_WORDS = [
@@ -42,6 +43,10 @@ def test_similar_real_word_is_not_corrected():
         ("who painted the Mona Lisa?", RefusalReason.OUT_OF_SCOPE),
         ("tell me a joke about leads", RefusalReason.OUT_OF_SCOPE),
         ("profit this year", RefusalReason.NO_DATA),
+        ("how much money did the ads bring in?", RefusalReason.NO_REVENUE_DATA),
+        ("how many good leads today?", RefusalReason.NOT_UNDERSTOOD),
+        ("visits per patient", RefusalReason.INDIVIDUAL),
+        ("bookings made today for tomorrow", RefusalReason.TOO_COMPLEX),
         ("cancel all appointments tomorrow", RefusalReason.ACTION),
         ("why did leads drop?", RefusalReason.ADVICE),
         ("which patients cancelled?", RefusalReason.INDIVIDUAL),
@@ -73,6 +78,12 @@ def test_numeric_date_follows_the_date_order(date_order, expected):
 
 def test_highest_attendance_rate_is_the_lowest_no_show_rate():
     assert parse_text("who has the highest attendance rate?").ranking is Ranking.LOWEST
+
+
+def test_same_month_last_year_has_the_same_days():
+    query = parse_text("leads this month vs the same month last year")
+
+    assert query.comparison_period == Period(date(2026, 2, 1), date(2026, 2, 10))
 
 
 def test_week_of_leads_ends_today():

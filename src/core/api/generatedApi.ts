@@ -1161,6 +1161,8 @@ export type Results = {
   dateRange: DateRange;
   currency: string;
   adAccountLinked: boolean;
+  /** Later days have not been imported. */
+  lastAdSpendDate: string | null;
   previous: ResultTotals;
   previousDateRange: DateRange;
   leadsByDay: DailyLeadCount[];

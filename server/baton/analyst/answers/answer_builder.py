@@ -1,5 +1,6 @@
 from dataclasses import replace
 
+from baton.ads.queries import get_last_spend_day
 from baton.analyst.answers.breakdowns import build_breakdown_answer
 from baton.analyst.answers.formatter import AnswerFormatter
 from baton.analyst.answers.totals import build_overview_answer, build_total_answer
@@ -36,8 +37,7 @@ def build_answer(
         answer = build_overview_answer(query, formatter)
     else:
         answer = build_total_answer(query, formatter)
-    for typed, word in corrections.items():
-        answer.answer += " " + formatter.format_text("correction", typed=typed, word=word)
+    answer.answer = " ".join([answer.answer, *_list_caveats(query, corrections, formatter)])
     answer.metric = query.metric_name
     answer.group_by = query.group_by
     answer.date_range = DateRange.model_validate(query.period)
@@ -53,6 +53,21 @@ def build_refusal(error: UnanswerableQuestionError, formatter: AnswerFormatter) 
         answer=formatter.format_text(f"{error.reason}_refusal", detail=detail),
         suggestions=[formatter.format_text(key) for key in EXAMPLE_KEYS],
     )
+
+
+def _list_caveats(
+    query: MetricQuery, corrections: dict[str, str], formatter: AnswerFormatter
+) -> list[str]:
+    caveats = [
+        formatter.format_text("correction", typed=typed, word=word)
+        for typed, word in corrections.items()
+    ]
+    if SPEND_METRICS & set(query.metrics):
+        last_spend_day = get_last_spend_day(formatter.business)
+        if last_spend_day and last_spend_day < query.period.last_day:
+            day = formatter.format_date(last_spend_day)
+            caveats.append(formatter.format_text("last_spend_day", day=day))
+    return caveats
 
 
 def _suggest_follow_ups(query: MetricQuery, formatter: AnswerFormatter) -> list[str]:

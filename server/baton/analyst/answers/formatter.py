@@ -6,7 +6,7 @@ from datetime import date, datetime
 from decimal import ROUND_HALF_UP, Decimal
 from pathlib import Path
 
-from babel import dates, lists, numbers
+from babel import Locale, dates, lists, localedata, numbers
 
 from baton.analyst.parsing.names import NamedEntity
 from baton.analyst.schemas import AnalystFigure
@@ -32,16 +32,25 @@ class AnswerFormatter:
     local_now: datetime
     entities: Sequence[NamedEntity]
 
+    @property
+    def number_locale(self) -> Locale:
+        """The country selects the separators: Mexico writes 1,250.50 and Argentina 1.250,50."""
+        name = f"{self.language.locale.language}_{self.business.country}"
+        return Locale.parse(name) if localedata.exists(name) else self.language.locale
+
     def format_text(self, key: str, **values: object) -> str:
         return TEXTS.format_text(self.language, key, **values)
 
     def format_list(self, items: Sequence[str]) -> str:
         return lists.format_list(items, locale=self.language.locale)
 
+    def format_date(self, day: date) -> str:
+        return dates.format_date(day, locale=self.language.locale)
+
     def format_value(self, value: Decimal | None, unit: MetricUnit) -> str:
         if value is None:
             return NO_VALUE
-        locale = self.language.locale
+        locale = self.number_locale
         # Babel rounds half to even, while the app rounds half up.
         rounded_value = value.quantize(CENT, ROUND_HALF_UP)
         match unit:
@@ -78,10 +87,7 @@ class AnswerFormatter:
         if period.unit is CalendarUnit.MONTH:
             month = dates.format_skeleton("yMMMM", period.first_day, locale=self.language.locale)
             return self.format_text("month_phrase", month=month)
-        first_day, last_day = (
-            dates.format_date(day, locale=self.language.locale)
-            for day in (period.first_day, period.last_day)
-        )
+        first_day, last_day = self.format_date(period.first_day), self.format_date(period.last_day)
         return self.format_text(
             "date_range_phrase", count=period.day_count, first=first_day, last=last_day
         )

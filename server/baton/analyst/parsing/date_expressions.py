@@ -7,7 +7,7 @@ from dateutil.relativedelta import relativedelta
 
 from baton.analyst.parsing.date_context import DateContext, PeriodMatch
 from baton.analyst.parsing.relative_dates import match_day_of_week, match_relative_period
-from baton.analyst.parsing.terms import Concept, Term
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term
 from baton.metrics.periods import (
     CalendarUnit,
     Period,
@@ -92,6 +92,11 @@ def _match_explicit_day(terms: list[Term], context: DateContext) -> PeriodMatch 
         ]:
             month_period = get_calendar_period(context.today, CalendarUnit.MONTH, int(offset))
             day = month_period.first_day.replace(day=int(number))
+        # "The second visit" is not the 2nd of the month.
+        case [Term(Concept.ORDINAL, _, text), Term(noun), *_] if (
+            text.isalpha() and noun in SUBJECTS
+        ):
+            return None
         case [Term(Concept.DAY_NUMBER | Concept.ORDINAL, number), *rest]:
             is_last_month = int(number) > context.today.day and not context.allows_future
             month_start = context.today + relativedelta(months=-1 if is_last_month else 0, day=1)

@@ -45,6 +45,9 @@ def resolve_dimension_words(terms: list[Term]) -> list[Term]:
             # "How many treatments" asks for a total.
             case Term(Concept.SERVICE, "") if previous.concept is Concept.HOW_MANY:
                 pass
+            # The "who" of "clients who came" asks for no professional.
+            case Term(Concept.WHO) if previous.concept in {Concept.PERSON, Concept.LEAD}:
+                pass
             case _:
                 resolved_terms.append(term)
     return resolved_terms

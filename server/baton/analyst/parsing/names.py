@@ -1,5 +1,6 @@
 """Matches the business's own professionals, services and campaigns by full or partial name."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -12,6 +13,8 @@ from baton.analyst.types import RefusalReason, UnanswerableQuestionError
 MAX_NAME_WORD_COUNT = 8
 CAMPAIGN_NEIGHBORS = {Concept.CAMPAIGN, Concept.AD}
 CAMPAIGN_SUBJECTS = {Concept.LEAD, Concept.SPEND, Concept.COST, Concept.CONVERT}
+MONTH_NEIGHBORS = {Concept.NUMBER, Concept.ORDINAL, Concept.SINCE, Concept.YEAR}
+POSSESSIVE_PATTERN = re.compile(r"['’]s$")
 
 
 @dataclass(frozen=True)
@@ -37,7 +40,9 @@ def build_name_index(entities: Sequence[NamedEntity], vocabulary: Vocabulary) ->
         words = tuple(token.word for token in tokenize_text(entity.name))[:MAX_NAME_WORD_COUNT]
         parts = {words[start:end] for end in range(len(words) + 1) for start in range(end)}
         for part in parts:
-            if part == words or any(_is_distinctive(word, vocabulary) for word in part):
+            is_title_and_name = entity.concept is Concept.PROFESSIONAL and part == words[:2]
+            is_distinctive = any(_is_distinctive(word, vocabulary) for word in part)
+            if part == words or is_title_and_name or is_distinctive:
                 index[part].append(NameMatch(entity, is_full_name=part == words))
     return dict(index)
 
@@ -54,14 +59,28 @@ def resolve_names(terms: list[Term], name_index: NameIndex) -> list[Term]:
     """Replace each `NAME` term with a filter on the entity that it names."""
     resolved_terms = list(terms)
     for index, term in enumerate(terms):
+        neighbors = get_concepts(terms[max(index - 1, 0) : index + 2])
+        is_bare_month = term.concept is Concept.MONTH_NAME and not neighbors & MONTH_NEIGHBORS
+        if is_bare_month and _is_professional_name(term.text, name_index):
+            raise UnanswerableQuestionError(RefusalReason.AMBIGUOUS_MONTH, term.text)
         if term.concept is Concept.NAME:
-            neighbors = get_concepts(terms[max(index - 1, 0) : index + 2])
             prefers_campaign = bool(
                 neighbors & CAMPAIGN_NEIGHBORS or get_concepts(terms) & CAMPAIGN_SUBJECTS
             )
             entity = _select_entity(name_index[tuple(term.value.split())], prefers_campaign)
             resolved_terms[index] = Term(entity.concept, entity.key, term.text)
     return resolved_terms
+
+
+def _is_professional_name(text: str, name_index: NameIndex) -> bool:
+    """Accents count here: "Marco" can be a name, but "março" cannot."""
+    word = POSSESSIVE_PATTERN.sub("", text.casefold())
+    return any(
+        match.entity.concept is Concept.PROFESSIONAL
+        and word in match.entity.name.casefold().split()
+        for matches in name_index.values()
+        for match in matches
+    )
 
 
 def _select_entity(matches: list[NameMatch], prefers_campaign: bool) -> NamedEntity:

@@ -14,14 +14,7 @@ MAX_PERIOD_YEAR_DISTANCE = 30
 def extract_periods(terms: list[Term], context: DateContext) -> tuple[list[Period], list[Term]]:
     """Return the periods in `terms`, and `terms` with a `PERIOD` term in place of each."""
     pending_terms = _normalize_date_terms(terms)
-    connectors = (
-        {Concept.TO, Concept.UNTIL, Concept.AND}
-        if Concept.BETWEEN in get_concepts(terms)
-        else {Concept.TO, Concept.UNTIL, Concept.FOR}
-    )
-    if Concept.COMPARE in get_concepts(terms):
-        # "Compare November to December" names two periods.
-        connectors = {Concept.UNTIL}
+    connectors = _get_range_connectors(get_concepts(terms))
 
     periods, other_terms = [], []
     while pending_terms:
@@ -37,6 +30,18 @@ def extract_periods(terms: list[Term], context: DateContext) -> tuple[list[Perio
         periods.append(period)
         other_terms.append(Term(Concept.PERIOD))
     return periods, other_terms
+
+
+def _get_range_connectors(concepts: set[Concept]) -> set[Concept]:
+    if Concept.COMPARE in concepts:
+        # "Compare November to December" names two periods.
+        return {Concept.UNTIL}
+    if Concept.BETWEEN in concepts:
+        return {Concept.TO, Concept.UNTIL, Concept.AND}
+    if concepts & {Concept.BOOK, Concept.CREATE, Concept.CANCEL}:
+        # "Booked today for tomorrow" names two periods.
+        return {Concept.TO, Concept.UNTIL}
+    return {Concept.TO, Concept.UNTIL, Concept.FOR}
 
 
 def _normalize_date_terms(terms: list[Term]) -> list[Term]:
@@ -65,6 +70,9 @@ def _normalize_date_terms(terms: list[Term]) -> list[Term]:
                 terms = [replace(number, concept=Concept.DAY_NUMBER), *rest]
             case [Term(Concept.UNIT, "day"), Term(Concept.NUMERIC_DATE) as numeric_date, *rest]:
                 terms = [numeric_date, *rest]
+            # "para el 15" is "for the 15th".
+            case [Term(Concept.FOR) as preposition, Term(Concept.NUMBER) as number]:
+                terms = [preposition, replace(number, concept=Concept.DAY_NUMBER)]
             case [first, *rest]:
                 normalized_terms.append(first)
                 terms = rest
@@ -88,7 +96,19 @@ def _match_period(
         case [Term(Concept.UNTIL), *rest]:
             end = match_date_expression(rest, context)
             return end and (Period(context.today, end[0].last_day), end[1])
-    return _match_range(terms, connectors, context) or match_date_expression(terms, context)
+    return (
+        _match_range(terms, connectors, context)
+        or _match_range_to_date(terms, context)
+        or match_date_expression(terms, context)
+    )
+
+
+def _match_range_to_date(terms: list[Term], context: DateContext) -> PeriodMatch | None:
+    """Match "Monday until now"."""
+    match match_date_expression(terms, replace(context, allows_future=False)):
+        case (start, [Term(Concept.TO_DATE), *rest]) if start.last_day < context.today:
+            return Period(start.first_day, context.today), rest
+    return None
 
 
 def _match_range(

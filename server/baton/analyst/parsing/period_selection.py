@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from baton.analyst.parsing.terms import Concept, Term, get_concepts
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.analyst.types import RefusalReason, UnanswerableQuestionError
 from baton.metrics.periods import (
     CalendarUnit,
@@ -31,9 +31,14 @@ def select_periods(
             return None, None
         case [period] if period.last_day < today and _is_comparison_baseline(terms):
             return None, period
+        case [period] if Concept.SAME in concepts:
+            current = get_current_counterpart(period, today)
+            return _get_same_days_in(period, current.truncate_to(today)), None
         case [period]:
             return period, None
-        case [earlier, later]:
+        case [earlier, later] if Concept.SAME in concepts and earlier.unit is not later.unit:
+            return later, _get_same_days_in(earlier, later.truncate_to(today))
+        case [earlier, later] if _are_periods_compared(terms):
             return later, earlier
     raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
 
@@ -43,6 +48,26 @@ def get_current_counterpart(baseline: Period, today: date) -> Period:
     if baseline.unit is None:
         return Period(add_units(today, CalendarUnit.DAY, 1 - baseline.day_count), today)
     return get_calendar_period(today, baseline.unit)
+
+
+def _get_same_days_in(earlier: Period, days: Period) -> Period:
+    """Move `days` back by one unit into `earlier`, as in "the same period last year"."""
+    if earlier.unit is not None:
+        first_day = add_units(days.first_day, earlier.unit, -1)
+        last_day = add_units(days.last_day, earlier.unit, -1)
+        if earlier.first_day <= first_day <= last_day <= earlier.last_day:
+            return Period(first_day, last_day)
+    raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
+
+
+def _are_periods_compared(terms: list[Term]) -> bool:
+    """In "last month's leads who booked today", each period dates a different event."""
+    concepts = [term.concept for term in terms]
+    indexes = [index for index, concept in enumerate(concepts) if concept is Concept.PERIOD]
+    separators = set(concepts[indexes[0] + 1 : indexes[-1]])
+    if separators & {Concept.COMPARE, Concept.RANK}:
+        return True
+    return separators != {Concept.FOR} and not separators & SUBJECTS
 
 
 def _is_comparison_baseline(terms: list[Term]) -> bool:

@@ -58,14 +58,17 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
     previous = context.previous_query if is_follow_up(concepts, names_metric) else None
     if selection is None and concepts & SUBJECTS - _get_filter_subjects(previous):
         raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
-    if selection is None and previous is not None:
-        selection = MetricSelection(previous.metrics)
+    if selection is None:
+        selection = MetricSelection(previous.metrics if previous else ())
+    scope_checks.reject_revenue_questions(concepts, selection.metrics)
+    scope_checks.reject_unrecorded_counts(terms, selection.metrics)
 
-    query = _build_query(terms, selection or MetricSelection(()), context, previous)
+    query = _build_query(terms, selection, context, previous)
     if not query.metrics:
         query = _apply_default_metrics(query, concepts)
     if previous is not None:
         query = inherit_dimensions(query, previous)
+    scope_checks.reject_ranking_without_groups(terms, query)
     return _fit_dimensions(_fit_period(query, concepts, context.today))
 
 

@@ -3,7 +3,9 @@
 from itertools import pairwise
 
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts, quote_terms
-from baton.analyst.types import RefusalReason, UnanswerableQuestionError
+from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
+from baton.metrics.definitions import METRIC_DEFINITIONS, SPEND_METRICS
+from baton.metrics.types import Metric, MetricUnit
 
 # Subjects that also occur in questions about anything else.
 GENERIC_SUBJECTS = {
@@ -52,6 +54,48 @@ def reject_unsupported_topics(terms: list[Term]) -> None:
             raise UnanswerableQuestionError(reason, quote_terms(terms, {topic}))
 
 
+def reject_revenue_questions(concepts: set[Concept], metrics: tuple[Metric, ...]) -> None:
+    """Ad spend is the only money that is recorded."""
+    names_spend = bool(concepts & {Concept.SPEND, Concept.COST})
+    asks_amount = bool(concepts & {Concept.MONEY, Concept.HOW_MUCH})
+    asks_income = asks_amount and Concept.YIELD in concepts
+    asks_value = Concept.MONEY in concepts and SPEND_METRICS.isdisjoint(metrics)
+    asks_price = {Concept.COST, Concept.SERVICE} <= concepts
+    if asks_price or (not names_spend and (asks_income or asks_value)):
+        raise UnanswerableQuestionError(RefusalReason.NO_REVENUE_DATA)
+
+
+def reject_unrecorded_counts(terms: list[Term], metrics: tuple[Metric, ...]) -> None:
+    """Reject a count that resembles one of `metrics` but counts something else."""
+    concepts = get_concepts(terms)
+    units = {METRIC_DEFINITIONS[metric].unit for metric in metrics}
+    # "How many are waiting for a reply?" is not the response time.
+    asks_count = Concept.HOW_MANY in concepts and Concept.DURATION not in concepts
+    if units == {MetricUnit.SECONDS} and asks_count:
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+    # "How many clients paid?" is not the ad spend.
+    if units == {MetricUnit.MONEY} and _has_pair(terms, Concept.HOW_MANY, Concept.PERSON):
+        raise UnanswerableQuestionError(RefusalReason.NO_REVENUE_DATA)
+    if MetricUnit.COUNT not in units:
+        return
+
+    unimplied_terms = [term for term in terms if term.value not in metrics]
+    if text := quote_terms(unimplied_terms, {Concept.QUALIFIER}):
+        raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, text)
+    if _has_pair(terms, Concept.HOW_MANY, Concept.HOUR):
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+    if _has_pair(terms, Concept.PER, Concept.PERSON):
+        raise UnanswerableQuestionError(RefusalReason.INDIVIDUAL)
+
+
+def reject_ranking_without_groups(terms: list[Term], query: MetricQuery) -> None:
+    """A total does not answer "what do clients ask most?"."""
+    is_comparison = query.comparison_period or Concept.COMPARE in get_concepts(terms)
+    ranks_nothing = query.ranking and not query.group_by and len(query.metrics) == 1
+    if ranks_nothing and not is_comparison and terms[0].concept is Concept.WHICH:
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+
+
 def reject_unparsed_dates(terms: list[Term]) -> None:
     for term, following in pairwise(terms):
         if (term.concept, following.concept) == (Concept.BEFORE_OR_AFTER, Concept.PERIOD):
@@ -61,3 +105,11 @@ def reject_unparsed_dates(terms: list[Term]) -> None:
     if get_concepts(meaningful_terms) & DATE_CONCEPTS:
         text = quote_terms(meaningful_terms, DATE_CONCEPTS)
         raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, text)
+
+
+def _has_pair(terms: list[Term], first: Concept, second: Concept) -> bool:
+    """Return whether a `first` term directly precedes a `second` term that has no value."""
+    return any(
+        term.concept is first and following.concept is second and not following.value
+        for term, following in pairwise(terms)
+    )

@@ -40,12 +40,15 @@ class Concept(StrEnum):
     # Messenger as a channel, but all of Meta's ads in a question about spend.
     FACEBOOK = auto()
     HANDLE = auto()
+    MONEY = auto()
     NEED = auto()
     PERSON = auto()
     POPULAR = auto()
     RATE = auto()
     SERVE = auto()
     SUMMARY = auto()
+    # "Bring" or "generate": revenue in a question about money.
+    YIELD = auto()
 
     # Tenses.
     PAST = auto()
@@ -103,8 +106,12 @@ class Concept(StrEnum):
     PERIOD = auto()
     # "The month before", relative to another period.
     PRECEDING = auto()
+    # "The same period" of an earlier week, month or year.
+    SAME = auto()
     SINCE = auto()
     TO = auto()
+    # "Until now": the end of a range after a past date, and otherwise without effect.
+    TO_DATE = auto()
     TRAILING = auto()
     UNIT = auto()
     UNTIL = auto()
@@ -118,6 +125,9 @@ class Concept(StrEnum):
     INDIVIDUAL = auto()
     NO_DATA = auto()
     OFF_TOPIC = auto()
+    # Narrows a count by something that is not recorded: "good leads", "booked again".
+    # A value names the metric that already implies it.
+    QUALIFIER = auto()
 
     FILLER = auto()
     UNKNOWN = auto()

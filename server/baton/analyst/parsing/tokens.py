@@ -11,6 +11,7 @@ TOKEN_PATTERN = re.compile(
     {NUMERIC_DATE_PATTERN.pattern}
     | \d+(?:(?:st|nd|rd|th|ro|o|º)\b|°)?
     | (?<=\d)\s*[-–]\s*(?=\d|[^\W\d]+\s\d)  # A dash between two dates.
+    | \s*[-–]\s*(?=\d\d?\s[^\W\d])  # The same, after a month's name.
     | [^\W\d_]+(?:['’][^\W\d_]+)?
     | [%&+<>]
     """,
