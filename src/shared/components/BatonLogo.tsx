@@ -13,14 +13,10 @@ import {useTheme} from '@shared/theme';
 const SPEECH_BUBBLE_PATH =
   'M25 15h14a11 11 0 0 1 11 11v8a11 11 0 0 1-11 11H24l-8.4 5.6a1 1 0 0 1-1.6-.8V26a11 11 0 0 1 11-11z';
 
-interface BatonLogoProps {
-  size?: number;
-}
-
-export function BatonLogo({size = 64}: BatonLogoProps) {
+export function BatonLogo() {
   const {colors} = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
+    <Svg aria-hidden width={64} height={64} viewBox="0 0 64 64">
       <Defs>
         <LinearGradient id="logoBackground" x1="0" y1="0" x2="1" y2="1">
           <Stop offset="0" stopColor={GRADIENTS.logo[0]} />

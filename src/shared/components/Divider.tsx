@@ -3,16 +3,15 @@ import {View} from 'react-native';
 import {SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
 
-interface DividerProps {
-  /** Horizontal margin in points. */
-  inset?: number;
-}
-
-export function Divider({inset = SPACING_SCALE.lg}: DividerProps) {
+export function Divider() {
   const styles = useStyles();
-  return <View style={[styles.divider, {marginHorizontal: inset}]} />;
+  return <View style={styles.divider} />;
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  divider: {height: 1, backgroundColor: colors.border},
+  divider: {
+    height: 1,
+    marginHorizontal: SPACING_SCALE.lg,
+    backgroundColor: colors.border,
+  },
 }));

@@ -3,7 +3,6 @@ import {StyleSheet} from 'react-native';
 import {CONTROL_SIZES, ELEVATIONS, SPACING_SCALE} from '@shared/constants';
 
 import {IconButton} from './IconButton';
-import type {MaterialIconName} from './MaterialIcon';
 
 /** Bottom padding that lets scrolled content clear the button. */
 export const FLOATING_BUTTON_CLEARANCE =
@@ -11,19 +10,17 @@ export const FLOATING_BUTTON_CLEARANCE =
 
 interface FloatingActionButtonProps {
   label: string;
-  icon?: MaterialIconName;
   onPress: () => void;
 }
 
 export function FloatingActionButton({
   label,
-  icon = 'plus',
   onPress,
 }: FloatingActionButtonProps) {
   return (
     <IconButton
       variant="filled"
-      icon={icon}
+      icon="plus"
       iconSize={28}
       label={label}
       style={styles.button}

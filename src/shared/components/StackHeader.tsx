@@ -19,8 +19,6 @@ interface StackHeaderProps {
   /** Shows Close instead of Back. */
   isModal?: boolean;
   trailing?: ReactNode;
-  /** Defaults to going back in the navigator. */
-  onBack?: () => void;
   /** Controls under the title. */
   children?: ReactNode;
 }
@@ -30,7 +28,6 @@ export function StackHeader({
   titleContent,
   isModal = false,
   trailing,
-  onBack,
   children,
 }: StackHeaderProps) {
   const {t} = useTranslation('components');
@@ -41,7 +38,7 @@ export function StackHeader({
         <IconButton
           icon={isModal ? 'close' : 'arrow-left'}
           label={t(isModal ? 'close' : 'back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
         <View style={styles.title}>
           {titleContent ?? (

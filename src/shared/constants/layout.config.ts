@@ -8,7 +8,6 @@ export const SPACING_SCALE = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  xxxl: 32,
 } as const;
 
 export const RADII = {
