@@ -1,4 +1,10 @@
-from baton.channels.webhooks.actions import BACKLOG_THRESHOLD
+from contextlib import ExitStack
+
+from baton.channels.webhooks.actions import (
+    BACKLOG_THRESHOLD,
+    MAX_CONCURRENT_WEBHOOKS_PER_ACCOUNT,
+    get_account_semaphore,
+)
 from baton.core.tasks import LOW_PRIORITY, NORMAL_PRIORITY
 from dev.graph_api.webhooks import build_whatsapp_webhook
 from tests.support.graph_api import post_webhook
@@ -33,3 +39,13 @@ def test_priority_returns_to_normal_after_backlog_is_processed(webhooks, task_qu
     post_messages(webhooks.get_account_id(), 1)
 
     assert task_queue.queued_tasks[-1].priority == NORMAL_PRIORITY
+
+
+def test_account_at_concurrency_limit_does_not_block_another_account(webhooks, task_queue):
+    with ExitStack() as stack:
+        for _ in range(MAX_CONCURRENT_WEBHOOKS_PER_ACCOUNT):
+            stack.enter_context(get_account_semaphore("flooding-account"))
+
+        post_messages(webhooks.get_account_id(), 1)
+
+    assert len(task_queue.queued_tasks) == 1

@@ -1,8 +1,9 @@
 """Storage, replay and erasure of webhook events."""
 
 from collections import defaultdict
-from functools import cache
+from functools import cache, lru_cache
 from hashlib import sha256
+from threading import Semaphore
 from uuid import UUID
 
 from sqlalchemy import Select, bindparam, delete, select
@@ -14,10 +15,13 @@ from baton.clients.models import Client
 from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.core.tasks import LOW_PRIORITY, NORMAL_PRIORITY, enqueue_task
+from baton.core.transactions import commit_transaction
 
 PROCESS_TASK_NAME = "channels.process_webhook_event"
 # An account with more pending events than this waits for the other accounts.
 BACKLOG_THRESHOLD = 20
+# Per web process. A flood would otherwise take its database connections and most of its CPU time.
+MAX_CONCURRENT_WEBHOOKS_PER_ACCOUNT = 2
 INSERT_NEW_EVENTS = (
     insert(WebhookEvent)
     .on_conflict_do_nothing()
@@ -27,9 +31,21 @@ INSERT_NEW_EVENTS = (
 
 def store_webhook(body: bytes) -> None:
     """Store the events of a verified webhook, and enqueue those that are new."""
-    rows = [build_row(raw_event) for raw_event in split_webhook(body)]
-    if not rows:
+    raw_events = split_webhook(body)
+    if not raw_events:
         return
+    with get_account_semaphore(raw_events[0].account_id):
+        insert_events(raw_events)
+        commit_transaction()
+
+
+@lru_cache(maxsize=1024)
+def get_account_semaphore(_account_id: str | None) -> Semaphore:
+    return Semaphore(MAX_CONCURRENT_WEBHOOKS_PER_ACCOUNT)
+
+
+def insert_events(raw_events: list[RawEvent]) -> None:
+    rows = [build_row(raw_event) for raw_event in raw_events]
     event_ids_by_account_id = defaultdict(list)
     for event_id, account_id in db.session.execute(INSERT_NEW_EVENTS, rows):
         event_ids_by_account_id[account_id].append(event_id)
