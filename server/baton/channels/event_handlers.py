@@ -50,11 +50,9 @@ def store_client_message(link: ChannelLink, event: events.ClientMessage) -> None
     contact = event.contact
     identity = resolve_client_identity(link.business, link.channel, contact, ad_id=event.ad_id)
     conversation = get_or_create_conversation(identity, link)
-    if find_channel_message(conversation, event.channel_message_id):
-        return
     profiles.request_missing_name(conversation)
     sent_at = event.sent_at or get_current_time()
-    for part_id, content in create_parts(conversation, event):
+    for part_id, content in create_new_parts(conversation, event):
         inbound.receive_client_message(
             conversation, content, channel_message_id=part_id, sent_at=sent_at
         )
@@ -66,19 +64,21 @@ def store_echo(link: ChannelLink, echo: events.Echo) -> None:
     if receipts.confirm_own_echo(conversation, echo):
         return
     sent_at = echo.sent_at or get_current_time()
-    for part_id, content in create_parts(conversation, echo):
+    for part_id, content in create_new_parts(conversation, echo):
         inbound.record_external_reply(
             conversation, content, channel_message_id=part_id, sent_at=sent_at
         )
 
 
-def create_parts(
+def create_new_parts(
     conversation: Conversation, event: events.ClientMessage | events.Echo
 ) -> Iterator[tuple[str, MessageContent]]:
-    """Yield each part's channel message id and content."""
+    """Yield the channel message id and content of each part that is not stored yet."""
     for index, part in enumerate(event.parts):
         suffix = f"{PART_SEPARATOR}{index}" if index else ""
-        yield event.channel_message_id + suffix, create_content(conversation, part)
+        part_id = event.channel_message_id + suffix
+        if find_channel_message(conversation, part_id) is None:
+            yield part_id, create_content(conversation, part)
 
 
 def create_content(conversation: Conversation, part: events.InboundContent) -> MessageContent:

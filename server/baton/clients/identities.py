@@ -1,8 +1,9 @@
 """Maps the senders on a channel to clients."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from baton.ads.models import Ad
@@ -15,6 +16,8 @@ from baton.clients.models import Client, ClientIdentity
 from baton.clients.phones import normalize_channel_phone
 from baton.clients.queries import find_client_by_phone
 from baton.core.database import db, get_business_entity
+
+ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("lock_key"), 0)))
 
 
 def resolve_client_identity(
@@ -29,6 +32,7 @@ def resolve_client_identity(
             client=get_or_create_client(business, channel, contact, ad_id),
             channel=channel,
             external_id=contact.external_id,
+            whatsapp_user_id=contact.user_id,
         )
         db.session.add(identity)
         db.session.flush()
@@ -44,23 +48,38 @@ def resolve_client_identity(
 def lock_contact(business_id: UUID, channel: Channel, contact: Contact) -> None:
     """Take an advisory lock, since two concurrent first messages have no row to lock."""
     lock_key = f"{business_id}:{channel}:{contact.phone or contact.external_id}"
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_key, 0))))
+    db.session.execute(ACQUIRE_LOCK, {"lock_key": lock_key})
 
 
 def find_identity(business_id: UUID, channel: Channel, contact_id: str) -> ClientIdentity | None:
     """`contact_id` is an external id or a WhatsApp user id."""
+    parameters = {"business_id": business_id, "channel": channel, "contact_id": contact_id}
+    return db.session.scalar(select_identity(), parameters)
+
+
+@cache
+def select_identity() -> Select[ClientIdentity]:
     has_id = or_(
-        ClientIdentity.external_id == contact_id, ClientIdentity.whatsapp_user_id == contact_id
+        ClientIdentity.external_id == bindparam("contact_id"),
+        ClientIdentity.whatsapp_user_id == bindparam("contact_id"),
     )
-    return next(iter(get_identities(business_id, channel, has_id)), None)
+    return select_channel_identities().where(has_id)
+
+
+@cache
+def select_channel_identities() -> Select[ClientIdentity]:
+    return (
+        select(ClientIdentity)
+        .filter_by(business_id=bindparam("business_id"), channel=bindparam("channel"))
+        .order_by(ClientIdentity.created_at.desc())
+    )
 
 
 def get_identities(
     business_id: UUID, channel: Channel, condition: ColumnElement[bool]
 ) -> list[ClientIdentity]:
-    statement = select(ClientIdentity).filter_by(business_id=business_id, channel=channel)
-    statement = statement.where(condition).order_by(ClientIdentity.created_at.desc())
-    return list(db.session.scalars(statement))
+    statement = select_channel_identities().where(condition)
+    return list(db.session.scalars(statement, {"business_id": business_id, "channel": channel}))
 
 
 def find_contact_identity(

@@ -1,8 +1,9 @@
 """Lookups that lock a conversation. Every change to it or to its messages holds this lock."""
 
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, ScalarResult, Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from baton.channels.models import ChannelLink
@@ -29,7 +30,7 @@ def get_conversation_for_update(business_id: UUID, conversation_id: UUID) -> Con
 def find_conversation_for_update(
     identity: ClientIdentity, link: ChannelLink
 ) -> Conversation | None:
-    return db.session.scalar(select_identity_conversation(identity, link))
+    return lock_identity_conversations(identity, link).one_or_none()
 
 
 def get_or_create_conversation(identity: ClientIdentity, link: ChannelLink) -> Conversation:
@@ -47,12 +48,19 @@ def get_or_create_conversation(identity: ClientIdentity, link: ChannelLink) -> C
         )
         .on_conflict_do_nothing()
     )
-    return db.session.scalars(select_identity_conversation(identity, link)).one()
+    return lock_identity_conversations(identity, link).one()
 
 
-def select_identity_conversation(
+def lock_identity_conversations(
     identity: ClientIdentity, link: ChannelLink
-) -> Select[Conversation]:
+) -> ScalarResult[Conversation]:
+    parameters = {"identity_id": identity.id, "link_id": link.id}
+    return db.session.scalars(select_identity_conversation(), parameters)
+
+
+@cache
+def select_identity_conversation() -> Select[Conversation]:
     return select_conversations_for_update(
-        Conversation.client_identity == identity, Conversation.channel_link == link
+        Conversation.client_identity_id == bindparam("identity_id"),
+        Conversation.channel_link_id == bindparam("link_id"),
     )

@@ -17,7 +17,7 @@ from baton.core.database import db
 from baton.messages.content import MessageContent, build_message
 from baton.messages.events import publish_message_state
 from baton.messages.models import DeliveryState, Message, MessageSender
-from baton.messages.queries import find_channel_message, select_messages
+from baton.messages.queries import select_messages
 from baton.messages.thread import append_message
 from baton.notifications.conversation_alerts import (
     notify_client_message,
@@ -33,10 +33,8 @@ def receive_client_message(
     *,
     channel_message_id: str,
     sent_at: datetime,
-) -> Message | None:
-    """Store a client's message and pass it to the handler. Return None for a duplicate."""
-    if find_channel_message(conversation, channel_message_id):
-        return None
+) -> Message:
+    """Store a client's message and pass it to the handler."""
     # A timestamp in the future would sort the message after its own answer.
     sent_at = min(sent_at, get_current_time())
     message = build_message(conversation, MessageSender.CLIENT, content, DeliveryState.DELIVERED)
@@ -67,10 +65,8 @@ def record_external_reply(
     *,
     channel_message_id: str,
     sent_at: datetime,
-) -> Message | None:
-    """Store a reply sent from one of Meta's own apps. Return None if its id is known."""
-    if find_channel_message(conversation, channel_message_id):
-        return None
+) -> Message:
+    """Store a reply sent from one of Meta's own apps."""
     sent_at = min(sent_at, get_current_time())
     message = build_message(conversation, MessageSender.STAFF, content, DeliveryState.SENT)
     append_channel_message(message, channel_message_id, sent_at)
@@ -93,7 +89,8 @@ def append_channel_message(message: Message, channel_message_id: str, sent_at: d
 
 def get_thread_timestamp(conversation: Conversation, sent_at: datetime) -> datetime:
     """Keep arrival order within one second, since WhatsApp truncates its timestamps."""
-    if conversation.channel != Channel.WHATSAPP or conversation.last_message_at <= sent_at:
+    is_newest = conversation.last_message_id is None or conversation.last_message_at <= sent_at
+    if conversation.channel != Channel.WHATSAPP or is_newest:
         return sent_at
     statement = select(func.max(Message.sent_at)).where(
         Message.conversation_id == conversation.id,
