@@ -179,6 +179,19 @@ describe('states', () => {
     expect(screen.getByText('No professionals yet')).toBeOnTheScreen();
   });
 
+  it('mounts the columns past the edge of the screen', async () => {
+    const otherProfessionals = Array.from({length: 11}, (_, index) =>
+      buildProfessional({id: `professional-${index}`}),
+    );
+
+    await renderCalendar({
+      professionals: [...otherProfessionals, PAULA],
+      bookings: [buildBooking()],
+    });
+
+    expect(screen.getByLabelText(/^Marina Costa/)).toBeOnTheScreen();
+  });
+
   it('loads on Retry after an error', async () => {
     const api = new FakeApi().reject('GET /calendar', 400, 'bad_request');
     await renderCalendar({api});

@@ -9,13 +9,14 @@ import {
   RADII,
   SPACING_SCALE,
 } from '@shared/constants';
-import {useFormatters} from '@shared/hooks';
+import {useBusiness, useFormatters} from '@shared/hooks';
 import {useTheme} from '@shared/theme';
 import {getAttendeeName, getShortName} from '@shared/utils/personNames';
 
 import {GRID_LAYOUT, NARROW_COLUMN_MAX_FONT_SCALE} from '../calendar.config';
 import {useCalendarActions} from '../hooks/useCalendarActions';
 import type {BookingEntry} from '../services/entries';
+import {formatMinuteOfDay, getCachedWallClockTime} from '../services/wallClock';
 
 const THREE_LINE_HEIGHTS = {narrow: 42, regular: 54};
 const MAX_ONE_LINE_NAME_HEIGHT = 72;
@@ -50,7 +51,8 @@ export function BookingBlock({
 }: BookingBlockProps) {
   const {t} = useTranslation(['calendar', 'components']);
   const {tones} = useTheme();
-  const {formatDate, formatZonedTime} = useFormatters();
+  const {timezone} = useBusiness();
+  const {formatDate} = useFormatters();
   const {openBooking} = useCalendarActions();
   const {booking} = entry;
   const {tone, icon} = BOOKING_STATUS_PRESENTATION[booking.status];
@@ -68,13 +70,15 @@ export function BookingBlock({
 
   const name = getAttendeeName(booking);
   const status = t(`components:bookingStatus.${booking.status}`);
-  const startTime = formatZonedTime(booking.start);
-  const endTime = formatZonedTime(booking.end);
+  const start = getCachedWallClockTime(booking.start, timezone);
+  const end = getCachedWallClockTime(booking.end, timezone);
+  const startTime = formatMinuteOfDay(start.minute);
+  const endTime = formatMinuteOfDay(end.minute);
   const timeRange = `${startTime} – ${endTime}`;
   const isAgentBooking = booking.createdBy === 'agent';
   const labelParts = [
     name,
-    formatDate(booking.start),
+    formatDate(start.date),
     timeRange,
     booking.professional.name,
     status,

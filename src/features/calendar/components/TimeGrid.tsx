@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {Animated, ScrollView, StyleSheet, View} from 'react-native';
 
 import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
@@ -33,7 +33,7 @@ export function TimeGrid({
   scrollRequest,
   onSwipe,
 }: TimeGridProps) {
-  const {dates, professionals, entries} = schedule;
+  const {dates, professionals, entries, isLoaded} = schedule;
   const columns = useMemo(
     () =>
       dates.flatMap(date =>
@@ -55,19 +55,26 @@ export function TimeGrid({
   const scrollProps = useGridScroll(columns, hourHeight, scrollRequest);
   const [scrollX] = useState(() => new Animated.Value(0));
 
+  // A busy day has hundreds of blocks, so the columns past the screen's edge mount in a later render.
+  const shouldMountAllColumns = useDeferredValue(isLoaded, false);
+  const mountedColumns = shouldMountAllColumns
+    ? columns
+    : columns.slice(0, Math.ceil(availableWidth / columnWidth));
+
   const grid = (
-    <View style={styles.columns}>
+    <View style={[styles.columns, {minWidth: columns.length * columnWidth}]}>
       <GridBackground columns={columns} hourHeight={hourHeight} />
       {/* Index keys reuse each column's native views when the date changes. */}
-      {columns.map((column, index) => (
-        <GridColumn
-          key={index}
-          column={column}
-          width={columnWidth}
-          hourHeight={hourHeight}
-          scale={scale}
-        />
-      ))}
+      {isLoaded &&
+        mountedColumns.map((column, index) => (
+          <GridColumn
+            key={index}
+            column={column}
+            width={columnWidth}
+            hourHeight={hourHeight}
+            scale={scale}
+          />
+        ))}
       <CurrentTimeLine
         columns={columns}
         columnWidth={columnWidth}

@@ -58,7 +58,7 @@ export function getWallClockTime(
 }
 
 // A conversion calls Intl twice or more. Bookings share a few dozen instants per day.
-const getCachedWallClockTime = weakMapMemoize(getWallClockTime);
+export const getCachedWallClockTime = weakMapMemoize(getWallClockTime);
 
 /** Like `getWallClockTime`, but midnight is minute 1440 of the day that it ends. */
 export function getWallClockEnd(
