@@ -3,7 +3,7 @@
 from itertools import pairwise
 
 from baton.analyst.parsing.dimension_parser import DIMENSIONS_BY_CONCEPT
-from baton.analyst.parsing.terms import Concept, Term, get_concepts
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 
 BREAKDOWN_CUES = {
     Concept.PER,
@@ -27,6 +27,7 @@ def resolve_dimension_words(terms: list[Term]) -> list[Term]:
     for previous, term in pairwise([Term(Concept.FILLER), *terms]):
         is_selected = previous.concept in {Concept.PER, Concept.WHICH}
         has_cue = is_selected or bool(concepts & BREAKDOWN_CUES)
+        follows_subject = previous.concept in {*SUBJECTS, Concept.PERSON}
         match term:
             # "Per month" and "the best month" are groupings; "for the month" is this month.
             case Term(Concept.UNIT) if is_selected or is_ranking_open:
@@ -34,9 +35,9 @@ def resolve_dimension_words(terms: list[Term]) -> list[Term]:
                 is_ranking_open = False
             case Term(Concept.UNIT):
                 resolved_terms += [Term(Concept.OFFSET, "0"), term]
-            # "Which ad" groups by campaign; "from campaigns" filters by ads.
+            # "The best ad" groups by campaign; "more leads from ads" filters by ads.
             case Term(Concept.AD) if previous.concept is Concept.PER or (
-                is_ranking_open and not is_contrast
+                is_ranking_open and not is_contrast and not follows_subject
             ):
                 resolved_terms.append(Term(Concept.CAMPAIGN))
                 is_ranking_open = False
