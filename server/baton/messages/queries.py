@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import ColumnElement, Select, bindparam, exists, literal_column, select, tuple_
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload
 
 from baton.accounts.models import User
 from baton.bookings.models import Booking
@@ -101,7 +101,9 @@ def select_message_page() -> Select[Message]:
         .options(
             joinedload(Message.user).load_only(User.name),
             joinedload(Message.media),
-            selectinload(Message.quoted_message),
+            joinedload(Message.quoted_message).load_only(
+                Message.sender, Message.kind, Message.text, Message.is_automated, Message.deleted_at
+            ),
         )
         .order_by(*NEWEST_FIRST)
         .limit(PAGE_SIZE + 1)
