@@ -22,8 +22,10 @@ def create_missing_database(database_url: str) -> None:
 
 def copy_database(source_url: str, copy_url: str) -> None:
     names = [sql.Identifier(get_database_name(url)) for url in (copy_url, source_url)]
+    # The default strategy returns before the copy is on disk, which slows the following commits.
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY")
     with connect_to_server(source_url) as connection:
-        connection.execute(sql.SQL("CREATE DATABASE {} TEMPLATE {}").format(*names))
+        connection.execute(statement.format(*names))
 
 
 def drop_database(database_url: str) -> None:
