@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Page, Route} from '@playwright/test';
 
 /** The latest stub of a `path` answers. A `body` of null leaves the request pending. */
 export async function stubApi(
@@ -21,4 +21,11 @@ export function stubApiError(
   details: object = {},
 ): Promise<void> {
   return stubApi(page, path, {code, message: code, details}, status);
+}
+
+/** Resolves with the next request to `path`, which stays pending until the caller answers it. */
+export function interceptApiRequest(page: Page, path: string): Promise<Route> {
+  return new Promise(resolve => {
+    page.route(`**/api/v1${path}`, resolve);
+  });
 }

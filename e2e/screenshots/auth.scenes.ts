@@ -1,4 +1,5 @@
 import {accounts, expect, test} from '../support/sceneFixtures';
+import {stubApi} from './apiStubs';
 
 test('sign in', async ({page, strings, capture}) => {
   const {signIn, validation, errors} = strings.auth;
@@ -21,4 +22,14 @@ test('sign in', async ({page, strings, capture}) => {
   await submitButton.click();
   await expect(page.getByText(errors.business_not_set_up)).toBeVisible();
   await capture('sign-in-not-set-up');
+
+  await page.context().setOffline(true);
+  await submitButton.click();
+  await expect(page.getByText(strings.common.errors.unreachable)).toBeVisible();
+  await capture('sign-in-offline');
+
+  await page.context().setOffline(false);
+  await stubApi(page, '/auth/login', null);
+  await submitButton.click();
+  await capture('sign-in-submitting', {isAnimated: true});
 });

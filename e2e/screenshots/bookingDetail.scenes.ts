@@ -70,10 +70,6 @@ test('started booking', async ({page, strings, capture}) => {
   await getButton(page, strings.components.bookingStatus.attended).click();
   await expect(getButton(page, strings.bookings.attendance.undo)).toBeVisible();
   await capture('booking-attended');
-
-  await page.context().setOffline(true);
-  await expect(page.getByText(strings.bookings.detail.offline)).toBeVisible();
-  await capture('booking-offline');
 });
 
 test('future booking', async ({page, strings, capture}) => {
@@ -110,6 +106,10 @@ test('future booking', async ({page, strings, capture}) => {
   await getButton(page, notice.send).click();
   await expect(page.getByText(notice.sent)).toBeVisible();
   await capture('booking-notice-sent');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(strings.bookings.detail.offline)).toBeVisible();
+  await capture('booking-offline');
 });
 
 test('cancelled booking', async ({page, strings, capture}) => {

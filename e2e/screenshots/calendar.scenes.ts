@@ -46,6 +46,10 @@ test('demo clinic', async ({page, strings, capture, openCalendar}) => {
     await selectView(page, name);
     await capture(`calendar-demo-${view}`);
   }
+
+  await page.context().setOffline(true);
+  await selectView(page, strings.calendar.views.day);
+  await capture('calendar-offline');
 });
 
 for (const [sample, professionalCount, buildCalendar] of [
@@ -135,4 +139,13 @@ test('states', async ({page, strings, capture, openCalendar}) => {
   await pressButton(page, blockTime.title);
   await expect(page.getByText(blockTime.offline)).toBeVisible();
   await capture('block-time-offline');
+});
+
+test('no professionals', async ({page, strings, capture, openCalendar}) => {
+  await stubCalendar(page, [], {bookings: [], timeBlocks: []});
+  await openCalendar();
+  await expect(
+    page.getByText(strings.calendar.noProfessionals.title),
+  ).toBeVisible();
+  await capture('calendar-no-professionals');
 });

@@ -66,6 +66,11 @@ test('client record', async ({page, strings, capture}) => {
 
   await openClient(page, SAMPLE_CLIENTS.extreme);
   await capture('client-extreme');
+  await page.context().setOffline(true);
+  await expect(getButton(page, strings.components.retry)).toBeVisible();
+  await capture('client-offline');
+  await page.context().setOffline(false);
+  await expect(getButton(page, strings.components.retry)).toBeHidden();
   await backButton.click();
 
   await openClient(page, SAMPLE_CLIENTS.regular);
@@ -78,6 +83,11 @@ test('client record', async ({page, strings, capture}) => {
   await getButton(page, edit.save).click();
   await expect(page.getByText(validation.phoneInvalid)).toBeVisible();
   await capture('client-edit');
+
+  await stubApi(page, `/clients/${SAMPLE_CLIENTS.regular.id}`, null);
+  await getTextField(page, edit.phone).fill('31 98812-4455');
+  await getButton(page, edit.save).click();
+  await capture('client-edit-submitting', {isAnimated: true});
 });
 
 test('client record that does not load', async ({page, strings, capture}) => {

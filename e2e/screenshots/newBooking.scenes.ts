@@ -6,7 +6,7 @@ import {
 import {buildClientSuggestion} from '../../src/__tests__/support/fixtures/client';
 import {getButton, getTextField} from '../support/controls';
 import {expect, test} from '../support/sceneFixtures';
-import {stubApi, stubApiError} from './apiStubs';
+import {interceptApiRequest, stubApi, stubApiError} from './apiStubs';
 import {buildSampleProfessionals, SAMPLE_NOW} from './sampleCalendar';
 
 const FREE_TIMES = buildFreeTimes('2027-01-08', [
@@ -61,9 +61,13 @@ test('saving a booking', async ({page, strings, capture}) => {
   const booking = buildBookingDetail({
     professional: buildSampleProfessionals(1)[0],
   });
-  await stubApi(page, '/bookings', booking);
+  const pendingRoute = interceptApiRequest(page, '/bookings');
   await stubApi(page, '/calendar', {bookings: [booking], timeBlocks: []});
   await getButton(page, outsideHours.confirm).click();
+  await expect(page.getByText(outsideHours.title)).toBeHidden();
+  await capture('new-booking-submitting', {isAnimated: true});
+
+  await (await pendingRoute).fulfill({json: booking});
   await expect(getButton(page, notice.toastAction)).toBeVisible();
   await capture('new-booking-saved');
 });

@@ -1,7 +1,6 @@
-import type {Route} from '@playwright/test';
 import {getButton} from '../support/controls';
 import {expect, test} from '../support/sceneFixtures';
-import {stubApi, stubApiError} from './apiStubs';
+import {interceptApiRequest, stubApi, stubApiError} from './apiStubs';
 import {SAMPLE_CLIENTS} from './sampleClients';
 
 const CLIENT = SAMPLE_CLIENTS.regular;
@@ -31,9 +30,7 @@ test('New booking without its form', async ({
   ).toBeVisible();
   await capture('new-booking-error');
 
-  const pendingRoute = new Promise<Route>(resolve => {
-    page.route('**/api/v1/professionals', resolve);
-  });
+  const pendingRoute = interceptApiRequest(page, '/professionals');
   await getButton(page, strings.components.retry).last().click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('new-booking-loading', {isAnimated: true});

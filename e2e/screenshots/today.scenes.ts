@@ -45,6 +45,15 @@ test('error', async ({page, business, signIn, strings, capture}) => {
   await capture('today-error');
 });
 
+test('staff user', async ({page, signIn, strings, capture}) => {
+  await signIn(accounts.staff);
+  for (const tab of ['Today', 'Conversations', 'Calendar'] as const) {
+    await page.getByRole('tab', {name: strings.common.tabs[tab]}).click();
+    await expect(page.getByRole('progressbar')).toBeHidden();
+    await capture(`staff-${tab.toLowerCase()}`);
+  }
+});
+
 test('attendance', async ({page, business, signIn, strings, capture}) => {
   const {attendance} = strings.today;
   const {attended} = strings.components.bookingStatus;
