@@ -2,7 +2,13 @@ import {useEffect, useState} from 'react';
 import {Animated, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ELEVATIONS, MOTION, RADII, SPACING_SCALE} from '@shared/constants';
+import {
+  CONTROL_SIZES,
+  ELEVATIONS,
+  MOTION,
+  RADII,
+  SPACING_SCALE,
+} from '@shared/constants';
 import {createStylesHook, useReducedMotion} from '@shared/theme';
 
 import {MaterialIcon} from './MaterialIcon';
@@ -16,7 +22,7 @@ export interface ToastProps {
   action?: {label: string; onPress: () => void};
 }
 
-/** Placed at the top, where no keyboard, footer or tab bar covers it. */
+/** Placed under the screen's title, where no keyboard, footer or tab bar covers it. */
 export function Toast({message, kind, action}: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,7 +43,7 @@ export function Toast({message, kind, action}: ToastProps) {
       style={[
         styles.container,
         action && styles.interactive,
-        {top: insets.top + SPACING_SCALE.xs},
+        {top: insets.top + CONTROL_SIZES.header + SPACING_SCALE.sm},
       ]}>
       <Animated.View style={[styles.toast, isError && styles.error, {opacity}]}>
         <MaterialIcon
