@@ -5,9 +5,12 @@ import {test as base, expect} from './fixtures';
 
 /** Messages that only a browser produces. */
 const IGNORED_MESSAGES = [
+  // Chromium logs the requests that the error and offline scenes make fail.
   /^Failed to load resource/,
   /^WebSocket connection to/,
+  // react-native-web has no native animation driver.
   /`useNativeDriver` is not supported/,
+  // React Navigation passes this prop, which react-native-web deprecates.
   /props\.pointerEvents is deprecated/,
 ];
 
