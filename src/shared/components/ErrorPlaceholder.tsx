@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyPlaceholder} from './EmptyPlaceholder';
@@ -7,7 +8,8 @@ interface ErrorPlaceholderProps {
   /** Names what failed. */
   title: string;
   message?: string;
-  onRetry: () => void;
+  /** The button shows a spinner while a returned promise is pending. */
+  onRetry: () => unknown;
 }
 
 export function ErrorPlaceholder({
@@ -16,13 +18,29 @@ export function ErrorPlaceholder({
   onRetry,
 }: ErrorPlaceholderProps) {
   const {t} = useTranslation('components');
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  const handleRetry = async () => {
+    setIsRetrying(true);
+    try {
+      await onRetry();
+    } finally {
+      setIsRetrying(false);
+    }
+  };
+
   return (
     <EmptyPlaceholder
       icon="cloud-alert-outline"
       tone="danger"
       title={title}
       message={message ?? t('retryHint')}>
-      <PillButton label={t('retry')} icon="refresh" onPress={() => onRetry()} />
+      <PillButton
+        label={t('retry')}
+        icon="refresh"
+        isLoading={isRetrying}
+        onPress={handleRetry}
+      />
     </EmptyPlaceholder>
   );
 }

@@ -86,10 +86,8 @@ export function useSchedule({view, date, professionalId}: CalendarSelection) {
     view,
   ]);
 
-  const refetch = () => {
-    refetchCalendar();
-    refetchProfessionals();
-  };
+  const refetch = () =>
+    Promise.all([refetchCalendar(), refetchProfessionals()]);
 
   return {schedule, error: calendarError ?? professionalsError, refetch};
 }
