@@ -26,11 +26,14 @@ export function EmptyPlaceholder({
   tone = 'info',
   children,
 }: EmptyPlaceholderProps) {
-  const {tones} = useTheme();
+  const {background, border} = useTheme().tones[tone];
   return (
     <View style={styles.placeholder}>
       <View
-        style={[styles.iconCircle, {backgroundColor: tones[tone].background}]}>
+        style={[
+          styles.iconCircle,
+          {backgroundColor: background, borderColor: border},
+        ]}>
         <MaterialIcon name={icon} size={44} tone={tone} />
       </View>
       <ThemedText
@@ -64,6 +67,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING_SCALE.sm,
+    // The tint alone is nearly the color of the page.
+    borderWidth: 1,
     borderRadius: RADII.pill,
   },
   action: {minWidth: 160, marginTop: SPACING_SCALE.md},

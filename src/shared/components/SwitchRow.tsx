@@ -1,5 +1,6 @@
-import {Switch} from 'react-native';
+import {Platform, StyleSheet, Switch} from 'react-native';
 
+import {MOTION} from '@shared/constants';
 import {useTheme} from '@shared/theme';
 
 import {ListRow} from './ListRow';
@@ -31,9 +32,15 @@ export function SwitchRow({
           disabled={disabled}
           trackColor={{false: colors.borderStrong, true: colors.switchOn}}
           thumbColor={colors.onPrimary}
+          style={disabled && styles.disabled}
           onValueChange={onValueChange}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Only iOS dims a disabled switch that has custom colors.
+  disabled: {opacity: Platform.OS === 'ios' ? 1 : MOTION.disabledOpacity},
+});

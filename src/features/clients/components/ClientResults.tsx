@@ -38,6 +38,7 @@ export const ClientResults = memo(({search}: ClientResultsProps) => {
       <ScreenScrollView>
         <EmptyPlaceholder
           icon={search ? 'account-search-outline' : 'account-multiple-outline'}
+          tone={search ? 'neutral' : 'info'}
           title={t(`search.${emptyState}.title`)}
           message={t(`search.${emptyState}.message`)}
         />
