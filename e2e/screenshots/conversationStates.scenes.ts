@@ -31,11 +31,7 @@ test('list and thread states', async ({
   await expect(page.getByText(list.empty.human.title)).toBeVisible();
   await capture('conversations-empty-filter');
 
-  await stubApi(
-    page,
-    '/conversations',
-    buildConversationPage([conversation], {waitingCount: 120}),
-  );
+  await stubApi(page, '/conversations', buildConversationPage([conversation]));
   await page.getByText(list.filters.agent, {exact: true}).click();
   await expect(page.getByText(conversation.client.name)).toBeVisible();
   await capture('conversations-many-unread');

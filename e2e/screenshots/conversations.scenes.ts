@@ -58,6 +58,10 @@ test('conversation list of a new business', async ({
   await expect(page.getByText(list.empty.all.message)).toBeVisible();
   await capture('conversations-empty');
 
+  // The notification banner would cover the header.
+  await business.ownerApi.sendRequest('PATCH', '/me/notif-prefs', {
+    waiting: false,
+  });
   await business.receiveWhatsAppMessage({...MARINA, text: 'Hi!'});
   const {id} = await business.receiveWhatsAppMessage({
     name: LONG_NAME,
