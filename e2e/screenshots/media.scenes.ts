@@ -56,8 +56,8 @@ test('photos and voice messages', async ({
   await capture('media-photo-viewer');
 });
 
-test('attachments', async ({page, strings, capture}) => {
-  const {attach, preview} = strings.media;
+test('preview and upload', async ({page, strings, capture}) => {
+  const {preview} = strings.media;
   await chooseFromLibrary(page, PHOTO, strings.media);
   await page.getByLabel(preview.caption).fill('Here is the corrected receipt');
   await capture('media-preview');
@@ -65,14 +65,16 @@ test('attachments', async ({page, strings, capture}) => {
   await page.route('**/api/v1/media', () => {});
   await getButton(page, preview.send.image).click();
   await capture('media-uploading');
+});
 
+test('size error and attachment sheet', async ({page, strings, capture}) => {
   await chooseFromLibrary(page, VIDEO_OF_20_MB, strings.media);
   await expect(
     page.getByText(strings.media.tooLarge.video.title),
   ).toBeVisible();
   await capture('media-too-large');
 
-  await getButton(page, attach.open).click();
+  await getButton(page, strings.media.attach.open).click();
   await capture('media-attachment-sheet');
 });
 

@@ -110,6 +110,7 @@ def send_message(client: SimulatedClient) -> ChatMessage:
         media_kind = file.mimetype.partition("/")[0]
         message.kind = media_kind if media_kind in MEDIA_KINDS else "document"
         message.file = fake.host_file(client.channel, file.read(), file.mimetype)
+        message.file_name = file.filename
     elif text is None:
         raise InvalidInputError("text or file is required")
     fake.deliver_to_business(message, client.name)

@@ -56,6 +56,7 @@ class ChannelMessage:
     kind: str = "text"
     text: str | None = None
     file: HostedFile | None = None
+    file_name: str | None = None
     is_from_client: bool = False
     is_read: bool = False
     tag: str | None = None

@@ -64,6 +64,8 @@ def build_client_message_webhook(message: ChannelMessage, client_name: str) -> J
         content = {"id": message.file.id, "mime_type": message.file.mime_type}
         if message.text:
             content["caption"] = message.text
+        if message.kind == "document":
+            content["filename"] = message.file_name
     item: JsonObject = {
         "from": thread.client_id,
         "id": message.id,
