@@ -129,6 +129,22 @@ test("a client's photo opens full screen and zooms on a double tap", async ({
   await expect(getButton(page, 'Zoom out')).toBeVisible();
 });
 
+test("the thread follows a client's burst of photos", async ({
+  page,
+  request,
+  business,
+}) => {
+  await Promise.all(
+    Array.from({length: 6}, () => receiveFile(request, business, PHOTO)),
+  );
+
+  await receiveFile(request, business, VOICE);
+
+  await expect(getButton(page, 'Play voice message')).toBeAttached();
+  await expect(page.getByLabel(/Jump to latest/)).toBeHidden();
+  await expect(getButton(page, 'Open photo').last()).toBeInViewport();
+});
+
 test("a client's video plays to its end", async ({page, request, business}) => {
   await receiveFile(request, business, VIDEO);
 

@@ -53,7 +53,7 @@ export function ThreadList({
 }: ThreadListProps) {
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const isAnimated = !useReducedMotion();
-  const {isAwayFromEnd, newMessageCount, handleScroll} =
+  const {isPinnedToEnd, isAwayFromEnd, newMessageCount, handleScroll} =
     useScrollPosition(items);
 
   useEffect(() => {
@@ -62,10 +62,20 @@ export function ThreadList({
     }
   }, [lastQueuedKey]);
 
+  const scrollToContentEnd = () =>
+    listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+
   // The keyboard shrinks the list by more than its own autoscroll threshold.
   const handleLayout = () => {
     if (!isAwayFromEnd) {
-      listRef.current?.getNativeScrollRef()?.scrollToEnd({animated: false});
+      scrollToContentEnd();
+    }
+  };
+
+  // The list's own autoscroll stops when rows are added faster than it scrolls.
+  const handleContentSizeChange = () => {
+    if (isPinnedToEnd.current) {
+      scrollToContentEnd();
     }
   };
 
@@ -83,9 +93,10 @@ export function ThreadList({
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: 0.2,
-          animateAutoScrollToBottom: isAnimated,
+          animateAutoScrollToBottom: false,
         }}
         keyboardShouldPersistTaps="handled"
+        onContentSizeChange={handleContentSizeChange}
         onScroll={handleScroll}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}

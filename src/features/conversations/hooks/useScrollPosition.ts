@@ -1,9 +1,11 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native';
 import type {ThreadItem} from '../services/threadItems';
 
 /** The distance from the end of the thread, in points, beyond which it counts as out of view. */
 const END_DISTANCE_THRESHOLD = 160;
+/** The distance from the end, in points, that absorbs the rounding of scroll offsets. */
+const END_DISTANCE_TOLERANCE = 4;
 
 function countClientMessagesAfter(items: ThreadItem[], key: string): number {
   const index = items.findIndex(item => item.key === key);
@@ -17,6 +19,9 @@ function countClientMessagesAfter(items: ThreadItem[], key: string): number {
 export function useScrollPosition(items: ThreadItem[]) {
   // The key of the last row at the moment the end went out of view.
   const [lastSeenKey, setLastSeenKey] = useState<string>();
+  // Only scrolling up clears this. A new row also moves the end, but does not.
+  const isPinnedToEnd = useRef(true);
+  const previousOffset = useRef(0);
 
   const handleScroll = ({
     nativeEvent,
@@ -24,6 +29,12 @@ export function useScrollPosition(items: ThreadItem[]) {
     const {contentSize, contentOffset, layoutMeasurement} = nativeEvent;
     const endDistance =
       contentSize.height - contentOffset.y - layoutMeasurement.height;
+    if (endDistance <= END_DISTANCE_TOLERANCE) {
+      isPinnedToEnd.current = true;
+    } else if (contentOffset.y < previousOffset.current) {
+      isPinnedToEnd.current = false;
+    }
+    previousOffset.current = contentOffset.y;
     setLastSeenKey(
       endDistance > END_DISTANCE_THRESHOLD
         ? (lastSeenKey ?? items.at(-1)?.key)
@@ -32,6 +43,7 @@ export function useScrollPosition(items: ThreadItem[]) {
   };
 
   return {
+    isPinnedToEnd,
     isAwayFromEnd: lastSeenKey !== undefined,
     newMessageCount:
       lastSeenKey === undefined
