@@ -46,10 +46,14 @@ test('error', async ({page, business, signIn, strings, capture}) => {
 });
 
 test('staff user', async ({page, signIn, strings, capture}) => {
+  const skeleton = page.getByRole('progressbar', {
+    name: strings.components.loading,
+    exact: true,
+  });
   await signIn(accounts.staff);
   for (const tab of ['Today', 'Conversations', 'Calendar'] as const) {
     await page.getByRole('tab', {name: strings.common.tabs[tab]}).click();
-    await expect(page.getByRole('progressbar')).toBeHidden();
+    await expect(skeleton).toHaveCount(0);
     await capture(`staff-${tab.toLowerCase()}`);
   }
 });
