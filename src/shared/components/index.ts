@@ -12,6 +12,7 @@ export * from './DateField';
 export * from './DateTimePickerOverlay';
 export * from './Divider';
 export * from './DottedTimeline';
+export * from './EdgeToEdgeScrollView';
 export * from './EmptyPlaceholder';
 export * from './ErrorPlaceholder';
 export * from './FeedbackPressable';

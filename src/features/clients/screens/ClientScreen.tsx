@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {RefreshControl} from 'react-native';
 
 import {
+  EdgeToEdgeScrollView,
   ScreenContainer,
-  ScreenScrollView,
   StackHeader,
   TextButton,
 } from '@shared/components';
@@ -54,7 +54,8 @@ export function ClientScreen({route}: StackScreenProps<'Client'>) {
           }
         />
       }>
-      <ScreenScrollView refreshControl={<RefreshControl {...refreshProps} />}>
+      <EdgeToEdgeScrollView
+        refreshControl={<RefreshControl {...refreshProps} />}>
         <ClientProfileCard
           client={client}
           onAddPhone={() => setEditedField('phone')}
@@ -66,7 +67,7 @@ export function ClientScreen({route}: StackScreenProps<'Client'>) {
         <ClientBookingsSection client={client} />
         <ChannelsSection conversations={client.conversations} />
         <ReminderSwitch client={client} />
-      </ScreenScrollView>
+      </EdgeToEdgeScrollView>
       {editedField && (
         <EditClientSheet
           client={client}

@@ -3,8 +3,8 @@ import {useDependencies} from '@core/dependencies';
 import {SignOutButton} from '@features/auth';
 import {selectUnsentMessageCount} from '@features/conversations';
 import {
+  EdgeToEdgeScrollView,
   ScreenContainer,
-  ScreenScrollView,
   StackHeader,
   ThemedText,
 } from '@shared/components';
@@ -22,7 +22,7 @@ export function AccountSettingsScreen() {
 
   return (
     <ScreenContainer header={<StackHeader title={t('title')} />}>
-      <ScreenScrollView>
+      <EdgeToEdgeScrollView>
         <AccountCard />
         <NotificationSection />
         {isOwner && <BusinessSection />}
@@ -31,7 +31,7 @@ export function AccountSettingsScreen() {
         <ThemedText variant="small" color="textSecondary" align="center">
           {t('version', {version: appVersion})}
         </ThemedText>
-      </ScreenScrollView>
+      </EdgeToEdgeScrollView>
     </ScreenContainer>
   );
 }
