@@ -2,6 +2,7 @@ import type {Locator} from '@playwright/test';
 import type {Today} from '@core/api/generatedApi';
 import {createRelativeBooking} from '../support/createRelativeBooking';
 import {accounts, expect, test} from '../support/sceneFixtures';
+import {stubApi} from './apiStubs';
 
 const TODAY_URL = '**/api/v1/today';
 const LONG_NAME =
@@ -17,9 +18,6 @@ test('demo clinic', async ({page, signIn, strings, capture}) => {
   await signIn(accounts.owner);
   await expect(activity).toBeVisible();
   await capture('today');
-
-  await scrollToTop(activity);
-  await capture('today-since-last-visit');
 
   await page.context().setOffline(true);
   await scrollToTop(page.getByRole('region', {name: nextBookings.title}));
@@ -50,12 +48,19 @@ test('staff user', async ({page, signIn, strings, capture}) => {
     name: strings.components.loading,
     exact: true,
   });
+  // A recorded visit would empty "Since your last visit" for the next variant.
+  await stubApi(page, '/today/views', {});
   await signIn(accounts.staff);
-  for (const tab of ['Today', 'Conversations', 'Calendar'] as const) {
+  for (const tab of ['Conversations', 'Calendar', 'Today'] as const) {
     await page.getByRole('tab', {name: strings.common.tabs[tab]}).click();
     await expect(skeleton).toHaveCount(0);
     await capture(`staff-${tab.toLowerCase()}`);
   }
+
+  await scrollToTop(
+    page.getByRole('region', {name: strings.today.sinceLastVisit.title}),
+  );
+  await capture('today-since-last-visit');
 });
 
 test('attendance', async ({page, business, signIn, strings, capture}) => {
