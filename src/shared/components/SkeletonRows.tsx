@@ -7,20 +7,23 @@ import {ShimmerBlock} from './ShimmerBlock';
 
 interface SkeletonRowsProps {
   rowCount: number;
+  hasAvatars?: boolean;
 }
 
-/** The loading state of a list whose rows have an avatar and two lines. */
-export function SkeletonRows({rowCount}: SkeletonRowsProps) {
+/** The loading state of a list whose rows have two lines. */
+export function SkeletonRows({rowCount, hasAvatars = true}: SkeletonRowsProps) {
   const {t} = useTranslation('components');
   return (
     <View accessible role="progressbar" aria-label={t('loading')}>
       {Array.from({length: rowCount}, (_, index) => (
         <View key={index} style={styles.row}>
-          <ShimmerBlock
-            width={CONTROL_SIZES.avatar}
-            height={CONTROL_SIZES.avatar}
-            borderRadius={RADII.pill}
-          />
+          {hasAvatars && (
+            <ShimmerBlock
+              width={CONTROL_SIZES.avatar}
+              height={CONTROL_SIZES.avatar}
+              borderRadius={RADII.pill}
+            />
+          )}
           <View style={styles.lines}>
             <ShimmerBlock width={index % 2 === 0 ? '45%' : '55%'} height={14} />
             <ShimmerBlock width={index % 2 === 0 ? '85%' : '70%'} height={12} />

@@ -43,7 +43,7 @@ export function Toast({message, kind, action}: ToastProps) {
       style={[
         styles.container,
         action && styles.interactive,
-        {top: insets.top + CONTROL_SIZES.header + SPACING_SCALE.sm},
+        {top: insets.top + CONTROL_SIZES.header + SPACING_SCALE.xs},
       ]}>
       <Animated.View style={[styles.toast, isError && styles.error, {opacity}]}>
         <MaterialIcon
@@ -71,23 +71,21 @@ const useStyles = createStylesHook(({colors}) => ({
     position: 'absolute',
     left: SPACING_SCALE.lg,
     right: SPACING_SCALE.lg,
-    alignItems: 'center',
     pointerEvents: 'none',
   },
   interactive: {pointerEvents: 'box-none'},
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING_SCALE.sm,
     paddingHorizontal: SPACING_SCALE.lg,
     paddingVertical: SPACING_SCALE.md,
-    borderRadius: RADII.sheet,
+    borderRadius: RADII.card,
     backgroundColor: colors.banner,
     ...ELEVATIONS.overlay,
   },
   error: {backgroundColor: colors.destructive},
-  message: {flexShrink: 1},
+  message: {flex: 1},
   action: {
     marginVertical: -SPACING_SCALE.xs,
     marginLeft: SPACING_SCALE.xs,

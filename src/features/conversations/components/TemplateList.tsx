@@ -44,7 +44,7 @@ export function TemplateList({conversationId, onSelect}: TemplateListProps) {
     return isError ? (
       <ErrorPlaceholder title={t('templates.loadFailed')} onRetry={refetch} />
     ) : (
-      <SkeletonRows rowCount={3} />
+      <SkeletonRows rowCount={3} hasAvatars={false} />
     );
   }
   if (data.items.length === 0) {

@@ -30,7 +30,7 @@ export function SavedReplyResults({
       <ErrorPlaceholder title={t('loadFailed')} onRetry={refetch} />
     ) : (
       <Card isPadded={false}>
-        <SkeletonRows rowCount={3} />
+        <SkeletonRows rowCount={3} hasAvatars={false} />
       </Card>
     );
   }

@@ -43,6 +43,7 @@ export function ActivityTile({
         <IconTile icon={icon} tone={tone} />
         <ThemedText
           variant={count < 100 ? 'figure' : 'title'}
+          weight="bold"
           maxFontSizeMultiplier={FIXED_CONTAINER_MAX_FONT_SCALE}>
           {count}
         </ThemedText>

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SectionHeading, Tag} from '@shared/components';
 import {SPACING_SCALE, type Tone} from '@shared/constants';
+import {useTheme} from '@shared/theme';
 
 interface TodaySectionProps {
   title: string;
@@ -14,16 +15,25 @@ interface TodaySectionProps {
 export function TodaySection({
   title,
   count = 0,
-  countTone,
+  countTone = 'neutral',
   detail,
   children,
 }: TodaySectionProps) {
+  const {tones} = useTheme();
+  const countTag = (
+    <Tag
+      label={String(count)}
+      tone={countTone}
+      style={[styles.count, {borderColor: tones[countTone].border}]}
+    />
+  );
+
   return (
     <View role="region" aria-label={title} style={styles.section}>
       <SectionHeading
         title={title}
         detail={detail}
-        accessory={count > 0 && <Tag label={String(count)} tone={countTone} />}
+        accessory={count > 0 && countTag}
       />
       {children}
     </View>
@@ -32,4 +42,5 @@ export function TodaySection({
 
 const styles = StyleSheet.create({
   section: {gap: SPACING_SCALE.md},
+  count: {borderWidth: 1},
 });
