@@ -16,7 +16,7 @@ from baton.analyst.parsing.period_selection import (
     get_current_counterpart,
     select_periods,
 )
-from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts, quote_terms
 from baton.analyst.parsing.translation import Translation
 from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
 from baton.metrics.definitions import METRIC_DEFINITIONS
@@ -69,7 +69,8 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
     if previous is not None:
         query = inherit_dimensions(query, previous)
     scope_checks.reject_ranking_without_groups(terms, query)
-    return _fit_dimensions(_fit_period(query, concepts, context.today))
+    query = _fit_period(query, concepts, context.today)
+    return _fit_dimensions(_exclude_elapsed_days(query, terms, context.today))
 
 
 def _mark_target_dates(terms: list[Term]) -> list[Term]:
@@ -168,6 +169,20 @@ def _fit_period(query: MetricQuery, concepts: set[Concept], today: date) -> Metr
     if query.metrics == SCHEDULED_METRICS:
         return query
     return replace(query, period=query.period.truncate_to(today))
+
+
+def _exclude_elapsed_days(query: MetricQuery, terms: list[Term], today: date) -> MetricQuery:
+    """Start the period of "appointments left this week" at `today`.
+
+    A period consists of whole days, so "left today" is rejected: it would count the whole day.
+    """
+    text = quote_terms(terms, {Concept.REMAINING, Concept.UPCOMING})
+    if not text or query.period.first_day > today:
+        return query
+    has_future_days = query.period.last_day > today
+    if query.metrics != SCHEDULED_METRICS or query.comparison_period or not has_future_days:
+        raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, text)
+    return replace(query, period=Period(today, query.period.last_day))
 
 
 def _fit_dimensions(query: MetricQuery) -> MetricQuery:

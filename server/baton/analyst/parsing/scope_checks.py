@@ -76,6 +76,10 @@ def reject_unrecorded_counts(terms: list[Term], metrics: tuple[Metric, ...]) -> 
     # "How many clients paid?" is not the ad spend.
     if units == {MetricUnit.MONEY} and _has_pair(terms, Concept.HOW_MANY, Concept.PERSON):
         raise UnanswerableQuestionError(RefusalReason.NO_REVENUE_DATA)
+    # "How many leads did not book?" is not the share that booked.
+    negation = quote_terms(terms, {Concept.NOT, Concept.WITHOUT})
+    if metrics == (Metric.LEAD_CONVERSION_RATE,) and asks_count and negation:
+        raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, negation)
     if MetricUnit.COUNT not in units:
         return
 

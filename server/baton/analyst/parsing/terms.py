@@ -106,6 +106,8 @@ class Concept(StrEnum):
     PERIOD = auto()
     # "The month before", relative to another period.
     PRECEDING = auto()
+    # "Left" or "the rest of": the part of a period that has not elapsed.
+    REMAINING = auto()
     # "The same period" of an earlier week, month or year.
     SAME = auto()
     SINCE = auto()
