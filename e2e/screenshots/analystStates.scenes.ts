@@ -16,7 +16,7 @@ test('analyst request states', async ({
   await signIn(business.owner);
   await page.getByRole('tab', {name: strings.common.tabs.Results}).click();
   await page.getByRole('button', {name: title}).click();
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByLabel(loading)).toBeVisible();
   await capture('analyst-loading', {isAnimated: true});
 
   await (await pendingRoute).fulfill({status: 400, json: {}});
