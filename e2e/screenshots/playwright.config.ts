@@ -7,15 +7,23 @@ const SMALL_PHONE = {
   safeAreaInsets: {top: 20, bottom: 0},
 };
 
+// The back office is in English and sets its own viewport.
+const DESKTOP_SCENES = 'backOffice.scenes.ts';
+
 export default defineConfig<PhoneOptions>(BASE_CONFIG, {
   testMatch: '**/*.scenes.ts',
   use: {deviceScaleFactor: 2},
   projects: [
     {name: 'light'},
     {name: 'dark', use: {colorScheme: 'dark'}},
-    {name: 'small-es', use: {...SMALL_PHONE, locale: 'es'}},
+    {
+      name: 'small-es',
+      testIgnore: DESKTOP_SCENES,
+      use: {...SMALL_PHONE, locale: 'es'},
+    },
     {
       name: 'small-pt-dark',
+      testIgnore: DESKTOP_SCENES,
       use: {...SMALL_PHONE, locale: 'pt-BR', colorScheme: 'dark'},
     },
   ],
