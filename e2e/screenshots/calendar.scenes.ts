@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import type {Calendar, Professional} from '@core/api/generatedApi';
+import type {Calendar, Credentials, Professional} from '@core/api/generatedApi';
 import {accounts, test as base, expect} from '../support/sceneFixtures';
 import {
   buildExtremeCalendar,
@@ -10,10 +10,12 @@ import {
 
 const CALENDAR_URL = '**/api/v1/calendar?*';
 
-const test = base.extend<{openCalendar(): Promise<void>}>({
-  openCalendar: async ({page, signIn, strings}, provide) => {
-    await provide(async () => {
-      await signIn(accounts.owner);
+const test = base.extend<{
+  openCalendar(credentials?: Credentials): Promise<void>;
+}>({
+  openCalendar: async ({page, business, signIn, strings}, provide) => {
+    await provide(async (credentials = business.owner) => {
+      await signIn(credentials);
       await page.getByRole('tab', {name: strings.common.tabs.Calendar}).click();
     });
   },
@@ -41,7 +43,7 @@ function pressButton(page: Page, name: string) {
 }
 
 test('demo clinic', async ({page, strings, capture, openCalendar}) => {
-  await openCalendar();
+  await openCalendar(accounts.owner);
   for (const [view, name] of Object.entries(strings.calendar.views)) {
     await selectView(page, name);
     await capture(`calendar-demo-${view}`);
