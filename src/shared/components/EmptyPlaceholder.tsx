@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {RADII, SPACING_SCALE} from '@shared/constants';
 import type {Tone} from '@shared/constants';
@@ -8,6 +8,9 @@ import {useTheme} from '@shared/theme';
 import {MaterialIcon} from './MaterialIcon';
 import type {MaterialIconName} from './MaterialIcon';
 import {ThemedText} from './ThemedText';
+
+/** In a shorter window, the regular size would push the action out of view. */
+const MIN_REGULAR_HEIGHT = 640;
 
 interface EmptyPlaceholderProps {
   icon: MaterialIconName;
@@ -27,14 +30,16 @@ export function EmptyPlaceholder({
   children,
 }: EmptyPlaceholderProps) {
   const {background, border} = useTheme().tones[tone];
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.placeholder}>
+    <View style={[styles.placeholder, isCompact && styles.compact]}>
       <View
         style={[
           styles.iconCircle,
+          isCompact && styles.compactIconCircle,
           {backgroundColor: background, borderColor: border},
         ]}>
-        <MaterialIcon name={icon} size={44} tone={tone} />
+        <MaterialIcon name={icon} size={isCompact ? 28 : 44} tone={tone} />
       </View>
       <ThemedText
         role="heading"
@@ -71,5 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADII.pill,
   },
+  compact: {paddingVertical: 0, paddingHorizontal: SPACING_SCALE.lg},
+  compactIconCircle: {width: 56, height: 56, marginBottom: 0},
   action: {minWidth: 160, marginTop: SPACING_SCALE.md},
 });
