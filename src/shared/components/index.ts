@@ -47,5 +47,6 @@ export * from './TextField';
 export * from './ThemedText';
 export * from './TimeField';
 export * from './ToastProvider';
+export * from './useChipScroll';
 export * from './useLayoutWidth';
 export * from './useNestedConfirmation';

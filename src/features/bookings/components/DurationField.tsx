@@ -1,11 +1,19 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Chip, ChipRow, FieldFrame, SelectField} from '@shared/components';
+import {
+  Chip,
+  ChipRow,
+  FieldFrame,
+  SelectField,
+  useChipScroll,
+} from '@shared/components';
 import {useFormatters} from '@shared/hooks';
 
 import {PRESET_DURATIONS_MINUTES} from '../bookings.config';
 import {getCustomDurations} from '../services/slot';
+
+const OTHER_CHIP_KEY = 'other';
 
 interface DurationFieldProps {
   minutes: number;
@@ -18,6 +26,9 @@ export function DurationField({minutes, onChange}: DurationFieldProps) {
   const [isOtherPressed, setIsOtherPressed] = useState(false);
   const isCustom =
     isOtherPressed || !PRESET_DURATIONS_MINUTES.includes(minutes);
+  const {rowRef, recordChipOffset} = useChipScroll(
+    isCustom ? OTHER_CHIP_KEY : String(PRESET_DURATIONS_MINUTES[0]),
+  );
 
   const handlePresetPress = (presetMinutes: number) => {
     setIsOtherPressed(false);
@@ -27,18 +38,20 @@ export function DurationField({minutes, onChange}: DurationFieldProps) {
   return (
     <>
       <FieldFrame label={t('slot.duration')}>
-        <ChipRow>
+        <ChipRow ref={rowRef}>
           {PRESET_DURATIONS_MINUTES.map(presetMinutes => (
             <Chip
               key={presetMinutes}
               label={formatDuration(presetMinutes)}
               isSelected={!isCustom && presetMinutes === minutes}
+              onLayout={event => recordChipOffset(String(presetMinutes), event)}
               onPress={() => handlePresetPress(presetMinutes)}
             />
           ))}
           <Chip
             label={t('slot.otherDuration')}
             isSelected={isCustom}
+            onLayout={event => recordChipOffset(OTHER_CHIP_KEY, event)}
             onPress={() => setIsOtherPressed(true)}
           />
         </ChipRow>

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ConversationFilter} from '@core/api/generatedApi';
-import {Chip, ChipRow} from '@shared/components';
+import {Chip, ChipRow, useChipScroll} from '@shared/components';
 import {CONVERSATION_FILTERS} from '../conversations.config';
 import {useWaitingCount} from '../hooks/useWaitingCount';
 
@@ -14,9 +14,10 @@ export const FilterChips = memo(
   ({selectedFilter, onSelect}: FilterChipsProps) => {
     const {t} = useTranslation('conversations');
     const waitingCount = useWaitingCount();
+    const {rowRef, recordChipOffset} = useChipScroll(selectedFilter);
 
     return (
-      <ChipRow>
+      <ChipRow ref={rowRef}>
         {CONVERSATION_FILTERS.map(filter => {
           const label = t(`list.filters.${filter}`);
           const hasCount = filter === 'waiting' && waitingCount > 0;
@@ -25,6 +26,7 @@ export const FilterChips = memo(
               key={filter}
               label={hasCount ? `${label} ${waitingCount}` : label}
               isSelected={filter === selectedFilter}
+              onLayout={event => recordChipOffset(filter, event)}
               onPress={() => onSelect(filter)}
             />
           );
