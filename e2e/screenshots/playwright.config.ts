@@ -12,7 +12,8 @@ const DESKTOP_SCENES = 'backOffice.scenes.ts';
 
 export default defineConfig<PhoneOptions>(BASE_CONFIG, {
   testMatch: '**/*.scenes.ts',
-  use: {deviceScaleFactor: 2},
+  // Without reduced motion, a busy machine captures a transition halfway.
+  use: {deviceScaleFactor: 2, contextOptions: {reducedMotion: 'reduce'}},
   projects: [
     {name: 'light'},
     {name: 'dark', use: {colorScheme: 'dark'}},

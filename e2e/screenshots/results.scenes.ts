@@ -90,7 +90,7 @@ test('results while loading and after an error', async ({
 });
 
 test('analyst', async ({page, strings, signIn, capture}) => {
-  const {examples, loading} = strings.analyst;
+  const {askFailed, examples, loading} = strings.analyst;
   const scenes = {
     'analyst-summary': [examples.summary],
     analyst: [examples.leads, examples.noShows],
@@ -103,6 +103,7 @@ test('analyst', async ({page, strings, signIn, capture}) => {
       await submitQuestion(page, strings, question);
     }
     await expect(page.getByLabel(loading)).toBeHidden();
+    await expect(page.getByText(askFailed)).toBeHidden();
     await capture(name);
   }
 });
@@ -122,6 +123,7 @@ test('analyst of a new business', async ({
 
   await submitQuestion(page, strings, 'ROI?');
   await expect(page.getByLabel(loading)).toBeHidden();
+  await expect(page.getByText(askFailed)).toBeHidden();
   await capture('analyst-no-data');
 
   await page.route(ANALYST_URL, route => route.abort());

@@ -46,7 +46,6 @@ export const test = base.extend<SceneFixtures>({
     await provide(async (name, options) => {
       await expect(async () => {
         const previousFrame = await page.screenshot();
-        await page.evaluate('new Promise(requestAnimationFrame)');
         const frame = await page.screenshot({
           path: path.join(outputDirectory, `${name}.png`),
         });
