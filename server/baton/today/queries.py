@@ -111,7 +111,7 @@ def select_flagged_conversation_ids(business_id: UUID, since: datetime) -> Selec
             ConversationEvent.created_at >= since,
         )
         .group_by(ConversationEvent.conversation_id)
-        .order_by(func.max(ConversationEvent.created_at).desc())
+        .order_by(func.max(ConversationEvent.created_at).desc(), ConversationEvent.conversation_id)
     )
 
 
@@ -119,7 +119,7 @@ def get_new_leads(business_id: UUID, since: datetime) -> list[NewLead]:
     latest_conversation_id = (
         select(Conversation.id)
         .where(Conversation.client_id == Client.id)
-        .order_by(Conversation.last_message_at.desc())
+        .order_by(Conversation.last_message_at.desc(), Conversation.id)
         .limit(1)
     )
     rows = db.session.execute(
@@ -131,7 +131,7 @@ def get_new_leads(business_id: UUID, since: datetime) -> list[NewLead]:
             Client.created_at,
         )
         .where(Client.business_id == business_id, Client.is_lead, Client.created_at >= since)
-        .order_by(Client.created_at.desc())
+        .order_by(Client.created_at.desc(), Client.id)
         .limit(SECTION_LIST_LIMIT)
     )
     return [NewLead.model_validate(row) for row in rows]
@@ -144,7 +144,7 @@ def get_agent_bookings(business_id: UUID, since: datetime) -> list[BookingSchema
         Booking.status != BookingStatus.CANCELLED,
         Booking.created_at >= since,
     )
-    newest_first = statement.order_by(None).order_by(Booking.created_at.desc())
+    newest_first = statement.order_by(None).order_by(Booking.created_at.desc(), Booking.id)
     return serialize_bookings(db.session.scalars(newest_first.limit(SECTION_LIST_LIMIT)))
 
 
