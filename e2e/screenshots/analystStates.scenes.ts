@@ -39,3 +39,23 @@ test('analyst request states', async ({
   await expect(getButton(page, strings.components.retry)).toBeVisible();
   await capture('results-offline');
 });
+
+test('daily question limit', async ({
+  page,
+  business,
+  strings,
+  signIn,
+  capture,
+}) => {
+  const {form, title} = strings.analyst;
+  await stubApi(page, QUERIES_PATH, {
+    items: [],
+    nextCursor: null,
+    remainingQuestionCount: 0,
+  });
+  await signIn(business.owner);
+  await page.getByRole('tab', {name: strings.common.tabs.Results}).click();
+  await page.getByRole('button', {name: title}).click();
+  await expect(page.getByText(form.limitReached)).toBeVisible();
+  await capture('analyst-limit');
+});

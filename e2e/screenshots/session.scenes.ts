@@ -1,0 +1,45 @@
+import {getButton} from '../support/controls';
+import {MARINA} from '../support/conversations';
+import {expect, test} from '../support/sceneFixtures';
+import {stubApi, stubApiError} from './apiStubs';
+
+test.beforeEach(({business, signIn}) => signIn(business.owner));
+
+test('sign-out with an unsent message', async ({
+  page,
+  business,
+  strings,
+  capture,
+}) => {
+  const {composer} = strings.conversations;
+  const {signOut} = strings.auth;
+  const {id} = await business.receiveWhatsAppMessage({...MARINA, text: 'Hi!'});
+  await business.ownerApi.post(`/conversations/${id}/take-over`);
+  await page.goto(`/conversations/${id}`);
+  await page.getByLabel(composer.message, {exact: true}).fill('Hi, Marina!');
+  await page.context().setOffline(true);
+  await getButton(page, composer.send).click();
+
+  await getButton(page, strings.components.back).click();
+  await getButton(page, strings.today.openSettings).click();
+  await getButton(page, signOut.action).click();
+  await expect(page.getByText(signOut.confirmTitle)).toBeVisible();
+  await capture('sign-out-confirmation');
+});
+
+test('expired session', async ({page, strings, capture}) => {
+  await stubApiError(page, '/today', 401, 'unauthorized');
+  await stubApiError(page, '/auth/refresh', 401, 'unauthorized');
+  await page.reload();
+  await expect(page.getByText(strings.auth.sessionEnded.expired)).toBeVisible();
+  await capture('sign-in-session-expired');
+});
+
+test('render error', async ({page, strings, capture}) => {
+  // React logs the error that the malformed response causes.
+  page.removeAllListeners('console');
+  await stubApi(page, '/today', {});
+  await page.reload();
+  await expect(getButton(page, strings.common.recovery.reload)).toBeVisible();
+  await capture('recovery');
+});
