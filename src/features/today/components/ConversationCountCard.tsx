@@ -55,11 +55,11 @@ export function ConversationCountCard({
           <View style={styles.agentLegend}>
             <MaterialIcon name="creation" size={14} color="onPrimary" />
             <ThemedText variant="small" color="onPrimary">
-              {t('count.agent', {count: agentHandledCount})}
+              {t('count.agent', {number: formatNumber(agentHandledCount)})}
             </ThemedText>
           </View>
           <ThemedText variant="small" color="onPrimary">
-            {t('count.team', {count: teamCount})}
+            {t('count.team', {number: formatNumber(teamCount)})}
           </ThemedText>
         </View>
       )}
