@@ -96,7 +96,7 @@ const useStyles = createStylesHook(({colors}) => ({
     paddingLeft: SPACING_SCALE.lg,
     paddingRight: SPACING_SCALE.xs,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING_SCALE.sm},
   content: {
     gap: SPACING_SCALE.md,
     paddingHorizontal: SPACING_SCALE.lg,

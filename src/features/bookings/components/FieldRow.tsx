@@ -7,12 +7,17 @@ import {useIsNarrowScreen} from '@shared/hooks';
 const MIN_WIDTH_FOR_COLUMNS = 300;
 
 interface FieldRowProps {
+  /** The narrowest window that has columns, as in `useIsNarrowScreen`. */
+  minWidth?: number;
   children: ReactNode;
 }
 
 /** Lays out fields in columns of equal width, or stacks them if large text would wrap their labels. */
-export function FieldRow({children}: FieldRowProps) {
-  const isStacked = useIsNarrowScreen(MIN_WIDTH_FOR_COLUMNS);
+export function FieldRow({
+  minWidth = MIN_WIDTH_FOR_COLUMNS,
+  children,
+}: FieldRowProps) {
+  const isStacked = useIsNarrowScreen(minWidth);
   if (isStacked) {
     return children;
   }

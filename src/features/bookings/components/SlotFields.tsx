@@ -11,6 +11,8 @@ import {DurationField} from './DurationField';
 import {FieldRow} from './FieldRow';
 import {FreeTimesField} from './FreeTimesField';
 
+const MIN_WIDTH_FOR_NAME_COLUMNS = 350;
+
 interface SlotFieldsProps {
   form: SlotForm;
   professionals: ProfessionalSummary[];
@@ -35,7 +37,7 @@ export function SlotFields({
 
   return (
     <>
-      <FieldRow>
+      <FieldRow minWidth={MIN_WIDTH_FOR_NAME_COLUMNS}>
         <SelectField
           label={t('slot.professional')}
           options={professionals.map(({id, name}) => ({

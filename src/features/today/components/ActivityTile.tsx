@@ -12,6 +12,7 @@ import {
   SPACING_SCALE,
   type Tone,
 } from '@shared/constants';
+import {useIsNarrowScreen} from '@shared/hooks';
 import {createStylesHook} from '@shared/theme';
 
 interface ActivityTileProps {
@@ -32,6 +33,7 @@ export function ActivityTile({
   onPress,
 }: ActivityTileProps) {
   const styles = useStyles();
+  const maxLargeCount = useIsNarrowScreen() ? 9 : 99;
 
   return (
     <FeedbackPressable
@@ -42,7 +44,7 @@ export function ActivityTile({
       <View style={styles.figure}>
         <IconTile icon={icon} tone={tone} />
         <ThemedText
-          variant={count < 100 ? 'figure' : 'title'}
+          variant={count <= maxLargeCount ? 'figure' : 'title'}
           weight="bold"
           maxFontSizeMultiplier={FIXED_CONTAINER_MAX_FONT_SCALE}>
           {count}
