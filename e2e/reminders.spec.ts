@@ -4,14 +4,6 @@ import {getButton} from './support/controls';
 import {getDeliveredTexts} from './support/conversations';
 import {API_URL} from './support/environment';
 
-/** Reminders are sent only during the day. `Etc/GMT+3` is three hours behind UTC. */
-function getTimezoneAtNoon(): string {
-  const hoursPastNoon = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
-}
-
-test.use({businessTimezone: getTimezoneAtNoon()});
-
 test.beforeEach(async ({page, business, signIn, staffApi, bookSlot}) => {
   const {id} = await bookSlot();
   // The worker synchronizes the templates of a new business.

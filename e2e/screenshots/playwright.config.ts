@@ -1,6 +1,6 @@
 import {defineConfig} from '@playwright/test';
 import {BASE_CONFIG} from '../support/baseConfig';
-import type {PhoneOptions} from '../support/fixtures';
+import type {ProjectOptions} from '../support/fixtures';
 
 const SMALL_PHONE = {
   viewport: {width: 320, height: 568},
@@ -10,10 +10,10 @@ const SMALL_PHONE = {
 // The back office is in English and sets its own viewport.
 const DESKTOP_SCENES = 'backOffice.scenes.ts';
 
-export default defineConfig<PhoneOptions>(BASE_CONFIG, {
+export default defineConfig<ProjectOptions>(BASE_CONFIG, {
   testMatch: '**/*.scenes.ts',
   // Without reduced motion, a busy machine captures a transition halfway.
-  use: {deviceScaleFactor: 2, contextOptions: {reducedMotion: 'reduce'}},
+  use: {deviceScaleFactor: 2, businessTimezone: 'America/Sao_Paulo', contextOptions: {reducedMotion: 'reduce'}},
   projects: [
     {name: 'light'},
     {name: 'dark', use: {colorScheme: 'dark'}},

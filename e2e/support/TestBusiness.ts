@@ -10,7 +10,14 @@ import {API_URL} from './environment';
 import {postSignedWebhook} from './postSignedWebhook';
 import {buildWhatsAppWebhook, type WhatsAppMessage} from './whatsAppWebhook';
 
-export const BUSINESS_TIMEZONE = 'America/Sao_Paulo';
+/** The sign is inverted in these names: `Etc/GMT+3` is three hours behind UTC. */
+function getTimezoneAtNoon(): string {
+  const hoursPastNoon = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+}
+
+/** The server uses the real clock. At noon, no test crosses midnight and reminders are due. */
+export const BUSINESS_TIMEZONE = getTimezoneAtNoon();
 
 export type AgentMode = 'manual' | 'scripted';
 
@@ -38,7 +45,7 @@ export async function createUserApi(
 export async function createTestBusiness(
   request: APIRequestContext,
   agentMode: AgentMode,
-  timezone = BUSINESS_TIMEZONE,
+  timezone: string,
 ) {
   const response = await request.post(`${API_URL}/dev/businesses`, {
     data: {timezone, country: 'BR', agentMode},
@@ -71,7 +78,14 @@ export async function createTestBusiness(
     return conversation;
   }
 
-  return {...business, ownerApi, agentApi, postWebhook, receiveWhatsAppMessage};
+  return {
+    ...business,
+    timezone,
+    ownerApi,
+    agentApi,
+    postWebhook,
+    receiveWhatsAppMessage,
+  };
 }
 
 export type TestBusiness = Awaited<ReturnType<typeof createTestBusiness>>;

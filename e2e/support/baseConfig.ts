@@ -35,7 +35,7 @@ export const BASE_CONFIG = {
     hasTouch: true,
     locale: 'en',
     // Differs from the businesses' timezone, to expose any use of the device's.
-    timezoneId: 'Europe/Lisbon',
+    timezoneId: 'Asia/Kathmandu',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -2,7 +2,7 @@ import {addMinutes} from 'date-fns';
 import {formatInTimeZone} from 'date-fns-tz';
 import {randomUUID} from 'node:crypto';
 import type {Booking, Professional} from '@core/api/generatedApi';
-import {BUSINESS_TIMEZONE, type TestBusiness} from './TestBusiness';
+import type {TestBusiness} from './TestBusiness';
 
 interface RelativeBooking {
   clientName: string;
@@ -12,7 +12,7 @@ interface RelativeBooking {
 }
 
 export async function createRelativeBooking(
-  {ownerApi}: TestBusiness,
+  {ownerApi, timezone}: TestBusiness,
   {startsInMinutes, ...client}: RelativeBooking,
 ): Promise<Booking> {
   const {items} = await ownerApi.get<{items: Professional[]}>('/professionals');
@@ -21,8 +21,8 @@ export async function createRelativeBooking(
     ...client,
     idempotencyKey: randomUUID(),
     professionalId: items[0].id,
-    date: formatInTimeZone(start, BUSINESS_TIMEZONE, 'yyyy-MM-dd'),
-    startTime: formatInTimeZone(start, BUSINESS_TIMEZONE, 'HH:mm'),
+    date: formatInTimeZone(start, timezone, 'yyyy-MM-dd'),
+    startTime: formatInTimeZone(start, timezone, 'HH:mm'),
     durationMinutes: 30,
     allowOutsideHours: true,
   });

@@ -11,13 +11,13 @@ import {
 } from './TestBusiness';
 import {waitForPersistedState} from './waitForPersistedState';
 
-export interface PhoneOptions {
+export interface ProjectOptions {
+  businessTimezone: string;
   safeAreaInsets: {top: number; bottom: number};
 }
 
-interface Fixtures extends PhoneOptions {
+interface Fixtures extends ProjectOptions {
   agentMode: AgentMode;
-  businessTimezone: string;
   /** An empty business that belongs to this test alone. */
   business: TestBusiness;
   /** The API as the business's user with the staff role. */

@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {formatInTimeZone} from 'date-fns-tz';
 import {PROJECT_DIRECTORY} from './environment';
-import {BUSINESS_TIMEZONE, type TestBusiness} from './TestBusiness';
+import type {TestBusiness} from './TestBusiness';
 
 interface AdSpend {
   campaign: string;
@@ -11,10 +11,10 @@ interface AdSpend {
 
 /** Runs `flask import-ad-spend` with one row for today. */
 export function importAdSpend(
-  {businessId}: TestBusiness,
+  {businessId, timezone}: TestBusiness,
   {campaign, adId, spend}: AdSpend,
 ): void {
-  const today = formatInTimeZone(Date.now(), BUSINESS_TIMEZONE, 'yyyy-MM-dd');
+  const today = formatInTimeZone(Date.now(), timezone, 'yyyy-MM-dd');
   execFileSync(
     'poetry',
     ['-C', 'server', 'run', 'flask', 'import-ad-spend', businessId, '-'],
