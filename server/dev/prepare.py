@@ -10,6 +10,7 @@ from sqlalchemy import exists, select
 
 from baton.accounts.models import User
 from baton.core.database import db
+from baton.core.rate_limits import rate_limiter
 from baton.core.settings import Settings
 from baton.core.transactions import commit_transaction
 from dev.app import create_development_app
@@ -19,14 +20,12 @@ from dev.seed.database import seed_database
 from dev.settings import DATA_DIRECTORY, METRO_PORT, build_development_settings
 
 
-def prepare_redis(settings: Settings, *, reset: bool) -> None:
+def check_redis(settings: Settings) -> None:
     client = redis.Redis.from_url(settings.redis_url, socket_connect_timeout=5)
     try:
         client.ping()
     except redis.RedisError:
         sys.exit("Cannot reach Redis. Start it, or set REDIS_URL to its address.")
-    if reset:
-        client.flushdb()
 
 
 def prepare_database(settings: Settings, *, reset: bool) -> None:
@@ -58,10 +57,12 @@ def print_instructions(settings: Settings) -> None:
 def main(reset: bool, seed: bool) -> None:
     settings = build_development_settings()
     DATA_DIRECTORY.mkdir(exist_ok=True)
-    prepare_redis(settings, reset=reset)
+    check_redis(settings)
     prepare_database(settings, reset=reset)
     with create_development_app().app_context():
         flask_migrate.upgrade()
+        if reset:
+            rate_limiter.reset()
         if seed and not db.session.scalar(select(exists(User))):
             seed_database()
             commit_transaction()
