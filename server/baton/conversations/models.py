@@ -4,8 +4,10 @@ from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import (
+    BigInteger,
     Connection,
     ForeignKey,
+    Identity,
     Index,
     Select,
     UniqueConstraint,
@@ -192,6 +194,8 @@ class ConversationEvent(BusinessEntity):
     conversation_id: Mapped[UUID] = mapped_column(
         ForeignKey("conversations.id", ondelete="CASCADE")
     )
+    # Orders rows with equal `created_at`.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     kind: Mapped[ConversationEventKind]
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     booking_id: Mapped[UUID | None] = mapped_column(

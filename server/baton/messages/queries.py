@@ -136,7 +136,7 @@ def select_events_in_range() -> Select[ConversationEvent]:
             joinedload(ConversationEvent.user).load_only(User.name),
             joinedload(ConversationEvent.booking).joinedload(Booking.professional),
         )
-        .order_by(ConversationEvent.created_at.desc())
+        .order_by(ConversationEvent.created_at.desc(), ConversationEvent.sequence_number.desc())
     )
 
 

@@ -54,7 +54,7 @@ def get_missed_update(user_session: UserSession) -> NotificationUpdate:
             ~Notification.is_withdrawn,
             ~is_acknowledged_by(user_session),
         )
-        .order_by(Notification.created_at)
+        .order_by(Notification.created_at, Notification.sequence_number)
     )
     withdrawn_ids = db.session.scalars(
         select(Notification.id).where(
