@@ -97,6 +97,7 @@ a { color: var(--link); text-decoration: none; }
 .field > label { color: var(--text-secondary); font-size: 0.8125rem; font-weight: 600; }
 .field-error { color: var(--danger); font-size: 0.8125rem; }
 
+.input::placeholder { color: var(--text-secondary); }
 .input {
   width: 100%;
   min-height: 46px;
