@@ -2,6 +2,7 @@ import {OAUTH_REDIRECT_URI} from '@core/hostedLogin/hostedLogin.config';
 import {submitNewPassword, waitForPasswordLink} from '../support/accountPages';
 import {API_URL} from '../support/environment';
 import {expect, test} from '../support/sceneFixtures';
+import {interceptApiRequest} from './apiStubs';
 
 test('password reset', async ({page, request, business, strings, capture}) => {
   const {signIn, forgotPassword} = strings.auth;
@@ -11,7 +12,17 @@ test('password reset', async ({page, request, business, strings, capture}) => {
   await page.getByRole('button', {name: signIn.forgotPassword}).click();
   await capture('forgot-password');
 
-  await page.getByRole('button', {name: forgotPassword.submit}).click();
+  const submitButton = page.getByRole('button', {name: forgotPassword.submit});
+  const pendingRoute = interceptApiRequest(page, '/auth/password-reset');
+  await submitButton.click();
+  await capture('forgot-password-submitting', {isAnimated: true});
+
+  await (await pendingRoute).abort();
+  await expect(page.getByText(strings.common.errors.unreachable)).toBeVisible();
+  await capture('forgot-password-offline');
+
+  await page.unrouteAll();
+  await submitButton.click();
   await expect(page.getByText(forgotPassword.sentTitle)).toBeVisible();
   await capture('forgot-password-sent');
 

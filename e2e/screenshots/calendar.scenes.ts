@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import type {Calendar, Credentials, Professional} from '@core/api/generatedApi';
 import {accounts, test as base, expect} from '../support/sceneFixtures';
+import {interceptApiRequest} from './apiStubs';
 import {
   buildExtremeCalendar,
   buildSampleCalendar,
@@ -83,15 +84,7 @@ test('sheets', async ({page, strings, capture, openCalendar}) => {
   const professionals = buildSampleProfessionals(3);
   const calendar = buildSampleCalendar(professionals);
   await stubCalendar(page, professionals, calendar);
-  await page.route('**/api/v1/time-blocks', route =>
-    route.fulfill({
-      status: 409,
-      json: {
-        code: 'time_block_conflict',
-        details: {bookings: calendar.bookings.slice(-2)},
-      },
-    }),
-  );
+  const pendingRoute = interceptApiRequest(page, '/time-blocks');
   await openCalendar();
 
   await pressButton(page, cancelled.count_one.replace('{{count}}', '1'));
@@ -102,6 +95,15 @@ test('sheets', async ({page, strings, capture, openCalendar}) => {
   await pressButton(page, blockTime.title);
   await capture('block-time');
   await pressButton(page, blockTime.save);
+  await capture('block-time-submitting', {isAnimated: true});
+  const route = await pendingRoute;
+  await route.fulfill({
+    status: 409,
+    json: {
+      code: 'time_block_conflict',
+      details: {bookings: calendar.bookings.slice(-2)},
+    },
+  });
   await expect(page.getByText(blockTime.conflict.message)).toBeVisible();
   await capture('block-time-conflict');
   await pressButton(page, blockTime.conflict.changeTime);

@@ -13,7 +13,11 @@ const DESKTOP_SCENES = 'backOffice.scenes.ts';
 export default defineConfig<ProjectOptions>(BASE_CONFIG, {
   testMatch: '**/*.scenes.ts',
   // Without reduced motion, a busy machine captures a transition halfway.
-  use: {deviceScaleFactor: 2, businessTimezone: 'America/Sao_Paulo', contextOptions: {reducedMotion: 'reduce'}},
+  use: {
+    deviceScaleFactor: 2,
+    businessTimezone: 'America/Sao_Paulo',
+    contextOptions: {reducedMotion: 'reduce'},
+  },
   projects: [
     {name: 'light'},
     {name: 'dark', use: {colorScheme: 'dark'}},
