@@ -20,6 +20,8 @@ import {formatMinuteOfDay, getCachedWallClockTime} from '../services/wallClock';
 
 const THREE_LINE_HEIGHTS = {narrow: 42, regular: 54};
 const MAX_ONE_LINE_NAME_HEIGHT = 72;
+/** Below this width the longest status label needs a smaller font. */
+const MIN_FULL_SIZE_STATUS_WIDTH = 100;
 
 interface BookingBlockProps {
   entry: BookingEntry;
@@ -144,7 +146,10 @@ export function BookingBlock({
               {...textProps}
               variant="caption"
               tone={tone}
-              style={styles.text}>
+              style={[
+                styles.text,
+                width < MIN_FULL_SIZE_STATUS_WIDTH && styles.compactStatus,
+              ]}>
               {status}
             </ThemedText>
           )}
@@ -177,4 +182,5 @@ const styles = StyleSheet.create({
   name: {lineHeight: 15, letterSpacing: -0.2},
   narrowTime: {fontSize: 10, lineHeight: 12, letterSpacing: -0.2},
   narrowName: {letterSpacing: -0.3},
+  compactStatus: {fontSize: 10, letterSpacing: -0.3},
 });
