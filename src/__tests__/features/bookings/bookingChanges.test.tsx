@@ -124,6 +124,15 @@ describe('Cancel', () => {
     expect(api.getRequests(CANCEL_ROUTE)).toEqual([]);
   });
 
+  it('disables Keep booking while the request is pending', async () => {
+    const {api} = await openSheet('Cancel');
+    api.neverRespond(CANCEL_ROUTE);
+
+    await pressButton('Cancel booking');
+
+    expect(getButton('Keep booking')).toBeDisabled();
+  });
+
   it('asks before discarding a typed reason', async () => {
     await openSheet('Cancel');
     await enterText('Reason (optional)', 'Flu');

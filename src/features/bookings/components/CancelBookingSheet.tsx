@@ -70,6 +70,7 @@ export function CancelBookingSheet({
           <PillButton
             variant="neutral"
             label={t('cancel.keep')}
+            disabled={isLoading}
             onPress={handleClose}
           />
         </>
