@@ -4,12 +4,13 @@ import {useGetAccountQuery} from '@core/api/generatedApi';
 import {BatonLogo, ErrorPlaceholder} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
 import {REFETCH_OPTIONS, useErrorMessage} from '@shared/hooks';
-import {createStylesHook} from '@shared/theme';
+import {createStylesHook, useTheme} from '@shared/theme';
 
 /** Shown when a restored session has no cached account, as after a cache version change. */
 export function AccountLoadingScreen() {
   const {t} = useTranslation('auth');
   const styles = useStyles();
+  const {colors} = useTheme();
   const getErrorMessage = useErrorMessage();
   const {error, isError, refetch} = useGetAccountQuery(
     undefined,
@@ -28,6 +29,7 @@ export function AccountLoadingScreen() {
         <>
           <BatonLogo />
           <ActivityIndicator
+            color={colors.link}
             accessible
             accessibilityLabel={t('account.loading')}
           />
