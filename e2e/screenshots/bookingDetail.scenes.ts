@@ -11,7 +11,7 @@ import {
   buildInstant,
   buildProfessional,
 } from '../../src/__tests__/support/fixtures/calendar';
-import {getButton} from '../support/controls';
+import {getButton, getTextField} from '../support/controls';
 import {expect, test} from '../support/sceneFixtures';
 import {stubApi, stubApiError} from './apiStubs';
 import {SAMPLE_NOW} from './sampleCalendar';
@@ -110,6 +110,35 @@ test('future booking', async ({page, strings, capture}) => {
   await page.context().setOffline(true);
   await expect(page.getByText(strings.bookings.detail.offline)).toBeVisible();
   await capture('booking-offline');
+});
+
+test('pending reschedule', async ({page, strings, capture}) => {
+  const {reschedule} = strings.bookings;
+  const saveButton = getButton(page, reschedule.save);
+  await stubApi(page, '/availability', {
+    items: buildFreeTimes('2027-01-12', ['15:00', '15:15', '16:00']),
+  });
+  await stubApi(page, `${BOOKING_PATH}/reschedule`, null);
+  await openBooking(page, {start: FUTURE_START});
+
+  await getButton(page, reschedule.title).click();
+  await getButton(page, '15:15').click();
+  await saveButton.click();
+  await expect(saveButton).toHaveAttribute('aria-busy', 'true');
+  await capture('booking-reschedule-submitting', {isAnimated: true});
+});
+
+test('pending cancellation', async ({page, strings, capture}) => {
+  const {cancel} = strings.bookings;
+  const confirmButton = getButton(page, cancel.confirm);
+  await stubApi(page, `${BOOKING_PATH}/cancel`, null);
+  await openBooking(page, {start: FUTURE_START});
+
+  await getButton(page, strings.components.cancel).click();
+  await getTextField(page, cancel.reason).fill('Travelling for work');
+  await confirmButton.click();
+  await expect(confirmButton).toHaveAttribute('aria-busy', 'true');
+  await capture('booking-cancel-submitting', {isAnimated: true});
 });
 
 test('cancelled booking', async ({page, strings, capture}) => {

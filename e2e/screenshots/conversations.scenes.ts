@@ -2,6 +2,7 @@ import {subHours, subMinutes} from 'date-fns';
 import {getButton} from '../support/controls';
 import {MARINA, sendAgentMessage} from '../support/conversations';
 import {accounts, expect, test} from '../support/sceneFixtures';
+import {interceptApiRequest} from './apiStubs';
 
 const LONG_NAME =
   'Maria Aparecida de Albuquerque Figueiredo dos Santos Vasconcelos e Silva Pereira';
@@ -134,7 +135,11 @@ test('conversation handover', async ({
     .getByLabel(note.label, {exact: true})
     .fill('Finance confirmed the second charge.');
   await capture('conversation-note-sheet');
+  const noteRequest = interceptApiRequest(page, '/conversations/*/notes');
   await getButton(page, note.submit).click();
+  const noteRoute = await noteRequest;
+  await capture('conversation-note-submitting', {isAnimated: true});
+  await noteRoute.continue();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await input.fill('A long reply. '.repeat(300));

@@ -1,6 +1,6 @@
 import {getButton} from '../support/controls';
 import {MARINA} from '../support/conversations';
-import {PREVIEW_URL} from '../support/environment';
+import {API_URL, PREVIEW_URL} from '../support/environment';
 import {
   chooseFromLibrary,
   FAKE_MICROPHONE,
@@ -54,6 +54,33 @@ test('photos and voice messages', async ({
 
   await getButton(page, viewer.openPhoto).click();
   await capture('media-photo-viewer');
+});
+
+test('viewer failures', async ({page, request, business, strings, capture}) => {
+  const {viewer} = strings.media;
+  // In a browser, react-native-video leaves the rejection of `play()` unhandled.
+  page.removeAllListeners('pageerror');
+  await receiveFile(request, business, PHOTO);
+  await receiveFile(request, business, VIDEO);
+  const photoButton = getButton(page, viewer.openPhoto);
+  const videoButton = getButton(page, viewer.playVideo);
+  for (const button of [photoButton, videoButton]) {
+    await expect(button.locator('img')).toHaveJSProperty('complete', true);
+  }
+  await page.route(`${API_URL}/**`, route =>
+    ['image', 'media'].includes(route.request().resourceType())
+      ? route.abort()
+      : route.fallback(),
+  );
+
+  await videoButton.click();
+  await expect(page.getByText(viewer.videoFailed)).toBeVisible();
+  await capture('media-video-player-error');
+  await getButton(page, strings.components.close).click();
+
+  await photoButton.click();
+  await expect(page.getByText(viewer.photoFailed)).toBeVisible();
+  await capture('media-photo-viewer-error');
 });
 
 test('preview and upload', async ({page, strings, capture}) => {

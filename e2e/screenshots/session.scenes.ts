@@ -3,6 +3,19 @@ import {MARINA} from '../support/conversations';
 import {expect, test} from '../support/sceneFixtures';
 import {stubApi, stubApiError} from './apiStubs';
 
+/** Runs in the page. The session has its own storage key, so the user stays signed in. */
+function deleteOfflineCache() {
+  const request = indexedDB.open('baton');
+  request.onsuccess = () => {
+    const database = request.result;
+    const storeName = database.objectStoreNames[0];
+    database
+      .transaction(storeName, 'readwrite')
+      .objectStore(storeName)
+      .delete('persist:api');
+  };
+}
+
 test.beforeEach(({business, signIn}) => signIn(business.owner));
 
 test('sign-out with an unsent message', async ({
@@ -25,6 +38,21 @@ test('sign-out with an unsent message', async ({
   await getButton(page, signOut.action).click();
   await expect(page.getByText(signOut.confirmTitle)).toBeVisible();
   await capture('sign-out-confirmation');
+});
+
+test('launch without a cached account', async ({page, strings, capture}) => {
+  const {account} = strings.auth;
+  await page.addInitScript(deleteOfflineCache);
+
+  await stubApi(page, '/me', null);
+  await page.reload();
+  await expect(page.getByLabel(account.loading)).toBeVisible();
+  await capture('account-loading', {isAnimated: true});
+
+  await stubApiError(page, '/me', 500, 'internal_error');
+  await page.reload();
+  await expect(page.getByText(account.loadFailed)).toBeVisible();
+  await capture('account-error');
 });
 
 test('expired session', async ({page, strings, capture}) => {
