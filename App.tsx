@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
 import {PersistGate} from 'redux-persist/integration/react';
 import {subscribeToDeviceState} from '@core/connectivity/subscribeToDeviceState';
@@ -21,6 +22,14 @@ export function App({dependencies}: AppProps) {
     () => subscribeToDeviceState(store.dispatch, dependencies.apiUrl),
     [store, dependencies],
   );
+
+  useEffect(() => {
+    // Writes are throttled by a timer, which stops while the app is suspended.
+    const subscription = AppState.addEventListener('change', () =>
+      persistor.flush(),
+    );
+    return () => subscription.remove();
+  }, [persistor]);
 
   return (
     <AppProviders dependencies={dependencies} store={store}>

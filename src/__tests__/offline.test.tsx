@@ -60,6 +60,17 @@ it('keeps a closed thread readable after returning to the foreground offline', a
   expect(await screen.findByText(CLIENT_MESSAGE)).toBeOnTheScreen();
 });
 
+it('stores the cache without delay when the app enters the background', async () => {
+  const {dependencies} = await renderApp({api: createInboxApi()});
+  await openAndCloseThread();
+
+  await setAppState('background');
+
+  expect(await dependencies.storage.getItem('persist:api')).toContain(
+    'getThread',
+  );
+});
+
 it('hides the banner by itself when the server is reachable again', async () => {
   const {api} = await renderApp({api: createInboxApi()});
   api.isReachable = false;
