@@ -1,3 +1,4 @@
+import {addListener} from '@reduxjs/toolkit';
 import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {persistStore} from 'redux-persist';
@@ -5,6 +6,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {subscribeToDeviceState} from '@core/connectivity/subscribeToDeviceState';
 import type {AppDependencies} from '@core/dependencies';
 import {restoreSession} from '@features/auth';
+import {messageQueued} from '@features/conversations';
 import {ErrorBoundary} from '@features/recovery';
 import {RootNavigator} from '@navigation/RootNavigator';
 import {AppProviders} from './src/AppProviders';
@@ -30,6 +32,17 @@ export function App({dependencies}: AppProps) {
     );
     return () => subscription.remove();
   }, [persistor]);
+
+  useEffect(() => {
+    // After an offline restart, showing a queued message requires its cached thread.
+    const unsubscribe = store.dispatch(
+      addListener({
+        actionCreator: messageQueued,
+        effect: () => persistor.flush(),
+      }),
+    );
+    return () => unsubscribe();
+  }, [store, persistor]);
 
   return (
     <AppProviders dependencies={dependencies} store={store}>

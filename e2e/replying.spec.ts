@@ -85,8 +85,7 @@ test('messages queued before a restart arrive once and in order', async ({
   await context.setOffline(true);
   await sendText(page, 'First');
   await sendText(page, 'Second');
-  await waitForPersistedState(page, /getThread/);
-  await waitForPersistedState(page, /Second\W+queuedAt/);
+  await waitForPersistedState(page, /Second/);
   // The page needs the network to load its bundle, so only the API stays unreachable.
   await page.route(`${API_URL}/**`, route => route.abort());
   await context.setOffline(false);

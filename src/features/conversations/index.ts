@@ -7,6 +7,7 @@ export {ConversationListScreen} from './screens/ConversationListScreen';
 export {ConversationScreen} from './screens/ConversationScreen';
 export {draftsSlice} from './services/draftsSlice';
 export {
+  messageQueued,
   selectQueuedFileNames,
   selectUnsentMessageCount,
   sendQueueSlice,
