@@ -34,6 +34,14 @@ def merge_nested_schemas(document: OpenApiDocument | str) -> OpenApiDocument:
     return merged_document
 
 
+def normalize_document(document: OpenApiDocument | str) -> OpenApiDocument:
+    normalized_document = merge_nested_schemas(document)
+    components = normalized_document["components"]
+    # APIFlask collects the security schemes in a set, so their order differs between processes.
+    components["securitySchemes"] = dict(sorted(components["securitySchemes"].items()))
+    return normalized_document
+
+
 def configure_openapi(app: APIFlask) -> None:
     app.config.update(
         OPENAPI_VERSION="3.1.0",
@@ -41,4 +49,4 @@ def configure_openapi(app: APIFlask) -> None:
         HTTP_ERROR_SCHEMA=ErrorBody.model_json_schema(),
         VALIDATION_ERROR_SCHEMA={"$ref": "#/components/schemas/HTTPError"},
     )
-    app.spec_processor(merge_nested_schemas)
+    app.spec_processor(normalize_document)

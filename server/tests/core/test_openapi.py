@@ -9,3 +9,9 @@ def test_every_object_schema_lists_its_properties(app):
     ]
 
     assert empty_schema_names == []
+
+
+def test_security_schemes_are_sorted_by_name(app):
+    scheme_names = list(app.spec["components"]["securitySchemes"])
+
+    assert scheme_names == ["AccessToken", "AgentApiKey", "RefreshToken"]
