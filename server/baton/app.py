@@ -15,7 +15,6 @@ from baton.backoffice.site import configure_back_office
 from baton.core.database import db
 from baton.core.error_handlers import register_error_handlers
 from baton.core.openapi import configure_openapi
-from baton.core.rate_limits import rate_limiter
 from baton.core.realtime import socket_server
 from baton.core.requests import SizeLimitedRequest
 from baton.core.security_headers import add_security_headers
@@ -39,12 +38,9 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
         SECRET_KEY=settings.secret_key.get_secret_value(),
         JWT_SECRET_KEY=jwt.Key.load(settings.secret_key.get_secret_value(), "HS256"),
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
-        RATELIMIT_STORAGE_URI=settings.redis_url,
-        RATELIMIT_STORAGE_OPTIONS={"socket_timeout": CONNECTION_TIMEOUT_SECONDS},
     )
     JWTManager(app)
     Mail(app)
-    rate_limiter.init_app(app)
     configure_database(app, settings)
     configure_tasks(app, settings)
     configure_sockets(app, gateways)

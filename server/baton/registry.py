@@ -99,6 +99,7 @@ TASK_MODULES = [
 
 PERIODIC_TASK_INTERVALS = {
     "accounts.delete_expired_links_and_codes": timedelta(hours=1),
+    "accounts.delete_expired_rate_limit_counters": timedelta(hours=1),
     "accounts.delete_expired_sessions": timedelta(hours=1),
     "agent.delete_expired_events": timedelta(hours=1),
     "agent.requeue_stale_events": timedelta(seconds=15),

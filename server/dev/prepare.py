@@ -10,7 +10,6 @@ from sqlalchemy import exists, select
 
 from baton.accounts.models import User
 from baton.core.database import db
-from baton.core.rate_limits import rate_limiter
 from baton.core.settings import Settings
 from baton.core.transactions import commit_transaction
 from dev.app import create_development_app
@@ -61,8 +60,6 @@ def main(reset: bool, seed: bool) -> None:
     prepare_database(settings, reset=reset)
     with create_development_app().app_context():
         flask_migrate.upgrade()
-        if reset:
-            rate_limiter.reset()
         if seed and not db.session.scalar(select(exists(User))):
             seed_database()
             commit_transaction()

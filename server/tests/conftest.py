@@ -1,5 +1,6 @@
 """Fixtures: the app on a migrated PostgreSQL database, emptied after each test."""
 
+import socket
 from shutil import rmtree
 
 import flask_migrate
@@ -11,7 +12,6 @@ from socketio import Manager
 from baton.accounts.models import UserRole
 from baton.app import create_app
 from baton.channels.models import Channel
-from baton.core.rate_limits import rate_limiter
 from baton.core.tasks import get_celery_app
 from baton.core.transactions import roll_back_transaction
 from baton.gateways import Gateways
@@ -77,7 +77,6 @@ def app_context(app):
         yield
         roll_back_transaction()
         delete_all_rows()
-        rate_limiter.reset()
 
 
 @pytest.fixture
@@ -107,6 +106,13 @@ def task_queue(app, monkeypatch):
     queue = InMemoryTaskQueue(celery_app)
     monkeypatch.setattr(celery_app, "send_task", queue.send_task)
     return queue
+
+
+@pytest.fixture
+def unresponsive_redis_url():
+    """The URL of a port that accepts connections and never responds."""
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        yield f"redis://127.0.0.1:{server.getsockname()[1]}/0"
 
 
 @pytest.fixture

@@ -103,3 +103,14 @@ class PasswordLink(Entity):
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship()
+
+
+class RateLimitCounter(Base):
+    """The attempts of one key in a window that starts with its first attempt."""
+
+    __tablename__ = "rate_limit_counters"
+
+    # A key contains an e-mail address or an IP address.
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

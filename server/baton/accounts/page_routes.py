@@ -2,13 +2,13 @@
 
 from apiflask import APIBlueprint
 from flask import request, url_for
-from flask_limiter.util import get_remote_address
 
 from baton.accounts import password_links
 from baton.accounts.errors import TooManyResetRequestsError
 from baton.accounts.forms import EmailForm, NewPasswordForm
 from baton.accounts.schemas import MIN_PASSWORD_LENGTH
 from baton.accounts.texts import TEXTS
+from baton.core.requests import get_remote_address
 from baton.pages.blueprints import configure_page_blueprint
 from baton.pages.rendering import get_request_language, render_message_page, render_page
 

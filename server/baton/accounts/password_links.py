@@ -5,7 +5,6 @@ from functools import partial
 from secrets import token_urlsafe
 from typing import Literal
 
-from limits import parse
 from sqlalchemy import delete, select
 
 from baton.accounts.actions import revoke_sessions
@@ -13,11 +12,11 @@ from baton.accounts.errors import TooManyResetRequestsError
 from baton.accounts.models import PasswordLink, User, UserSession, normalize_email
 from baton.accounts.passwords import hash_password
 from baton.accounts.queries import find_user_by_email, get_user_business
+from baton.accounts.rate_limits import RateLimit, acquire_attempt
 from baton.accounts.texts import TEXTS
 from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.core.encryption import hash_token
-from baton.core.rate_limits import rate_limiter
 from baton.core.settings import get_settings
 from baton.hosted_login.models import AuthorizationCode
 from baton.mail.actions import queue_email
@@ -28,8 +27,8 @@ LinkPurpose = Literal["invitation", "reset"]
 SET_PASSWORD_PATH = "/account/password"
 # The texts of the e-mails state these lifetimes.
 LINK_LIFETIMES = {"invitation": timedelta(days=7), "reset": timedelta(hours=1)}
-RESET_LIMIT_PER_EMAIL = parse("3 per 15 minutes")
-RESET_LIMIT_PER_ADDRESS = parse("30 per 15 minutes")
+RESET_LIMIT_PER_EMAIL = RateLimit(max_attempt_count=3, window_minutes=15)
+RESET_LIMIT_PER_ADDRESS = RateLimit(max_attempt_count=30, window_minutes=15)
 
 
 class InvalidPasswordLinkError(Exception):
@@ -59,10 +58,10 @@ def send_password_link(user: User, purpose: LinkPurpose) -> None:
 def request_password_reset(email: str, remote_address: str) -> None:
     """E-mail a link if `email` is a member's. The result does not reveal whether it is."""
     for limit, key in [
-        (RESET_LIMIT_PER_ADDRESS, remote_address),
-        (RESET_LIMIT_PER_EMAIL, normalize_email(email)),
+        (RESET_LIMIT_PER_ADDRESS, f"reset-address:{remote_address}"),
+        (RESET_LIMIT_PER_EMAIL, f"reset-email:{normalize_email(email)}"),
     ]:
-        if not rate_limiter.limiter.hit(limit, "password-reset", key):
+        if not acquire_attempt(limit, key):
             raise TooManyResetRequestsError(f"password reset requests exceed {limit}")
 
     user = find_user_by_email(email)

@@ -3,13 +3,13 @@
 from typing import Protocol, TypeVar
 
 from gevent import get_hub
-from limits import parse
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from baton.accounts.errors import InvalidCredentialsError, TooManySignInAttemptsError
-from baton.core.rate_limits import rate_limiter
+from baton.accounts.rate_limits import RateLimit, acquire_attempt, clear_attempts
+from baton.core.transactions import commit_transaction
 
-FAILED_SIGN_IN_LIMIT = parse("10 per 15 minutes")
+FAILED_SIGN_IN_LIMIT = RateLimit(max_attempt_count=10, window_minutes=15)
 
 
 class PasswordAccount(Protocol):
@@ -28,9 +28,15 @@ def hash_password(password: str) -> str:
 def verify_password(
     account: AccountT | None, password: str, *, account_key: str, remote_address: str
 ) -> AccountT:
-    """Return `account` if `password` matches. Failures are limited per key and address."""
-    if not rate_limiter.limiter.hit(FAILED_SIGN_IN_LIMIT, account_key, remote_address):
+    """Return `account` if `password` matches. Failures are limited per key and address.
+
+    Commits the current transaction, so that the rollback of a failed request keeps its attempt.
+    """
+    limit_key = f"sign-in:{remote_address}:{account_key}"
+    if not acquire_attempt(FAILED_SIGN_IN_LIMIT, limit_key):
         raise TooManySignInAttemptsError(f"failed sign-ins exceed {FAILED_SIGN_IN_LIMIT}")
+    commit_transaction()
+
     if account is None or account.password_hash is None:
         # Equal work for an unknown account keeps the response time from revealing it.
         hash_password(password)
@@ -38,5 +44,5 @@ def verify_password(
     if not get_hub().threadpool.apply(check_password_hash, (account.password_hash, password)):
         raise InvalidCredentialsError
 
-    rate_limiter.limiter.clear(FAILED_SIGN_IN_LIMIT, account_key, remote_address)
+    clear_attempts(limit_key)
     return account

@@ -1,5 +1,4 @@
 from apiflask import APIBlueprint
-from flask_limiter.util import get_remote_address
 
 from baton.accounts import actions, password_links
 from baton.accounts.authentication import (
@@ -17,6 +16,7 @@ from baton.accounts.schemas import (
     UserSchema,
 )
 from baton.businesses.schemas import BusinessSchema
+from baton.core.requests import get_remote_address
 
 blueprint = APIBlueprint("accounts", __name__)
 

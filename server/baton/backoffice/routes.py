@@ -3,7 +3,6 @@
 from apiflask import APIBlueprint
 from flask import redirect, session, url_for
 from flask_admin.helpers import get_redirect_target
-from flask_limiter.util import get_remote_address
 from flask_login import current_user, login_user, logout_user
 from werkzeug import Response
 
@@ -12,6 +11,7 @@ from baton.accounts.forms import SignInForm
 from baton.accounts.texts import TEXTS
 from baton.backoffice.provider_accounts import authenticate_account, revoke_account_sessions
 from baton.core.i18n import Language
+from baton.core.requests import get_remote_address
 from baton.pages.blueprints import configure_page_blueprint
 from baton.pages.rendering import render_page
 

@@ -1,6 +1,6 @@
-"""The app's request class."""
+"""The app's request class, and the address of the current request."""
 
-from flask import Request
+from flask import Request, request
 
 
 class SizeLimitedRequest(Request):
@@ -14,3 +14,8 @@ class SizeLimitedRequest(Request):
             # Werkzeug truncates such a body at the limit, and raises only on a further read.
             self.stream.read(1)
         return data.decode(errors="replace") if as_text else data
+
+
+def get_remote_address() -> str:
+    """Return the caller's IP address, which is empty on a Unix socket without a trusted proxy."""
+    return request.remote_addr or ""

@@ -2,12 +2,12 @@ from apiflask import APIBlueprint
 from authlib.oauth2 import OAuth2Error
 from flask import request
 from flask.typing import ResponseReturnValue
-from flask_limiter.util import get_remote_address
 
 from baton.accounts.actions import authenticate_user
 from baton.accounts.errors import InvalidCredentialsError, TooManySignInAttemptsError
 from baton.accounts.forms import SignInForm
 from baton.accounts.texts import TEXTS
+from baton.core.requests import get_remote_address
 from baton.hosted_login.authorization_server import authorization_server
 from baton.pages.blueprints import configure_page_blueprint
 from baton.pages.rendering import get_request_language, render_message_page, render_page

@@ -64,6 +64,12 @@ def test_fourth_request_for_one_email_is_limited(request_reset, email):
     assert status_codes == [204, 204, 204, 429]
 
 
+def test_thirty_first_request_from_one_address_is_limited(request_reset):
+    status_codes = [request_reset(f"{index}@clinic.example").status_code for index in range(31)]
+
+    assert status_codes == [204] * 30 + [429]
+
+
 def test_forgot_password_page_sends_link(anonymous_client, staff, task_queue, gateways):
     submit_form(anonymous_client, "/account/forgot-password", email=staff.email)
     task_queue.run_due_tasks()

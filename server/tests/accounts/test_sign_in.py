@@ -1,4 +1,12 @@
+from datetime import timedelta
+from functools import partial
+
+from sqlalchemy import select
+
+from baton.accounts.models import RateLimitCounter
+from baton.core.database import db
 from tests.support.api_client import create_bearer_client
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import PASSWORD, UserFactory
 
 
@@ -90,3 +98,39 @@ def test_sign_in_limit_does_not_apply_to_other_account(anonymous_client, staff, 
     response = post_sign_in(anonymous_client, owner.email)
 
     assert response.status_code == 200
+
+
+def test_sign_in_limit_ends_after_fifteen_minutes(anonymous_client, staff, clock):
+    fail_sign_ins(anonymous_client, staff.email, 10)
+    clock.shift(timedelta(minutes=15))
+
+    response = post_sign_in(anonymous_client, staff.email)
+
+    assert response.status_code == 200
+
+
+def test_successful_sign_in_resets_failure_count(anonymous_client, staff):
+    fail_sign_ins(anonymous_client, staff.email, 9)
+    post_sign_in(anonymous_client, staff.email)
+
+    response = post_sign_in(anonymous_client, staff.email)
+
+    assert response.status_code == 200
+
+
+def test_sign_in_limit_holds_for_concurrent_attempts(app, staff):
+    attempts = [partial(post_sign_in, app.test_client(), staff.email, "wrong") for _ in range(12)]
+
+    responses = run_concurrently(*attempts)
+
+    assert sorted(response.status_code for response in responses) == [401] * 10 + [429] * 2
+
+
+def test_periodic_task_deletes_only_expired_counters(anonymous_client, clock, task_queue):
+    fail_sign_ins(anonymous_client, "expired@clinic.example", 1)
+    clock.shift(timedelta(minutes=16))
+    fail_sign_ins(anonymous_client, "current@clinic.example", 2)
+
+    task_queue.run_task("accounts.delete_expired_rate_limit_counters")
+
+    assert db.session.scalars(select(RateLimitCounter.attempt_count)).all() == [2]

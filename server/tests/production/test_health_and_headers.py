@@ -3,7 +3,6 @@ from flask import Flask, request
 from sqlalchemy import text
 
 from baton.core.database import db
-from baton.core.rate_limits import rate_limiter
 from baton.core.settings import get_settings
 from baton.pages.blueprints import configure_pages
 from baton.production.app import trust_proxy_headers
@@ -33,8 +32,8 @@ def test_readiness_fails_without_schema(anonymous_client):
     assert (response.status_code, response.json) == (503, {"database": False, "redis": True})
 
 
-def test_readiness_fails_without_redis(anonymous_client, monkeypatch):
-    monkeypatch.setattr(rate_limiter.storage, "check", lambda: False)
+def test_readiness_fails_without_redis(anonymous_client, unresponsive_redis_url, monkeypatch):
+    monkeypatch.setattr(get_settings(), "redis_url", unresponsive_redis_url)
 
     response = anonymous_client.get("/health/ready")
 
