@@ -1,11 +1,13 @@
 import type {Page} from '@playwright/test';
 import type {Calendar, Credentials, Professional} from '@core/api/generatedApi';
+import {buildInstant} from '../../src/__tests__/support/fixtures/calendar';
 import {accounts, test as base, expect} from '../support/sceneFixtures';
 import {interceptApiRequest} from './apiStubs';
 import {
   buildExtremeCalendar,
   buildSampleCalendar,
   buildSampleProfessionals,
+  buildShortBookingsCalendar,
   SAMPLE_NOW,
 } from './sampleCalendar';
 
@@ -76,6 +78,27 @@ for (const [sample, professionalCount, buildCalendar] of [
       await selectView(page, views[view]);
       await capture(`calendar-${sample}-${view}-one-professional`);
     }
+  });
+}
+
+for (const [sample, time, buildCalendar] of [
+  ['short-bookings', '10:42', buildShortBookingsCalendar],
+  ['before-hours', '03:00', buildSampleCalendar],
+  ['after-hours', '23:00', buildSampleCalendar],
+] as const) {
+  test(`${sample} grid`, async ({page, strings, capture, openCalendar}) => {
+    const {views, professionals: labels} = strings.calendar;
+    const professionals = buildSampleProfessionals(3);
+    await stubCalendar(page, professionals, buildCalendar(professionals));
+    await page.clock.setSystemTime(buildInstant(time));
+    await openCalendar();
+    await selectView(page, views.day);
+    await capture(`calendar-${sample}-day`);
+
+    await pressButton(page, labels.all);
+    await page.getByRole('radio', {name: professionals[0].name}).click();
+    await selectView(page, views.week);
+    await capture(`calendar-${sample}-week`);
   });
 }
 

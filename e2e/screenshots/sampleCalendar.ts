@@ -154,3 +154,22 @@ export function buildExtremeCalendar(professionals: Professional[]): Calendar {
     ],
   };
 }
+
+/** Adds back-to-back bookings of 5, 10 and 15 minutes for the first professional. */
+export function buildShortBookingsCalendar(
+  professionals: Professional[],
+): Calendar {
+  const {bookings, timeBlocks} = buildSampleCalendar(professionals);
+  const slots: Slot[] = [
+    ['10:00', 15],
+    ['10:15', 15],
+    ['10:30', 5],
+    ['10:35', 5],
+    ['10:40', 10],
+    ['10:50', 10],
+  ];
+  const shortBookings = slots.map((slot, index) =>
+    buildSampleBooking(professionals[0], '2027-01-08', slot, 5 + index),
+  );
+  return {bookings: [...bookings, ...shortBookings], timeBlocks};
+}

@@ -3,10 +3,8 @@ export const GRID_LAYOUT = {
   /** Fits an hour label at `NARROW_COLUMN_MAX_FONT_SCALE`. */
   gutterWidth: 50,
   topPadding: 16,
-  dayHourHeight: 88,
-  weekHourHeight: 60,
-  /** Gives a 15-minute booking two lines of text. */
-  expandedHourHeight: 140,
+  /** The margin above and on each side of a block. */
+  blockInset: 1,
   minProfessionalColumnWidth: 88,
   minWeekColumnWidth: 44,
   /** From this width a block shows the full name and the status label. */
@@ -15,11 +13,19 @@ export const GRID_LAYOUT = {
   wideColumnWidth: 200,
 } as const;
 
-/** A shorter booking expands the hour height. */
-export const SHORT_BOOKING_THRESHOLD_MINUTES = 30;
+export const GRID_VIEWS = {
+  day: {hourHeight: 90, slotMinutes: 30},
+  week: {hourHeight: 60, slotMinutes: 60},
+} as const;
 
-/** A shorter entry is drawn with this duration. */
-export const MIN_ENTRY_MINUTES = 15;
+/** A block's touch target spans its column, which can be as narrow as a touch target. */
+export const BLOCK_HIT_SLOP = {
+  left: GRID_LAYOUT.blockInset,
+  right: GRID_LAYOUT.blockInset,
+};
+
+/** A shorter gap between two entries is not stretched into a free slot. */
+export const MIN_FREE_SLOT_MINUTES = 15;
 
 /** Font scale limit of text in a column that is one seventh of the screen. */
 export const NARROW_COLUMN_MAX_FONT_SCALE = 1.15;

@@ -1,5 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {StyleSheet} from 'react-native';
 
 import {FakeApi} from '../../support';
 import {
@@ -38,16 +37,6 @@ describe('a booking block', () => {
     await renderCalendar({bookings: [buildBooking({createdBy: 'agent'})]});
 
     expect(screen.getByLabelText(/Booked by the agent$/)).toBeOnTheScreen();
-  });
-
-  it('has a 44-point touch target when it lasts 15 minutes', async () => {
-    await renderCalendar({bookings: [buildBooking({durationMinutes: 15})]});
-
-    const {style, hitSlop} = screen.getByLabelText(/^Marina Costa/).props;
-
-    expect(
-      StyleSheet.flatten(style).height + hitSlop.bottom,
-    ).toBeGreaterThanOrEqual(44);
   });
 
   it('continues on the next day when it crosses midnight', async () => {

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
 
-import {GRID_LAYOUT} from '@features/calendar/calendar.config';
+import {GRID_VIEWS} from '@features/calendar/calendar.config';
 
 import {setAppState} from '../../support';
 import {buildBooking} from '../../support/fixtures/calendar';
@@ -17,7 +17,7 @@ import {
 
 function expectGridScrolledToHour(hour: number) {
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
-    y: hour * GRID_LAYOUT.dayHourHeight,
+    y: hour * GRID_VIEWS.day.hourHeight,
     animated: false,
   });
 }

@@ -1,12 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import type {Insets, StyleProp, ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import {FeedbackPressable, MaterialIcon, ThemedText} from '@shared/components';
 import {RADII, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook} from '@shared/theme';
 
-import {GRID_LAYOUT, NARROW_COLUMN_MAX_FONT_SCALE} from '../calendar.config';
+import {
+  BLOCK_HIT_SLOP,
+  GRID_LAYOUT,
+  NARROW_COLUMN_MAX_FONT_SCALE,
+} from '../calendar.config';
 import {useCalendarActions} from '../hooks/useCalendarActions';
 import {useTimeBlockPeriod} from '../hooks/useTimeBlockPeriod';
 import type {TimeBlockEntry} from '../services/entries';
@@ -20,7 +24,6 @@ interface BlockedSlotProps {
   professionalName: string;
   width: number;
   height: number;
-  hitSlop?: Insets;
   style: StyleProp<ViewStyle>;
 }
 
@@ -29,7 +32,6 @@ export function BlockedSlot({
   professionalName,
   width,
   height,
-  hitSlop,
   style,
 }: BlockedSlotProps) {
   const styles = useStyles();
@@ -47,7 +49,7 @@ export function BlockedSlot({
       ]
         .filter(Boolean)
         .join(', ')}
-      hitSlop={hitSlop}
+      hitSlop={BLOCK_HIT_SLOP}
       style={[styles.block, style]}
       onPress={() => openTimeBlock(timeBlock)}>
       {Array.from({length: Math.ceil(height / SECTION_HEIGHT)}, (_, index) => (

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Insets, StyleProp, ViewStyle} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import {FeedbackPressable, MaterialIcon, ThemedText} from '@shared/components';
 import {
@@ -13,7 +13,11 @@ import {useBusiness, useFormatters} from '@shared/hooks';
 import {useTheme} from '@shared/theme';
 import {getAttendeeName, getShortName} from '@shared/utils/personNames';
 
-import {GRID_LAYOUT, NARROW_COLUMN_MAX_FONT_SCALE} from '../calendar.config';
+import {
+  BLOCK_HIT_SLOP,
+  GRID_LAYOUT,
+  NARROW_COLUMN_MAX_FONT_SCALE,
+} from '../calendar.config';
 import {useCalendarActions} from '../hooks/useCalendarActions';
 import type {BookingEntry} from '../services/entries';
 import {formatMinuteOfDay, getCachedWallClockTime} from '../services/wallClock';
@@ -28,7 +32,6 @@ interface BookingBlockProps {
   /** The size at a font scale of 1, which decides how much text fits. */
   width: number;
   height: number;
-  hitSlop?: Insets;
   style: StyleProp<ViewStyle>;
 }
 
@@ -44,13 +47,7 @@ function getShortTime(
   return entry.endsOnLaterDay ? `${startTime}→` : startTime;
 }
 
-export function BookingBlock({
-  entry,
-  width,
-  height,
-  hitSlop,
-  style,
-}: BookingBlockProps) {
+export function BookingBlock({entry, width, height, style}: BookingBlockProps) {
   const {t} = useTranslation(['calendar', 'components']);
   const {tones} = useTheme();
   const {timezone} = useBusiness();
@@ -95,7 +92,7 @@ export function BookingBlock({
   return (
     <FeedbackPressable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      hitSlop={hitSlop}
+      hitSlop={BLOCK_HIT_SLOP}
       style={[
         styles.block,
         isNarrow && styles.narrowBlock,

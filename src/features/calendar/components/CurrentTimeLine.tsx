@@ -6,7 +6,7 @@ import {useBusiness, useNow} from '@shared/hooks';
 import {createStylesHook} from '@shared/theme';
 
 import type {Column} from '../services/columnLayout';
-import {convertMinutesToPoints} from '../services/gridMetrics';
+import type {TimeAxis} from '../services/timeAxis';
 import {formatMinuteOfDay, getWallClockTime} from '../services/wallClock';
 
 const DOT_SIZE = 8;
@@ -14,14 +14,14 @@ const DOT_SIZE = 8;
 interface CurrentTimeLineProps {
   columns: Column[];
   columnWidth: number;
-  hourHeight: number;
+  axis: TimeAxis;
 }
 
 /** Crosses the columns that show today, if there are any. */
 export function CurrentTimeLine({
   columns,
   columnWidth,
-  hourHeight,
+  axis,
 }: CurrentTimeLineProps) {
   const styles = useStyles();
   const {t} = useTranslation('calendar');
@@ -38,7 +38,7 @@ export function CurrentTimeLine({
       style={[
         styles.marker,
         {
-          top: convertMinutesToPoints(now.minute, hourHeight),
+          top: axis[now.minute],
           left: columns.indexOf(todayColumns[0]) * columnWidth,
           width: todayColumns.length * columnWidth,
         },

@@ -4,16 +4,17 @@ import {createStylesHook} from '@shared/theme';
 
 import {getOffHourSpans} from '../services/columnLayout';
 import type {Column} from '../services/columnLayout';
-import {convertMinutesToPoints, getSpanFrame} from '../services/gridMetrics';
+import {getSpanFrame} from '../services/timeAxis';
+import type {TimeAxis} from '../services/timeAxis';
 import {HOUR_START_MINUTES} from '../services/wallClock';
 
 interface GridBackgroundProps {
   columns: Column[];
-  hourHeight: number;
+  axis: TimeAxis;
 }
 
 /** The shading of hours off, the column separators and the hour lines. */
-export function GridBackground({columns, hourHeight}: GridBackgroundProps) {
+export function GridBackground({columns, axis}: GridBackgroundProps) {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.background]}>
@@ -22,20 +23,14 @@ export function GridBackground({columns, hourHeight}: GridBackgroundProps) {
           {getOffHourSpans(column).map(span => (
             <View
               key={span.startMinute}
-              style={[styles.offHours, getSpanFrame(span, hourHeight)]}
+              style={[styles.offHours, getSpanFrame(span, axis)]}
             />
           ))}
           {index > 0 && <View style={styles.separator} />}
         </View>
       ))}
       {HOUR_START_MINUTES.map(minute => (
-        <View
-          key={minute}
-          style={[
-            styles.hourLine,
-            {top: convertMinutesToPoints(minute, hourHeight)},
-          ]}
-        />
+        <View key={minute} style={[styles.hourLine, {top: axis[minute]}]} />
       ))}
     </View>
   );

@@ -3,36 +3,33 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {MaterialIcon, ThemedText} from '@shared/components';
-import {CONTROL_SIZES} from '@shared/constants';
 import {useBusiness, useFormatters} from '@shared/hooks';
 
 import {GRID_LAYOUT} from '../calendar.config';
-import {getFreeSlots, positionEntries} from '../services/columnLayout';
+import {positionEntries} from '../services/columnLayout';
 import type {Column, PositionedEntry} from '../services/columnLayout';
-import {
-  convertMinutesToPoints,
-  getSlotMinutes,
-  getSpanFrame,
-} from '../services/gridMetrics';
+import {getFreeSlots} from '../services/freeSlots';
+import {getSpanFrame} from '../services/timeAxis';
+import type {TimeAxis} from '../services/timeAxis';
 import {findSkippedSpan, formatMinuteOfDay} from '../services/wallClock';
 import {BlockedSlot} from './BlockedSlot';
 import {BookingBlock} from './BookingBlock';
 import {FreeSlot} from './FreeSlot';
 
-const BLOCK_INSET = 1;
-
 interface GridColumnProps {
   column: Column;
   width: number;
-  hourHeight: number;
-  /** The font scale that `hourHeight` includes. */
+  axis: TimeAxis;
+  slotMinutes: number;
+  /** The font scale that `axis` includes. */
   scale: number;
 }
 
 export const GridColumn = memo(function GridColumnContent({
   column,
   width,
-  hourHeight,
+  axis,
+  slotMinutes,
   scale,
 }: GridColumnProps) {
   const {t} = useTranslation('calendar');
@@ -43,31 +40,23 @@ export const GridColumn = memo(function GridColumnContent({
   const skippedSpan = findSkippedSpan(date, timezone);
   const occupiedSpans = skippedSpan ? [...entries, skippedSpan] : entries;
   const freeSlots = professional.active
-    ? getFreeSlots(occupiedSpans, getSlotMinutes(hourHeight))
+    ? getFreeSlots(occupiedSpans, slotMinutes, axis)
     : [];
 
-  const renderEntry = (position: PositionedEntry) => {
-    const {entry, laneIndex, laneCount, freeMinutesAfter} = position;
-    const frame = getSpanFrame(position, hourHeight);
-    const height = frame.height - BLOCK_INSET;
+  const renderEntry = ({entry, laneIndex, laneCount}: PositionedEntry) => {
+    const {blockInset} = GRID_LAYOUT;
+    const frame = getSpanFrame(entry, axis);
+    const height = frame.height - blockInset;
     const laneWidth = width / laneCount;
     const style = [
       styles.entry,
       {
-        top: frame.top + BLOCK_INSET,
+        top: frame.top + blockInset,
         height,
-        left: laneIndex * laneWidth + BLOCK_INSET,
-        width: laneWidth - 2 * BLOCK_INSET,
+        left: laneIndex * laneWidth + blockInset,
+        width: laneWidth - 2 * blockInset,
       },
     ];
-    // A short block extends its touch target over free time, never over the next block.
-    const missingHeight = Math.max(CONTROL_SIZES.touchTarget - height, 0);
-    const hitSlop = {
-      bottom: Math.min(
-        missingHeight,
-        convertMinutesToPoints(freeMinutesAfter, hourHeight),
-      ),
-    };
 
     return entry.kind === 'booking' ? (
       <BookingBlock
@@ -75,7 +64,6 @@ export const GridColumn = memo(function GridColumnContent({
         entry={entry}
         width={laneWidth / scale}
         height={height / scale}
-        hitSlop={hitSlop}
         style={style}
       />
     ) : (
@@ -85,7 +73,6 @@ export const GridColumn = memo(function GridColumnContent({
         professionalName={professional.name}
         width={laneWidth}
         height={height}
-        hitSlop={hitSlop}
         style={style}
       />
     );
@@ -106,7 +93,7 @@ export const GridColumn = memo(function GridColumnContent({
               time: startTime,
               professional: professional.name,
             })}
-            style={getSpanFrame(slot, hourHeight)}
+            style={getSpanFrame(slot, axis)}
           />
         );
       })}
@@ -114,7 +101,7 @@ export const GridColumn = memo(function GridColumnContent({
         <View
           accessible
           aria-label={t('clocksGoForward')}
-          style={[styles.skippedSpan, getSpanFrame(skippedSpan, hourHeight)]}>
+          style={[styles.skippedSpan, getSpanFrame(skippedSpan, axis)]}>
           <MaterialIcon name="clock-fast" size={16} color="textSecondary" />
           {width >= GRID_LAYOUT.regularColumnWidth && (
             <ThemedText variant="caption" color="textSecondary" align="center">

@@ -1,16 +1,18 @@
+import {minutesInHour} from 'date-fns/constants';
 import {StyleSheet, View} from 'react-native';
 
 import {ThemedText} from '@shared/components';
 import {SPACING_SCALE, TYPOGRAPHY} from '@shared/constants';
 
 import {GRID_LAYOUT, NARROW_COLUMN_MAX_FONT_SCALE} from '../calendar.config';
+import type {TimeAxis} from '../services/timeAxis';
 import {formatMinuteOfDay, HOUR_START_MINUTES} from '../services/wallClock';
 
 interface HourGutterProps {
-  hourHeight: number;
+  axis: TimeAxis;
 }
 
-export function HourGutter({hourHeight}: HourGutterProps) {
+export function HourGutter({axis}: HourGutterProps) {
   return (
     <View aria-hidden style={styles.gutter}>
       {HOUR_START_MINUTES.map(minute => (
@@ -21,7 +23,7 @@ export function HourGutter({hourHeight}: HourGutterProps) {
           align="right"
           tabular
           maxFontSizeMultiplier={NARROW_COLUMN_MAX_FONT_SCALE}
-          style={{height: hourHeight}}>
+          style={{height: axis[minute + minutesInHour] - axis[minute]}}>
           {formatMinuteOfDay(minute)}
         </ThemedText>
       ))}

@@ -3,13 +3,13 @@ import {Animated, ScrollView, StyleSheet, View} from 'react-native';
 
 import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
 
-import {GRID_LAYOUT} from '../calendar.config';
+import {GRID_LAYOUT, GRID_VIEWS} from '../calendar.config';
 import type {ScrollRequest} from '../hooks/useCalendarSelection';
 import {useGridScroll} from '../hooks/useGridScroll';
 import {useGridSize} from '../hooks/useGridSize';
 import type {Schedule} from '../hooks/useSchedule';
 import {buildColumn} from '../services/columnLayout';
-import {fitColumns, getHourHeight} from '../services/gridMetrics';
+import {fitColumns, fitTimeAxis} from '../services/gridMetrics';
 import type {PeriodOffset} from '../services/periods';
 import {ColumnScroller} from './ColumnScroller';
 import {CurrentTimeLine} from './CurrentTimeLine';
@@ -51,8 +51,18 @@ export function TimeGrid({
     availableWidth,
     minColumnWidth,
   );
-  const hourHeight = Math.round(getHourHeight(view, columns) * scale);
-  const scrollProps = useGridScroll(columns, hourHeight, scrollRequest);
+  const {hourHeight, slotMinutes} = GRID_VIEWS[view];
+  const axis = useMemo(
+    () => fitTimeAxis(columns, hourHeight, scale),
+    [columns, hourHeight, scale],
+  );
+  const scrollProps = useGridScroll({
+    view,
+    columns,
+    axis,
+    scrollRequest,
+    isLoaded,
+  });
   const [scrollX] = useState(() => new Animated.Value(0));
 
   // A busy day has hundreds of blocks, so the columns past the screen's edge mount in a later render.
@@ -63,7 +73,7 @@ export function TimeGrid({
 
   const grid = (
     <View style={[styles.columns, {minWidth: columns.length * columnWidth}]}>
-      <GridBackground columns={columns} hourHeight={hourHeight} />
+      <GridBackground columns={columns} axis={axis} />
       {/* Index keys reuse each column's native views when the date changes. */}
       {isLoaded &&
         mountedColumns.map((column, index) => (
@@ -71,14 +81,15 @@ export function TimeGrid({
             key={index}
             column={column}
             width={columnWidth}
-            hourHeight={hourHeight}
+            axis={axis}
+            slotMinutes={slotMinutes}
             scale={scale}
           />
         ))}
       <CurrentTimeLine
         columns={columns}
         columnWidth={columnWidth}
-        hourHeight={hourHeight}
+        axis={axis}
       />
     </View>
   );
@@ -97,7 +108,7 @@ export function TimeGrid({
         testID="time-grid"
         contentContainerStyle={styles.content}>
         <View style={styles.row}>
-          <HourGutter hourHeight={hourHeight} />
+          <HourGutter axis={axis} />
           {isScrollable ? (
             <ColumnScroller
               columns={columns}

@@ -1,84 +1,158 @@
 import {minutesInHour} from 'date-fns/constants';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect, useRef} from 'react';
 import {useWindowDimensions} from 'react-native';
 import type {ScrollView, ScrollViewProps} from 'react-native';
 
+import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
 import {useBusiness} from '@shared/hooks';
 
+import {getActiveSpan, getNearestActiveMinute} from '../services/activeHours';
 import type {Column} from '../services/columnLayout';
 import {
-  convertMinutesToPoints,
-  convertPointsToMinutes,
-  getActiveSpan,
-} from '../services/gridMetrics';
+  convertMinuteToOffset,
+  convertOffsetToMinute,
+} from '../services/timeAxis';
+import type {TimeAxis} from '../services/timeAxis';
 import {getWallClockTime, parseMinuteOfDay} from '../services/wallClock';
 import type {ScrollRequest} from './useCalendarSelection';
 
 /** The largest share of the window's height between the top of the grid and the time that it scrolls to. */
 const MAX_LEAD_FRACTION = 0.2;
 
-/** Returns the props of the grid's vertical ScrollView. The time at its top survives a change of `hourHeight`. */
-export function useGridScroll(
-  columns: Column[],
-  hourHeight: number,
-  scrollRequest: ScrollRequest,
-) {
+interface GridScrollOptions {
+  view: 'day' | 'week';
+  columns: Column[];
+  axis: TimeAxis;
+  scrollRequest: ScrollRequest;
+  /** A position depends on the bookings, so `scrollRequest` waits until they have loaded. */
+  isLoaded: boolean;
+}
+
+/** Returns the props of the grid's vertical ScrollView. The time at its top survives a change of `axis`. */
+export function useGridScroll({
+  view,
+  columns,
+  axis,
+  scrollRequest,
+  isLoaded,
+}: GridScrollOptions) {
   const {timezone} = useBusiness();
   const {height: windowHeight} = useWindowDimensions();
   const ref = useRef<ScrollView>(null);
-  const topMinute = useRef(0);
+  const position = useRef({minute: 0, offset: 0});
+  const viewportHeight = useRef<number>(null);
+  const appliedRequest = useRef<ScrollRequest>(null);
+  /** The top minute if the grid opened after hours, otherwise null. */
+  const afterHoursMinute = useRef<number>(null);
 
-  const restoreTopMinute = () =>
-    ref.current?.scrollTo({
-      y: convertMinutesToPoints(topMinute.current, hourHeight),
-      animated: false,
-    });
+  const scrollToMinute = (minute: number) => {
+    const offset = convertMinuteToOffset(minute, axis);
+    position.current = {minute, offset};
+    ref.current?.scrollTo({y: offset, animated: false});
+  };
+
+  const getMinuteAbove = (minute: number, distance: number) =>
+    convertOffsetToMinute(axis[minute] - distance, axis);
 
   /** Prefers the start of the hour before `minute`. */
-  const getTopMinuteAbove = (minute: number) =>
+  const getLeadMinute = (minute: number) =>
     Math.max(
       minute - (minute % minutesInHour) - minutesInHour,
-      minute -
-        convertPointsToMinutes(windowHeight * MAX_LEAD_FRACTION, hourHeight),
-      0,
+      getMinuteAbove(minute, windowHeight * MAX_LEAD_FRACTION),
     );
 
-  const scrollToTime = useEffectEvent(({startTime}: ScrollRequest) => {
+  /** Puts `endMinute` just above the floating button, but starts no earlier than the active hours. */
+  const getTopMinuteEndingAt = (endMinute: number) => {
+    const visibleHeight =
+      (viewportHeight.current ?? windowHeight) - FLOATING_BUTTON_CLEARANCE;
+    return Math.max(
+      getMinuteAbove(endMinute, visibleHeight),
+      getActiveSpan(columns).startMinute,
+    );
+  };
+
+  const scrollToOpeningPosition = () => {
+    afterHoursMinute.current = null;
     const now = getWallClockTime(new Date(), timezone);
-    if (startTime) {
-      topMinute.current = getTopMinuteAbove(parseMinuteOfDay(startTime));
-    } else if (columns.some(column => column.date === now.date)) {
-      topMinute.current = getTopMinuteAbove(now.minute);
+    const activeMinute = getNearestActiveMinute(columns, now.minute);
+    if (!columns.some(column => column.date === now.date)) {
+      scrollToMinute(getActiveSpan(columns).startMinute);
+    } else if (activeMinute === now.minute) {
+      scrollToMinute(getLeadMinute(now.minute));
+    } else if (activeMinute > now.minute) {
+      scrollToMinute(activeMinute);
     } else {
-      topMinute.current = getActiveSpan(columns).startMinute;
+      afterHoursMinute.current = getTopMinuteEndingAt(activeMinute);
+      scrollToMinute(afterHoursMinute.current);
     }
-    restoreTopMinute();
+  };
+
+  const scrollToRequestedTime = () => {
+    if (scrollRequest.startTime) {
+      scrollToMinute(getLeadMinute(parseMinuteOfDay(scrollRequest.startTime)));
+    } else {
+      scrollToOpeningPosition();
+    }
+  };
+
+  /** Another date or view keeps the position, unless it is the after-hours one or would show mostly hours off. */
+  const shouldKeepPosition = () => {
+    const {minute} = position.current;
+    if (
+      afterHoursMinute.current !== null &&
+      Math.abs(minute - afterHoursMinute.current) < 1
+    ) {
+      return false;
+    }
+    const {startMinute, endMinute} = getActiveSpan(columns);
+    const visibleMinute = minute + minutesInHour;
+    return startMinute <= visibleMinute && visibleMinute < endMinute;
+  };
+
+  const handleAxisChange = useEffectEvent(() => {
+    const {minute, offset} = position.current;
+    // An unnecessary `scrollTo` would interrupt the user's scrolling.
+    if (Math.abs(convertMinuteToOffset(minute, axis) - offset) >= 1) {
+      scrollToMinute(minute);
+    }
   });
 
-  // The position carries over to another date, unless it would show mostly hours off.
-  const handleDateChange = useEffectEvent(() => {
-    const {startMinute, endMinute} = getActiveSpan(columns);
-    const visibleMinute = topMinute.current + minutesInHour;
-    if (visibleMinute < startMinute || visibleMinute >= endMinute) {
-      scrollToTime({});
+  const handleSelectionLoad = useEffectEvent(() => {
+    if (appliedRequest.current !== scrollRequest) {
+      appliedRequest.current = scrollRequest;
+      scrollToRequestedTime();
+    } else if (!shouldKeepPosition()) {
+      scrollToOpeningPosition();
     }
   });
+
+  useLayoutEffect(() => handleAxisChange(), [axis]);
 
   const firstDate = columns[0].date;
-  useEffect(() => handleDateChange(), [firstDate]);
-  useEffect(() => scrollToTime(scrollRequest), [scrollRequest]);
+  useEffect(() => {
+    if (isLoaded) {
+      handleSelectionLoad();
+    }
+  }, [firstDate, isLoaded, scrollRequest, view]);
+
+  const onLayout: ScrollViewProps['onLayout'] = ({nativeEvent}) => {
+    const isFirstLayout = viewportHeight.current === null;
+    viewportHeight.current = nativeEvent.layout.height;
+    if (isFirstLayout) {
+      scrollToRequestedTime();
+    }
+  };
 
   const onScroll: ScrollViewProps['onScroll'] = ({nativeEvent}) => {
-    topMinute.current = convertPointsToMinutes(
-      nativeEvent.contentOffset.y,
-      hourHeight,
-    );
+    const offset = nativeEvent.contentOffset.y;
+    position.current = {minute: convertOffsetToMinute(offset, axis), offset};
   };
 
   return {
     ref,
     scrollEventThrottle: 50,
-    onContentSizeChange: restoreTopMinute,
+    onContentSizeChange: () => scrollToMinute(position.current.minute),
+    onLayout,
     onScroll,
   };
 }
