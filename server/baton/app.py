@@ -19,13 +19,13 @@ from baton.core.realtime import socket_server
 from baton.core.requests import SizeLimitedRequest
 from baton.core.security_headers import add_security_headers
 from baton.core.settings import Settings
-from baton.core.tasks import create_celery_app
+from baton.core.tasks import TaskPublisher, create_celery_app
+from baton.core.timeouts import POSTGRESQL_TIMEOUT_OPTIONS
 from baton.core.transactions import finish_request_transaction
 from baton.gateways import Gateways
 from baton.pages.blueprints import configure_pages
 
 API_PREFIX = "/api/v1"
-CONNECTION_TIMEOUT_SECONDS = 5
 MAX_JSON_BODY_BYTES = 256 * 1024
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -61,10 +61,7 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
             "pool_pre_ping": True,
             # Keeps message text and phones out of logged exceptions.
             "hide_parameters": True,
-            "connect_args": {
-                "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
-                "options": "-c timezone=UTC",
-            },
+            "connect_args": {**POSTGRESQL_TIMEOUT_OPTIONS, "options": "-c timezone=UTC"},
         },
     )
     for module_name in registry.MODEL_MODULES:
@@ -83,7 +80,7 @@ def configure_tasks(app: APIFlask, settings: Settings) -> None:
             for task_name, interval in registry.PERIODIC_TASK_INTERVALS.items()
         },
     )
-    app.extensions["celery"] = celery_app
+    app.extensions.update(celery=celery_app, task_publisher=TaskPublisher(celery_app))
 
 
 def configure_sockets(app: APIFlask, gateways: Gateways) -> None:

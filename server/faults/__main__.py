@@ -89,7 +89,7 @@ def run_scenario(system: System, name: str) -> ScenarioRun:
     sleep(FAULTLESS_SECONDS)
     traffic.stop()
     system.require_running_processes()
-    return ScenarioRun(name, system, traffic, app)
+    return ScenarioRun(name, system, traffic, app, failed_request_count=api.retry_count)
 
 
 def print_table_row(cells: Iterable[object]) -> None:

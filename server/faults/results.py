@@ -18,6 +18,7 @@ from faults.connected_app import (
     MessageState,
 )
 from faults.invariants import check_deliveries, check_thread
+from faults.scenarios import SCENARIOS_WITHOUT_FAILED_REQUESTS
 from faults.system import REQUEST_TIMEOUT_SECONDS, System
 from faults.traffic import ConversationLog, Traffic
 
@@ -30,6 +31,8 @@ class ScenarioRun:
     system: System
     traffic: Traffic
     app: ConnectedApp
+    # Counted until the end of this scenario. The app keeps polling during the later ones.
+    failed_request_count: int
     # Keyed by the column titles of the report. `find_violations` fills it.
     counts: Counter[str] = field(default_factory=Counter)
 
@@ -37,9 +40,9 @@ class ScenarioRun:
         violations = list(self.check_app())
         for log in self.traffic.logs:
             violations += self.check_messages(log)
-        violations += [*self.check_agent_events(), *self.check_emails()]
+        violations += [*self.check_agent_events(), *self.check_emails(), *self.check_requests()]
         cached_texts = {message.text for message in self.app.messages.values()}
-        self.counts["Retried requests"] = self.traffic.api.retry_count
+        self.counts["Retried requests"] = self.failed_request_count
         self.counts["Refetched messages"] = len(cached_texts - self.app.socket_message_texts)
         self.counts["Violations"] = len(violations)
         return violations
@@ -90,6 +93,10 @@ class ScenarioRun:
         self.counts["E-mails"] = len(bodies)
         if len(bodies) < self.traffic.accepted_email_count:
             yield f"{len(bodies)} of {self.traffic.accepted_email_count} e-mails arrived"
+
+    def check_requests(self) -> Iterator[str]:
+        if self.name in SCENARIOS_WITHOUT_FAILED_REQUESTS and self.failed_request_count:
+            yield f"{self.failed_request_count} requests got a 5xx or no response"
 
     def check_app(self) -> Iterator[str]:
         """The app's socket must receive a new message, and its cache must equal the database."""

@@ -4,13 +4,14 @@ from collections.abc import Callable
 from functools import partial
 from time import sleep
 
+import psutil
 from psycopg import sql
 from redis import Redis
 
 from dev.databases import connect_to_server, get_database_name
 from dev.deployment.local_deployment import PRODUCTION_COMMANDS, START_TIMEOUT_SECONDS
 from dev.deployment.processes import wait_until
-from faults.system import DATABASE_URL, System
+from faults.system import DATABASE_URL, REQUEST_TIMEOUT_SECONDS, System
 
 PHASE_SECONDS = 3
 REPEAT_INTERVAL_SECONDS = 0.1
@@ -67,6 +68,14 @@ def restart_redis(system: System) -> None:
     system.redis_process.restart()
 
 
+def suspend_redis(system: System) -> None:
+    """Make Redis keep its connections but not respond, for longer than a request may take."""
+    redis_process = psutil.Process(system.redis_process.popen.pid)
+    redis_process.suspend()
+    sleep(REQUEST_TIMEOUT_SECONDS + PHASE_SECONDS)
+    redis_process.resume()
+
+
 def drop_database_connections(system: System) -> None:
     """Terminate the connections to the run's database repeatedly, and then refuse new ones."""
     name = get_database_name(DATABASE_URL)
@@ -106,7 +115,10 @@ SCENARIOS: dict[str, Callable[[System], None]] = {
     "web-kill": kill_web_processes,
     "redis-flush": flush_redis,
     "redis-restart": restart_redis,
+    "redis-hang": suspend_redis,
     "postgresql": drop_database_connections,
     "graph-api": degrade_graph_api,
     **{service: partial(degrade_service, service) for service in SERVICES},
 }
+# During these faults, no request may get a 5xx or time out.
+SCENARIOS_WITHOUT_FAILED_REQUESTS = {"redis-flush", "redis-restart", "redis-hang"}

@@ -19,6 +19,7 @@ from baton.conversations.models import ConversationHandler
 from baton.core.clock import get_current_time
 from baton.core.database import db
 from dev.graph_api.records import ChannelMessage, Thread
+from dev.routes import TEST_PASSWORD
 from faults.api_client import ApiClient
 
 CONVERSATION_KINDS = [
@@ -33,6 +34,7 @@ BURST_INTERVAL_SECONDS = 0.5
 # The server accepts three password resets for one address.
 EMAIL_COUNT = 3
 EMAIL_INTERVAL_SECONDS = 2.5
+SIGN_IN_INTERVAL_SECONDS = 2
 
 
 def create_photo() -> bytes:
@@ -82,7 +84,7 @@ class Traffic:
         ]
         self.stop_event = Event()
         self.senders = [gevent.spawn(partial(self.exchange_messages, log)) for log in self.logs]
-        self.senders.append(gevent.spawn(self.request_emails))
+        self.senders += [gevent.spawn(self.request_emails), gevent.spawn(self.repeat_sign_in)]
 
     def stop(self) -> None:
         self.stop_event.set()
@@ -130,3 +132,8 @@ class Traffic:
                 "POST", "/auth/password-reset", {"email": self.owner_email}
             )
             self.accepted_email_count += response.is_success
+
+    def repeat_sign_in(self) -> None:
+        credentials = {"email": self.owner_email, "password": TEST_PASSWORD}
+        while not self.stop_event.wait(SIGN_IN_INTERVAL_SECONDS):
+            self.api.call_api("POST", "/auth/login", credentials).raise_for_status()

@@ -12,7 +12,7 @@ from socketio import Manager
 from baton.accounts.models import UserRole
 from baton.app import create_app
 from baton.channels.models import Channel
-from baton.core.tasks import get_celery_app
+from baton.core.tasks import TaskPublisher, get_celery_app
 from baton.core.transactions import roll_back_transaction
 from baton.gateways import Gateways
 from dev.databases import create_missing_database, drop_database
@@ -105,6 +105,7 @@ def task_queue(app, monkeypatch):
     celery_app = get_celery_app(app)
     queue = InMemoryTaskQueue(celery_app)
     monkeypatch.setattr(celery_app, "send_task", queue.send_task)
+    app.extensions["task_publisher"] = TaskPublisher(celery_app)
     return queue
 
 

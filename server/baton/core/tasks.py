@@ -1,13 +1,16 @@
 """The Celery application, and enqueueing of tasks after the commit."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import partial
 from typing import cast
 from uuid import UUID
 
 from celery import Celery, Task
+from celery.exceptions import OperationalError
 from flask import Flask, current_app
 
+from baton.core.clock import get_current_time
+from baton.core.timeouts import REDIS_TIMEOUT_OPTIONS
 from baton.core.transactions import commit_transaction, run_after_commit
 
 DEFAULT_QUEUE = "default"
@@ -20,6 +23,33 @@ QUEUES_BY_TASK_PATTERN = {
 # With Redis as the broker, the lower number is consumed first.
 NORMAL_PRIORITY = 0
 LOW_PRIORITY = 9
+BROKER_POOL_TIMEOUT_SECONDS = 3
+BROKER_RETRY_DELAY = timedelta(seconds=5)
+
+
+class TaskPublisher:
+    """A circuit breaker: after a broker error, it discards tasks for `BROKER_RETRY_DELAY`.
+
+    Otherwise each task would wait for its own timeout, and webhooks would queue up behind them.
+    """
+
+    def __init__(self, celery_app: Celery) -> None:
+        self.celery_app = celery_app
+        self.next_attempt_at: datetime | None = None
+
+    def publish_task(
+        self, task_name: str, row_id: UUID, delay: timedelta | None, priority: int
+    ) -> None:
+        if self.next_attempt_at is not None and get_current_time() < self.next_attempt_at:
+            return
+        countdown = None if delay is None else delay.total_seconds()
+        try:
+            self.celery_app.send_task(
+                task_name, args=[str(row_id)], countdown=countdown, priority=priority
+            )
+        except OperationalError:
+            self.next_attempt_at = get_current_time() + BROKER_RETRY_DELAY
+            raise
 
 
 def create_celery_app(app: Flask, redis_url: str) -> Celery:
@@ -37,7 +67,9 @@ def create_celery_app(app: Flask, redis_url: str) -> Celery:
         task_routes=QUEUES_BY_TASK_PATTERN,
         # A request must not wait for an unavailable broker: its pending rows are re-enqueued.
         task_publish_retry=False,
+        broker_pool_acquire_timeout=BROKER_POOL_TIMEOUT_SECONDS,
         broker_transport_options={
+            **REDIS_TIMEOUT_OPTIONS,
             "max_retries": 0,
             # With it, a worker that holds a prefetched or delayed task exits when it loses Redis.
             "ack_emulation": False,
@@ -58,8 +90,5 @@ def enqueue_task(
 
     Tasks are addressed by name because task modules import the actions that enqueue them.
     """
-    countdown = None if delay is None else delay.total_seconds()
-    send_task = get_celery_app(current_app).send_task
-    run_after_commit(
-        partial(send_task, task_name, args=[str(row_id)], countdown=countdown, priority=priority)
-    )
+    publisher = cast(TaskPublisher, current_app.extensions["task_publisher"])
+    run_after_commit(partial(publisher.publish_task, task_name, row_id, delay, priority))

@@ -1,8 +1,17 @@
-"""Connection options that bound the wait for a Redis that does not respond."""
+"""Connection options that bound the wait for a Redis or PostgreSQL server that does not respond."""
 
 # Short, because a request publishes its tasks and socket events before it responds.
 REDIS_TIMEOUT_SECONDS = 1
 REDIS_TIMEOUT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
     "socket_timeout": REDIS_TIMEOUT_SECONDS,
+}
+
+# libpq has no read timeout. The TCP options close a connection whose host is silent for 15 s.
+POSTGRESQL_TIMEOUT_OPTIONS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 5,
+    "keepalives_interval": 5,
+    "keepalives_count": 2,
+    "tcp_user_timeout": 15_000,
 }

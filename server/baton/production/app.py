@@ -11,6 +11,7 @@ from socketio import RedisManager
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from baton.app import create_app
+from baton.core.timeouts import REDIS_TIMEOUT_OPTIONS
 from baton.gateways import Gateways
 from baton.gateways.agent import HttpAgentGateway
 from baton.gateways.graph_api import HttpGraphApi
@@ -32,7 +33,7 @@ def get_secret_value(secret: SecretStr | None) -> str | None:
 
 def build_gateways(settings: ProductionSettings) -> Gateways:
     return Gateways(
-        socket_manager=RedisManager(settings.redis_url),
+        socket_manager=RedisManager(settings.redis_url, redis_options=REDIS_TIMEOUT_OPTIONS),
         agent=HttpAgentGateway(),
         graph_api=HttpGraphApi(settings.graph_api_url, settings.graph_media_origins),
         file_storage=S3FileStorage(
