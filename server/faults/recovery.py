@@ -13,7 +13,7 @@ from baton.mail.models import Email, EmailState
 from baton.mail.tasks import ATTEMPT_LEASE
 from baton.media.models import Media, MediaState
 from baton.media.processing import ATTEMPT_TIMEOUT
-from baton.messages.dispatch import DISPATCH_TIMEOUT
+from baton.messages.dispatch import MEDIA_ATTEMPT_LEASE
 from baton.messages.models import DeliveryState, Message
 from faults.system import System
 
@@ -54,14 +54,14 @@ def count_pending_rows(system: System) -> dict[str, int]:
 
 
 def expire_abandoned_leases(system: System) -> None:
-    """Skip the 3 to 5 minutes for which an interrupted attempt keeps its row reserved."""
+    """Skip the 1.5 to 5 minutes for which an interrupted attempt keeps its row reserved."""
     now = get_current_time()
     abandoned_before = now - MAX_ATTEMPT_DURATION
     with system.deployment.open_transaction():
         db.session.execute(
             update(Message)
             .where(PENDING_CONDITIONS[Message], Message.dispatch_started_at < abandoned_before)
-            .values(dispatch_started_at=now - DISPATCH_TIMEOUT)
+            .values(dispatch_started_at=now - MEDIA_ATTEMPT_LEASE)
         )
         for model in (Media, Email):
             is_abandoned = model.next_attempt_at.between(

@@ -1,6 +1,6 @@
 """Sends a stored message on its conversation's channel."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from pathlib import PurePosixPath
 from typing import Protocol
 
@@ -56,17 +56,21 @@ SENDERS: dict[Channel, Sender] = {
 }
 
 
-def send_channel_message(message: Message) -> str:
+def send_channel_message(message: Message, *, start_deadline: datetime) -> str:
     """Return the channel's id for `message`, or raise `SendError`.
 
     Commits the current transaction first, so that no lock is held while Meta answers.
+    Nothing is sent if that commit and the media upload end after `start_deadline`.
     """
     link = message.conversation.channel_link
     outbound_message = build_outbound_message(message)
     media = message.media
     commit_transaction()
     try:
-        channel_message_id = post_body(outbound_message, prepare_body(outbound_message, media))
+        body = prepare_body(outbound_message, media)
+        if get_current_time() > start_deadline:
+            raise SendError(FailureReason.CHANNEL_UNAVAILABLE)
+        channel_message_id = post_body(outbound_message, body)
     except GraphApiRejectionError as error:
         logger.warning("send_rejected", message_id=str(message.id), cause=str(error))
         disconnect_if_token_rejected(link, error)

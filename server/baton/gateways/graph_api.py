@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from datetime import timedelta
 from fnmatch import fnmatchcase
 from pathlib import Path
 from typing import Protocol
@@ -12,7 +13,10 @@ from pydantic import AliasPath, BaseModel, Field, JsonValue, TypeAdapter, Valida
 
 META_GRAPH_API_URL = "https://graph.facebook.com/v26.0"
 META_MEDIA_ORIGINS = ("https://*.fbsbx.com", "https://*.fbcdn.net", "https://*.whatsapp.net")
-TIMEOUT = httpx.Timeout(20, connect=5)
+TIMEOUT = httpx.Timeout(20, connect=5, pool=5)
+# The timeouts of a JSON call, in seconds: pool 5, DNS 20 (glibc with two name servers), TCP 5 for
+# each of two addresses, TLS 5, write 20 and read 20.
+MAX_CALL_DURATION = timedelta(seconds=80)
 
 JsonObject = dict[str, JsonValue]
 JSON_OBJECT_ADAPTER = TypeAdapter(JsonObject)

@@ -10,6 +10,7 @@ from baton.conversations.models import Conversation, ConversationHandler
 from baton.core.clock import get_current_time
 from baton.core.database import db
 from baton.core.transactions import commit_transaction
+from baton.gateways.graph_api import MAX_CALL_DURATION
 from baton.media.models import MediaState
 from baton.messages.delivery import advance_delivery_state, enqueue_dispatch, fail_message
 from baton.messages.models import DeliveryState, FailureReason, Message
@@ -17,8 +18,9 @@ from baton.messages.outbound import is_within_reply_window
 from baton.messages.queries import get_pending_messages, select_messages
 
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (4, 16, 64)]
-# Longer than the Graph API timeouts of a media upload and a send together.
-DISPATCH_TIMEOUT = timedelta(minutes=3)
+# How long an attempt blocks the later messages. The last `MAX_CALL_DURATION` is for the send call.
+TEXT_ATTEMPT_LEASE = timedelta(seconds=90)
+MEDIA_ATTEMPT_LEASE = timedelta(minutes=3)
 # Bounds how long an unfinished conversion blocks the conversation's later messages.
 MEDIA_WAIT_TIMEOUT = timedelta(minutes=5)
 
@@ -48,7 +50,7 @@ def find_failure_reason(message: Message) -> FailureReason | None:
     """Return why the pending `message` must fail without a further attempt, if it must."""
     if message.dispatch_started_at is not None:
         # The worker was lost mid-send. The Graph API has no idempotency key to resend with.
-        is_abandoned = message.dispatch_started_at <= get_current_time() - DISPATCH_TIMEOUT
+        is_abandoned = message.dispatch_started_at + get_lease(message) <= get_current_time()
         return FailureReason.OUTCOME_UNKNOWN if is_abandoned else None
     if message.is_agent_reply and message.conversation.handler == ConversationHandler.HUMAN:
         return FailureReason.TAKEN_OVER
@@ -57,6 +59,10 @@ def find_failure_reason(message: Message) -> FailureReason | None:
     if not is_within_reply_window(message):
         return FailureReason.REPLY_WINDOW_CLOSED
     return find_media_failure_reason(message)
+
+
+def get_lease(message: Message) -> timedelta:
+    return TEXT_ATTEMPT_LEASE if message.media is None else MEDIA_ATTEMPT_LEASE
 
 
 def find_media_failure_reason(message: Message) -> FailureReason | None:
@@ -79,9 +85,11 @@ def is_ready_to_send(message: Message) -> bool:
 def attempt_send(message: Message) -> None:
     message.dispatch_started_at = get_current_time()
     message.attempt_count += 1
+    # A call that started later could outlast the lease, and arrive after the next message.
+    start_deadline = message.dispatch_started_at + get_lease(message) - MAX_CALL_DURATION
     try:
         # Commits `dispatch_started_at` and releases the row lock before it calls the channel.
-        channel_message_id = send_channel_message(message)
+        channel_message_id = send_channel_message(message, start_deadline=start_deadline)
     except SendError as error:
         if lock_attempt(message):
             record_send_error(message, error)

@@ -97,3 +97,32 @@ def test_stalled_conversion_stops_blocking_later_messages(
 
     assert stalled_message.failure_reason == "media_not_ready"
     assert [message.text for message in fake_graph_api.get_sent_messages()] == ["Até amanhã!"]
+
+
+@pytest.mark.parametrize(
+    ("upload_seconds", "expected_state", "expected_sent_count"),
+    [(100, "sent", 1), (101, "pending", 0)],
+)
+def test_photo_is_sent_only_if_its_upload_leaves_time_in_the_lease(
+    send_staff_file,
+    fake_graph_api,
+    task_queue,
+    clock,
+    monkeypatch,
+    upload_seconds,
+    expected_state,
+    expected_sent_count,
+):
+    post_files = fake_graph_api.client.post_files
+
+    def post_files_slowly(*args):
+        clock.shift(timedelta(seconds=upload_seconds))
+        return post_files(*args)
+
+    monkeypatch.setattr(fake_graph_api.client, "post_files", post_files_slowly)
+    message = send_staff_file(media_files.create_image())
+
+    task_queue.run_due_tasks()
+
+    assert message.delivery_state == expected_state
+    assert len(fake_graph_api.get_sent_messages()) == expected_sent_count

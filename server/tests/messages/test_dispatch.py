@@ -130,6 +130,24 @@ def test_message_of_lost_worker_is_not_resent(driver, task_queue, fake_graph_api
     assert get_sent_texts(fake_graph_api) == ["First", "Second"]
 
 
+@pytest.mark.parametrize(
+    ("elapsed_seconds", "expected_texts"), [(89, ["First"]), (90, ["First", "Second"])]
+)
+def test_text_of_lost_worker_blocks_next_message_for_90_seconds(
+    driver, task_queue, fake_graph_api, clock, elapsed_seconds, expected_texts
+):
+    driver.send_staff_text("First")
+    fake_graph_api.after_next_send = raise_worker_lost
+    with pytest.raises(WorkerLostError):
+        task_queue.run_due_tasks()
+    clock.shift(timedelta(seconds=elapsed_seconds))
+
+    driver.send_staff_text("Second")
+    task_queue.run_due_tasks()
+
+    assert get_sent_texts(fake_graph_api) == expected_texts
+
+
 def test_lost_task_is_requeued(driver, task_queue, fake_graph_api):
     driver.send_staff_text("First")
     driver.send_staff_text("Second")
