@@ -2,7 +2,7 @@
 
 from flask import Flask, request
 from flask_admin.base import Admin
-from flask_login import LoginManager
+from flask_login import LoginManager, current_user
 
 from baton.accounts.models import User
 from baton.ads.export_reader import MAX_FILE_SIZE_BYTES
@@ -90,9 +90,12 @@ def register_views(app: Flask) -> None:
 
 
 def configure_back_office(app: Flask) -> None:
-    LoginManager(app).user_loader(find_account_by_session_key)
+    # The context processor queries the database for every template, including an error page.
+    LoginManager(app, add_context_processor=False).user_loader(find_account_by_session_key)
     app.before_request(raise_upload_size_limit)
-    app.jinja_env.globals.update(formatting=formatting, CHANNEL_NAMES=CHANNEL_NAMES)
+    app.jinja_env.globals.update(
+        current_user=current_user, formatting=formatting, CHANNEL_NAMES=CHANNEL_NAMES
+    )
     app.cli.add_command(commands.create_provider_account)
     app.cli.add_command(commands.reset_provider_password)
     app.register_blueprint(blueprint)

@@ -2,9 +2,11 @@
 
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
-from flask import request
+from flask import current_app, request
 from flask.json.provider import DefaultJSONProvider
 from flask.typing import ResponseReturnValue
+from sqlalchemy.exc import OperationalError
+from werkzeug.exceptions import ServiceUnavailable
 
 from baton.core.errors import ApiError
 from baton.core.schemas import ErrorBody
@@ -19,6 +21,7 @@ ERROR_CODES_BY_STATUS = {
     422: "validation_error",
     429: "too_many_requests",
     500: "internal_error",
+    503: "service_unavailable",
 }
 
 
@@ -48,7 +51,14 @@ def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
     return body.model_dump(), error.status_code, error.headers
 
 
+def handle_database_error(error: OperationalError) -> ResponseReturnValue:
+    current_app.logger.error("database_unavailable", exc_info=error)
+    # The route's handler of HTTP errors responds with JSON or with an HTML page.
+    return current_app.handle_http_exception(ServiceUnavailable())
+
+
 def register_error_handlers(app: APIFlask) -> None:
     app.json = JsonProvider(app)
     app.error_processor(handle_http_error)
     app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(OperationalError, handle_database_error)

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.api_client import create_tokens
+from tests.support.database_outage import refuse_database_connections
 from tests.support.factories import PASSWORD
 from tests.support.pages import get_hidden_fields, request_sign_in, submit_form
 
@@ -103,3 +104,10 @@ def test_unknown_page_is_html_404(provider_client, path):
     response = provider_client.get(f"/admin{path}")
 
     assert (response.status_code, response.mimetype) == (404, "text/html")
+
+
+def test_signed_in_provider_gets_error_page_without_database(provider_client):
+    with refuse_database_connections():
+        response = provider_client.get("/admin/")
+
+    assert (response.status_code, response.mimetype) == (503, "text/html")

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.database_outage import refuse_database_connections
+
 LOGIN_PATH = "/api/v1/auth/login"
 
 
@@ -34,3 +36,17 @@ def test_oversized_body_error_names_limit(anonymous_client):
 
     assert response.status_code == 413
     assert "262144 bytes" in response.json["message"]
+
+
+def test_api_answers_503_without_database(staff_client):
+    with refuse_database_connections():
+        response = staff_client.get("/api/v1/me")
+
+    assert (response.status_code, response.json["code"]) == (503, "service_unavailable")
+
+
+def test_page_answers_503_in_html_without_database(anonymous_client):
+    with refuse_database_connections():
+        response = anonymous_client.get("/account/password?token=unknown")
+
+    assert (response.status_code, response.mimetype) == (503, "text/html")
