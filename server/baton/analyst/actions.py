@@ -45,7 +45,7 @@ def _answer_question(user: User, question: str) -> tuple[AnalystAnswer, MetricQu
     translation = translate_question(question, entities, user.language)
     formatter = AnswerFormatter(business, translation.language, local_now, entities)
     context = QuestionContext(
-        today=local_now.date(),
+        local_now=local_now,
         date_order="MDY" if business.country in MONTH_FIRST_COUNTRIES else "DMY",
         first_activity_day=queries.get_first_activity_day(business),
         previous_query=_get_previous_query(user),

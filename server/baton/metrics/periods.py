@@ -1,7 +1,7 @@
 """Date ranges in the business's timezone, and the rule for comparing them."""
 
 from dataclasses import dataclass, replace
-from datetime import date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from enum import StrEnum, auto
 from zoneinfo import ZoneInfo
 
@@ -41,14 +41,15 @@ class Interval:
 class Period:
     """An inclusive range of local dates.
 
-    `unit` is set when the period is one calendar unit or its beginning. `cutoff_time` ends the
-    period during `last_day`.
+    `unit` is set when the period is one calendar unit, its beginning or its end. `cutoff_time`
+    ends the period during `last_day`. `after_time`, exclusive, starts it during `first_day`.
     """
 
     first_day: date
     last_day: date
     unit: CalendarUnit | None = None
     cutoff_time: time | None = None
+    after_time: time | None = None
 
     @property
     def day_count(self) -> int:
@@ -60,8 +61,14 @@ class Period:
     def truncate_to(self, day: date) -> "Period":
         return replace(self, last_day=min(self.last_day, day))
 
+    def start_after(self, local_time: datetime) -> "Period":
+        return replace(self, first_day=local_time.date(), after_time=local_time.time())
+
     def to_interval(self, timezone: ZoneInfo) -> Interval:
         start = get_day_start(self.first_day, timezone)
+        if self.after_time is not None:
+            excluded_time = datetime.combine(self.first_day, self.after_time, timezone)
+            start = excluded_time.astimezone(UTC) + timedelta.resolution
         if self.cutoff_time is None:
             return Interval(start, get_day_end(self.last_day, timezone))
         return Interval(start, datetime.combine(self.last_day, self.cutoff_time, timezone))

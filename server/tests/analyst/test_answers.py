@@ -5,14 +5,10 @@ import pytest
 from baton.bookings.models import BookingStatus
 from baton.channels.models import Channel
 from baton.core.i18n import Language
-from tests.support.analyst import ask_analyst
+from tests.support.analyst import ask_analyst, get_figures
 from tests.support.clock import NOW, TODAY
 from tests.support.factories import BookingFactory, ProfessionalFactory
 from tests.support.metric_data import create_ad, create_ad_spend, create_lead, create_leads
-
-
-def get_figures(response):
-    return [(figure["label"], figure["value"]) for figure in response.json["figures"]]
 
 
 def create_no_shows(business, professional_name, count):

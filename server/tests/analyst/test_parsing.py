@@ -52,7 +52,7 @@ def test_similar_real_word_is_not_corrected():
         ("which patients cancelled?", RefusalReason.INDIVIDUAL),
         ("leads from Curitiba", RefusalReason.NOT_UNDERSTOOD),
         ("leads over 40", RefusalReason.NOT_UNDERSTOOD),
-        ("appointments left today", RefusalReason.NOT_UNDERSTOOD),
+        ("appointments left yesterday", RefusalReason.NOT_UNDERSTOOD),
         ("how many leads did not book?", RefusalReason.NOT_UNDERSTOOD),
         ("and last month?", RefusalReason.NO_METRIC),
         ("no-shows for Rocha", RefusalReason.AMBIGUOUS_NAME),

@@ -7,9 +7,11 @@ from baton.analyst.parsing.question_parser import QuestionContext, parse_questio
 from baton.analyst.parsing.terms import Concept
 from baton.analyst.parsing.translation import translate_question
 from baton.core.i18n import Language
-from tests.support.clock import TODAY
+from tests.support.clock import NOW, TIMEZONE
 
-CONTEXT = QuestionContext(TODAY, date_order="DMY", first_activity_day=date(2025, 3, 1))
+CONTEXT = QuestionContext(
+    NOW.astimezone(TIMEZONE), date_order="DMY", first_activity_day=date(2025, 3, 1)
+)
 SERVICES = ["Cleaning", "Whitening", "Limpeza", "Avaliação", "Ortodoncia", "Botox"]
 CAMPAIGNS = ["Summer whitening", "First check-up", "Clareamento de verão", "Sonrisa perfecta"]
 ENTITIES = [
@@ -27,3 +29,7 @@ def parse_text(question, context=CONTEXT):
 
 def ask_analyst(client, question):
     return client.post("/api/v1/analyst/queries", json={"question": question})
+
+
+def get_figures(response):
+    return [(figure["label"], figure["value"]) for figure in response.json["figures"]]

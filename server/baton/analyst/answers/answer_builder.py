@@ -62,6 +62,8 @@ def _list_caveats(
         formatter.format_text("correction", typed=typed, word=word)
         for typed, word in corrections.items()
     ]
+    if query.period.after_time is not None:
+        caveats.append(formatter.format_text("after_time", time=f"{query.period.after_time:%H:%M}"))
     if SPEND_METRICS & set(query.metrics):
         last_spend_day = get_last_spend_day(formatter.business)
         if last_spend_day and last_spend_day < query.period.last_day:

@@ -78,6 +78,8 @@ class AnswerFormatter:
             self._format_filter(dimension, keys) for dimension, keys in query.filters.items()
         ]
         period = self.format_period(query.period)
+        if query.period.after_time is not None:
+            period = self.format_text("remaining_period_phrase", period=period)
         return f"{period} ({'; '.join(filters)})" if filters else period
 
     def format_period(self, period: Period) -> str:
@@ -143,8 +145,9 @@ class AnswerFormatter:
     def _get_period_name(self, period: Period) -> str | None:
         today = self.local_now.date()
         if period.unit in NAMED_UNITS:
+            whole_unit = get_calendar_period(period.first_day, period.unit)
             for offset, offset_name in OFFSET_NAMES.items():
-                if period.first_day == get_calendar_period(today, period.unit, offset).first_day:
+                if whole_unit == get_calendar_period(today, period.unit, offset):
                     return f"{offset_name}_{period.unit}"
         if period.unit is not None or period.day_count == 1:
             return None

@@ -24,9 +24,10 @@ def build_total_answer(query: MetricQuery, formatter: AnswerFormatter) -> Analys
     unit = METRIC_DEFINITIONS[metric].unit
     total = measure_metric(formatter.business, metric, query.period, query.filters)
     sentences = [describe_total(query, total, formatter)]
-    figures = [
-        formatter.build_figure(formatter.format_period_label(query.period), total.value, unit)
-    ]
+    label = formatter.format_period_label(query.period)
+    if query.period.after_time is not None:
+        label = formatter.format_text("remaining_period_label")
+    figures = [formatter.build_figure(label, total.value, unit)]
 
     baseline = get_baseline_period(query, formatter)
     previous = measure_metric(formatter.business, metric, baseline, query.filters)

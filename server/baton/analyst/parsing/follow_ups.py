@@ -6,6 +6,7 @@ from baton.analyst.parsing.dimension_parser import DIMENSIONS_BY_CONCEPT
 from baton.analyst.parsing.terms import Concept
 from baton.analyst.types import MetricQuery
 from baton.metrics.definitions import METRIC_DEFINITIONS
+from baton.metrics.periods import Period, get_calendar_period
 
 DIMENSION_CONCEPTS = {*DIMENSIONS_BY_CONCEPT, Concept.AD, Concept.ORGANIC}
 REFINEMENTS = DIMENSION_CONCEPTS | {
@@ -17,6 +18,7 @@ REFINEMENTS = DIMENSION_CONCEPTS | {
     Concept.MONTH_NAME,
     Concept.YEAR,
     Concept.NUMERIC_DATE,
+    Concept.REMAINING,
 }
 QUESTION_WORDS = {Concept.WHICH, Concept.WHO, Concept.WHEN, Concept.WHERE}
 
@@ -31,6 +33,23 @@ def is_follow_up(concepts: set[Concept], names_metric: bool) -> bool:
         return not concepts & DIMENSION_CONCEPTS
     # "By channel" and "yesterday?" are fragments; "what day is it?" is not.
     return bool(concepts & REFINEMENTS) and not concepts & QUESTION_WORDS
+
+
+def get_inherited_period(previous: MetricQuery) -> Period:
+    """Return the period that `previous` named: the whole week for "left this week"."""
+    period = previous.period
+    if period.after_time is not None and period.unit is not None:
+        return get_calendar_period(period.first_day, period.unit)
+    return replace(period, after_time=None)
+
+
+def inherits_remaining_limit(
+    previous: MetricQuery | None, concepts: set[Concept], names_metric: bool
+) -> bool:
+    """A follow-up that names its own metric and period no longer asks what is left."""
+    if previous is None or previous.period.after_time is None:
+        return False
+    return not (names_metric and concepts & {Concept.UNIT, Concept.MONTH_NAME})
 
 
 def inherit_dimensions(query: MetricQuery, previous: MetricQuery) -> MetricQuery:

@@ -1,13 +1,18 @@
 """Turns a translated question into a `MetricQuery`."""
 
 from dataclasses import dataclass, replace
-from datetime import date
+from datetime import date, datetime
 from itertools import pairwise
 
 from baton.analyst.parsing import dimension_parser, scope_checks
 from baton.analyst.parsing.date_context import DateContext, DateOrder
 from baton.analyst.parsing.dimension_words import resolve_dimension_words
-from baton.analyst.parsing.follow_ups import inherit_dimensions, is_follow_up
+from baton.analyst.parsing.follow_ups import (
+    get_inherited_period,
+    inherit_dimensions,
+    inherits_remaining_limit,
+    is_follow_up,
+)
 from baton.analyst.parsing.metric_rules import MetricSelection, select_metrics
 from baton.analyst.parsing.names import resolve_names
 from baton.analyst.parsing.period_parser import extract_periods
@@ -16,11 +21,18 @@ from baton.analyst.parsing.period_selection import (
     get_current_counterpart,
     select_periods,
 )
-from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts, quote_terms
+from baton.analyst.parsing.remaining_bookings import exclude_started_bookings, resolve_additional
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.analyst.parsing.translation import Translation
 from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
 from baton.metrics.definitions import METRIC_DEFINITIONS
-from baton.metrics.periods import Period, get_previous_period, get_trailing_period
+from baton.metrics.periods import (
+    CalendarUnit,
+    Period,
+    get_calendar_period,
+    get_previous_period,
+    get_trailing_period,
+)
 from baton.metrics.types import Dimension, Metric
 
 TENSES = {Concept.PAST, Concept.PRESENT, Concept.FUTURE}
@@ -42,16 +54,22 @@ SOURCE_DIMENSIONS = {Dimension.SOURCE, Dimension.SOURCE_KIND, Dimension.CAMPAIGN
 
 @dataclass(frozen=True)
 class QuestionContext:
-    today: date
+    local_now: datetime
     date_order: DateOrder
     first_activity_day: date
     previous_query: MetricQuery | None = None
+
+    @property
+    def today(self) -> date:
+        return self.local_now.date()
 
 
 def parse_question(translation: Translation, context: QuestionContext) -> MetricQuery:
     """Raises `UnanswerableQuestionError` unless the whole question is understood."""
     scope_checks.reject_unsupported_topics(translation.terms)
-    terms = _mark_target_dates(resolve_names(translation.terms, translation.name_index))
+    terms = resolve_additional(resolve_names(translation.terms, translation.name_index))
+    scope_checks.reject_availability_questions(terms)
+    terms = _mark_target_dates(terms)
     concepts = get_concepts(terms)
     selection = select_metrics(terms)
     names_metric = selection is not None
@@ -70,7 +88,9 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
         query = inherit_dimensions(query, previous)
     scope_checks.reject_ranking_without_groups(terms, query)
     query = _fit_period(query, concepts, context.today)
-    return _fit_dimensions(_exclude_elapsed_days(query, terms, context.today))
+    is_inherited = inherits_remaining_limit(previous, concepts, names_metric)
+    query = exclude_started_bookings(query, terms, context.local_now, is_inherited=is_inherited)
+    return _fit_dimensions(query)
 
 
 def _mark_target_dates(terms: list[Term]) -> list[Term]:
@@ -136,11 +156,13 @@ def _get_implied_period(
 ) -> Period:
     if baseline is not None and (previous is None or previous.period.unit != baseline.unit):
         return get_current_counterpart(baseline, today)
+    if previous is None and Concept.REMAINING in concepts:
+        return get_calendar_period(today, CalendarUnit.DAY)
     if previous is None:
         return get_trailing_period(today, DEFAULT_DAY_COUNT)
     if Concept.PRECEDING in concepts and Concept.THAN not in concepts:
         return get_previous_period(previous.period)
-    return previous.period
+    return get_inherited_period(previous)
 
 
 def _apply_default_metrics(query: MetricQuery, concepts: set[Concept]) -> MetricQuery:
@@ -169,20 +191,6 @@ def _fit_period(query: MetricQuery, concepts: set[Concept], today: date) -> Metr
     if query.metrics == SCHEDULED_METRICS:
         return query
     return replace(query, period=query.period.truncate_to(today))
-
-
-def _exclude_elapsed_days(query: MetricQuery, terms: list[Term], today: date) -> MetricQuery:
-    """Start the period of "appointments left this week" at `today`.
-
-    A period consists of whole days, so "left today" is rejected: it would count the whole day.
-    """
-    text = quote_terms(terms, {Concept.REMAINING, Concept.UPCOMING})
-    if not text or query.period.first_day > today:
-        return query
-    has_future_days = query.period.last_day > today
-    if query.metrics != SCHEDULED_METRICS or query.comparison_period or not has_future_days:
-        raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, text)
-    return replace(query, period=Period(today, query.period.last_day))
 
 
 def _fit_dimensions(query: MetricQuery) -> MetricQuery:

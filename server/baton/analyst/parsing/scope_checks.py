@@ -54,6 +54,20 @@ def reject_unsupported_topics(terms: list[Term]) -> None:
             raise UnanswerableQuestionError(reason, quote_terms(terms, {topic}))
 
 
+def reject_availability_questions(terms: list[Term]) -> None:
+    """The slots, hours or days that are left are not the appointments that are left."""
+    concepts = [term.concept for term in terms]
+    names_hours = any(term.concept is Concept.HOUR and not term.value for term in terms)
+    is_by_hour = Concept.RANK in concepts or _has_pair(terms, Concept.PER, Concept.HOUR)
+    counts_time = (
+        Concept.SLOT in concepts
+        or (names_hours and not is_by_hour)
+        or (Concept.HOW_MANY, Concept.UNIT) in pairwise(concepts)
+    )
+    if Concept.REMAINING in concepts and counts_time:
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+
+
 def reject_revenue_questions(concepts: set[Concept], metrics: tuple[Metric, ...]) -> None:
     """Ad spend is the only money that is recorded."""
     names_spend = bool(concepts & {Concept.SPEND, Concept.COST})

@@ -46,6 +46,8 @@ class Concept(StrEnum):
     POPULAR = auto()
     RATE = auto()
     SERVE = auto()
+    # A time in the calendar, which can be booked or free.
+    SLOT = auto()
     SUMMARY = auto()
     # "Bring" or "generate": revenue in a question about money.
     YIELD = auto()
@@ -68,6 +70,8 @@ class Concept(StrEnum):
     NAME = auto()
 
     # Question structure.
+    # The "more" of "how many more": `RANK` in a comparison, and otherwise `REMAINING`.
+    ADDITIONAL = auto()
     AND = auto()
     AVERAGE = auto()
     COMPARE = auto()
