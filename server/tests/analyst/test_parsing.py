@@ -82,6 +82,33 @@ def test_highest_attendance_rate_is_the_lowest_no_show_rate():
     assert parse_text("who has the highest attendance rate?").ranking is Ranking.LOWEST
 
 
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("which day is the team slowest to respond?", Ranking.HIGHEST),
+        ("which day is the team fastest to respond?", Ranking.LOWEST),
+        ("em que dia a equipe é mais lenta pra responder?", Ranking.HIGHEST),
+        ("em que dia a equipe responde mais rápido?", Ranking.LOWEST),
+        ("¿qué día responde más lento el equipo?", Ranking.HIGHEST),
+        ("¿qué día responde más rápido el equipo?", Ranking.LOWEST),
+    ],
+)
+def test_speed_ranks_by_response_time(question, expected):
+    assert parse_text(question).ranking is expected
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("leads from last month to this", date(2027, 1, 1)),
+        ("leads in December vs the previous month", date(2026, 11, 1)),
+        ("leads in the last 7 days vs the previous week", date(2027, 1, 28)),
+    ],
+)
+def test_comparison_period_precedes_the_period(question, expected):
+    assert parse_text(question).comparison_period.first_day == expected
+
+
 def test_same_month_last_year_has_the_same_days():
     query = parse_text("leads this month vs the same month last year")
 

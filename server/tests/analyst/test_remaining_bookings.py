@@ -36,6 +36,7 @@ def bookings(business):
         ("remaining bookings this month", ("Still to come", 4)),
         ("how many patients are still to come?", ("Still to come", 2)),
         ("how many more appointments today?", ("Still to come", 2)),
+        ("appointments between now and Friday", ("Still to come", 3)),
         ("upcoming appointments", ("Still to come", 4)),
         ("quantas consultas ainda tem essa semana?", ("Ainda por vir", 3)),
         ("consultas hoje a partir de agora", ("Ainda por vir", 2)),
@@ -118,7 +119,8 @@ def test_follow_up_counts_from_its_own_time(owner_client, clock):
     assert get_figures(response) == [("Dr. Ivan", 1), ("Dr. Paula", 0)]
 
 
-def test_follow_up_asks_what_is_left_of_the_previous_period(owner_client):
+@pytest.mark.parametrize("follow_up", ["how many are left?", "how many are still to come?"])
+def test_follow_up_asks_what_is_left_of_the_previous_period(owner_client, follow_up):
     ask_analyst(owner_client, "appointments this week")
 
-    assert get_figures(ask_analyst(owner_client, "how many are left?")) == [("Still to come", 3)]
+    assert get_figures(ask_analyst(owner_client, follow_up)) == [("Still to come", 3)]

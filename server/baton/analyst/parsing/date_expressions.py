@@ -7,7 +7,7 @@ from dateutil.relativedelta import relativedelta
 
 from baton.analyst.parsing.date_context import DateContext, PeriodMatch
 from baton.analyst.parsing.relative_dates import match_day_of_week, match_relative_period
-from baton.analyst.parsing.terms import SUBJECTS, Concept, Term
+from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.metrics.periods import (
     CalendarUnit,
     Period,
@@ -16,11 +16,19 @@ from baton.metrics.periods import (
     get_trailing_period,
 )
 
+# A month without a year is in the future if it is at most this many months ahead.
+FUTURE_MONTH_COUNT = 6
+# How far from today "Monday 15" can be.
+MAX_DAY_DISTANCE = 31
+# A number before one of these is not a whole date: "15 March", "15 of last month", "2 weeks ago".
+NUMBER_COMPLEMENTS = {Concept.MONTH_NAME, Concept.OFFSET, Concept.UNIT, Concept.HOUR}
+
 
 def match_date_expression(terms: list[Term], context: DateContext) -> PeriodMatch | None:
     """Match the expression that starts `terms`. Raises `ValueError` for a nonexistent date."""
     return (
         _match_part_of_period(terms, context)
+        or _match_weekday_with_date(terms, context)
         or _match_explicit_day(terms, context)
         or match_day_of_week(terms, context)
         or _match_month_or_year(terms, context)
@@ -64,14 +72,41 @@ def _match_year_of(
             return date(int(year), month, day_number), rest
         case [Term(Concept.OFFSET, offset), Term(Concept.UNIT, "year"), *rest]:
             return date(context.today.year + int(offset), month, day_number), rest
-    latest_day = context.today + relativedelta(months=6 if context.allows_future else 0)
+    month_count = FUTURE_MONTH_COUNT if context.allows_future else 0
+    latest_day = context.today + relativedelta(months=month_count)
     return date(latest_day.year - (month > latest_day.month), month, day_number), terms
+
+
+def _match_weekday_with_date(terms: list[Term], context: DateContext) -> PeriodMatch | None:
+    """Match "Monday 15" and "next Monday, 15 March", whose weekday and date must agree."""
+    if terms and terms[0].concept is Concept.OFFSET:
+        terms = terms[1:]
+    match terms:
+        case [
+            Term(Concept.DAY_NAME, weekday),
+            Term(Concept.NUMBER | Concept.DAY_NUMBER | Concept.ORDINAL, number),
+            *rest,
+        ] if not get_concepts(rest[:1]) & NUMBER_COMPLEMENTS:
+            day = _find_nearest_day(int(weekday), int(number), context.today)
+            return Period(day, day, CalendarUnit.DAY), rest
+        case [Term(Concept.DAY_NAME, weekday), *rest]:
+            date_match = _match_explicit_day(rest, context)
+            if date_match and date_match[0].first_day.isoweekday() != int(weekday):
+                raise ValueError(f"date ({date_match[0].first_day}) is not on weekday ({weekday})")
+            return date_match
+    return None
+
+
+def _find_nearest_day(weekday: int, day_number: int, today: date) -> date:
+    for offset in sorted(range(-MAX_DAY_DISTANCE, MAX_DAY_DISTANCE + 1), key=abs):
+        day = today + timedelta(days=offset)
+        if (day.isoweekday(), day.day) == (weekday, day_number):
+            return day
+    raise ValueError(f"no day_number ({day_number}) near today ({today}) is on weekday ({weekday})")
 
 
 def _match_explicit_day(terms: list[Term], context: DateContext) -> PeriodMatch | None:
     match terms:
-        case [Term(Concept.DAY_NAME), *rest]:
-            return _match_explicit_day(rest, context)
         case [Term(Concept.NUMERIC_DATE, text), *rest]:
             return _parse_numeric_date(text, context), rest
         case [

@@ -11,6 +11,14 @@ from baton.metrics.types import Metric
 
 RULES_PATH = Path(__file__).with_suffix(".toml")
 SEPARATORS = {Concept.AND, Concept.COMPARE}
+GROUP_CONCEPTS = {
+    Concept.AD,
+    Concept.CAMPAIGN,
+    Concept.CHANNEL,
+    Concept.ORGANIC,
+    Concept.PROFESSIONAL,
+    Concept.SERVICE,
+}
 
 
 @dataclass(frozen=True)
@@ -37,11 +45,25 @@ def select_metrics(terms: list[Term]) -> MetricSelection | None:
         for is_separator, clause in groupby(terms, lambda term: term.concept in SEPARATORS)
         if not is_separator
     ]
+    if _repeats_subject_per_group(terms, clauses):
+        return _apply_rules(get_concepts(terms))
     selection = _select_metric_per_clause(clauses) or _apply_rules(get_concepts(terms))
     if selection is None and Concept.AND in get_concepts(terms):
         # In "leads, bookings and no-shows", each subject is a clause.
         return _select_metric_per_clause([{term.concept} for term in terms])
     return selection
+
+
+def _repeats_subject_per_group(terms: list[Term], clauses: list[set[Concept]]) -> bool:
+    """Detect one metric for two groups: "do ad leads convert better than organic leads?"."""
+    groups = {(term.concept, term.value) for term in terms if term.concept in GROUP_CONCEPTS}
+    subject_clauses = [clause for clause in clauses if clause & SUBJECTS]
+    subjects = get_concepts(terms) & SUBJECTS - GROUP_CONCEPTS
+    return (
+        len(groups) == len(subject_clauses) > 1
+        and all(clause & GROUP_CONCEPTS for clause in subject_clauses)
+        and subjects <= subject_clauses[0]
+    )
 
 
 def _select_metric_per_clause(clauses: list[set[Concept]]) -> MetricSelection | None:

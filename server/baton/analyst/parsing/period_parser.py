@@ -71,7 +71,11 @@ def _normalize_date_terms(terms: list[Term]) -> list[Term]:
             case [Term(Concept.UNIT, "day"), Term(Concept.NUMERIC_DATE) as numeric_date, *rest]:
                 terms = [numeric_date, *rest]
             # "para el 15" is "for the 15th".
-            case [Term(Concept.FOR) as preposition, Term(Concept.NUMBER) as number]:
+            case [
+                Term(Concept.FOR) as preposition,
+                Term(Concept.NUMBER) as number,
+                Term(Concept.FOR_DATE),
+            ]:
                 terms = [preposition, replace(number, concept=Concept.DAY_NUMBER)]
             case [first, *rest]:
                 normalized_terms.append(first)
@@ -105,6 +109,8 @@ def _match_period(
 
 def _match_range_to_date(terms: list[Term], context: DateContext) -> PeriodMatch | None:
     """Match "Monday until now"."""
+    if Concept.TO_DATE not in get_concepts(terms):
+        return None
     match match_date_expression(terms, replace(context, allows_future=False)):
         case (start, [Term(Concept.TO_DATE), *rest]) if start.last_day < context.today:
             return Period(start.first_day, context.today), rest

@@ -9,6 +9,7 @@ from baton.metrics.periods import (
     Period,
     add_units,
     get_calendar_period,
+    get_previous_period,
 )
 
 DEFAULT_DAY_COUNT = 30
@@ -38,9 +39,29 @@ def select_periods(
             return period, None
         case [earlier, later] if Concept.SAME in concepts and earlier.unit is not later.unit:
             return later, _get_same_days_in(earlier, later.truncate_to(today))
-        case [earlier, later] if _are_periods_compared(terms):
+        case [earlier, later] if _are_periods_compared(terms, later.first_day <= today):
             return later, earlier
     raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
+
+
+def resolve_previous_period(
+    periods: list[Period], inherited_period: Period | None, today: date
+) -> list[Period]:
+    """Move "the previous month", which ends `periods`, to before the month that was last named.
+
+    That is December in "December vs the previous month", or `inherited_period` in a follow-up.
+    """
+    match [inherited_period, *periods]:
+        case [*_, Period(unit=CalendarUnit() as unit) as reference, period] if (
+            period == get_calendar_period(today, unit, offset=-1)
+        ):
+            return [*periods[:-1], get_previous_period(reference)]
+        # "The last 7 days vs the previous week".
+        case [*_, Period(unit=None) as reference, Period() as period] if (
+            period.day_count == reference.day_count
+        ):
+            return [*periods[:-1], get_previous_period(reference)]
+    return periods
 
 
 def get_current_counterpart(baseline: Period, today: date) -> Period:
@@ -60,14 +81,17 @@ def _get_same_days_in(earlier: Period, days: Period) -> Period:
     raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
 
 
-def _are_periods_compared(terms: list[Term]) -> bool:
+def _are_periods_compared(terms: list[Term], have_started: bool) -> bool:
     """In "last month's leads who booked today", each period dates a different event."""
     concepts = [term.concept for term in terms]
     indexes = [index for index, concept in enumerate(concepts) if concept is Concept.PERIOD]
     separators = set(concepts[indexes[0] + 1 : indexes[-1]])
     if separators & {Concept.COMPARE, Concept.RANK}:
         return True
-    return separators != {Concept.FOR} and not separators & SUBJECTS
+    if separators == {Concept.FOR}:
+        # "Aumentaram de ontem pra hoje" is a comparison; "feitos hoje pra amanhã" is not.
+        return have_started and Concept.COMPARE in concepts
+    return not separators & SUBJECTS
 
 
 def _is_comparison_baseline(terms: list[Term]) -> bool:

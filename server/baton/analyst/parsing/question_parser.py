@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass, replace
 from datetime import date, datetime
-from itertools import pairwise
 
 from baton.analyst.parsing import dimension_parser, scope_checks
 from baton.analyst.parsing.date_context import DateContext, DateOrder
@@ -15,13 +14,16 @@ from baton.analyst.parsing.follow_ups import (
 )
 from baton.analyst.parsing.metric_rules import MetricSelection, select_metrics
 from baton.analyst.parsing.names import resolve_names
+from baton.analyst.parsing.omitted_units import restore_omitted_unit
 from baton.analyst.parsing.period_parser import extract_periods
 from baton.analyst.parsing.period_selection import (
     DEFAULT_DAY_COUNT,
     get_current_counterpart,
+    resolve_previous_period,
     select_periods,
 )
 from baton.analyst.parsing.remaining_bookings import exclude_started_bookings, resolve_additional
+from baton.analyst.parsing.target_dates import allows_future_dates, mark_target_dates
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.analyst.parsing.translation import Translation
 from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
@@ -35,7 +37,8 @@ from baton.metrics.periods import (
 )
 from baton.metrics.types import Dimension, Metric
 
-TENSES = {Concept.PAST, Concept.PRESENT, Concept.FUTURE}
+# These apply to the whole question, and would interrupt a date expression.
+DATE_MODIFIERS = {Concept.PAST, Concept.PRESENT, Concept.FUTURE, Concept.PREVIOUS}
 SCHEDULED_METRICS = (Metric.SCHEDULED_BOOKING_COUNT,)
 # A question about these in the future is about scheduled bookings.
 BOOKING_METRICS = {Metric.CREATED_BOOKING_COUNT, Metric.ATTENDED_BOOKING_COUNT, *SCHEDULED_METRICS}
@@ -67,9 +70,8 @@ class QuestionContext:
 def parse_question(translation: Translation, context: QuestionContext) -> MetricQuery:
     """Raises `UnanswerableQuestionError` unless the whole question is understood."""
     scope_checks.reject_unsupported_topics(translation.terms)
-    terms = resolve_additional(resolve_names(translation.terms, translation.name_index))
+    terms = _resolve_terms(translation, context)
     scope_checks.reject_availability_questions(terms)
-    terms = _mark_target_dates(terms)
     concepts = get_concepts(terms)
     selection = select_metrics(terms)
     names_metric = selection is not None
@@ -93,17 +95,12 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
     return _fit_dimensions(query)
 
 
-def _mark_target_dates(terms: list[Term]) -> list[Term]:
-    """Mark the "for" of "booked for Friday", which dates the appointment, not its booking."""
-    for term, following in pairwise(terms):
-        is_current_or_later = following.concept is Concept.OFFSET and int(following.value) >= 0
-        is_date = is_current_or_later or following.concept in {
-            Concept.DAY_NAME,
-            Concept.NUMERIC_DATE,
-        }
-        if term.concept is Concept.FOR and is_date:
-            return [*terms, Term(Concept.FOR_DATE)]
-    return terms
+def _resolve_terms(translation: Translation, context: QuestionContext) -> list[Term]:
+    """Settle the terms whose meaning depends on other terms or on `context`."""
+    previous_unit = context.previous_query.period.unit if context.previous_query else None
+    terms = resolve_names(translation.terms, translation.name_index)
+    terms = restore_omitted_unit(terms, previous_unit)
+    return mark_target_dates(resolve_additional(terms), context.today)
 
 
 def _get_filter_subjects(previous: MetricQuery | None) -> set[Concept]:
@@ -121,15 +118,18 @@ def _build_query(
 ) -> MetricQuery:
     concepts = get_concepts(terms)
     metrics = selection.metrics
-    allows_future = metrics == SCHEDULED_METRICS and Concept.PAST not in concepts
+    allows_future = allows_future_dates(metrics, concepts)
     date_context = DateContext(context.today, context.date_order, allows_future)
 
-    terms = [term for term in terms if term.concept not in TENSES]
+    terms = [term for term in terms if term.concept not in DATE_MODIFIERS]
     group_limit, terms = dimension_parser.extract_group_limit(terms)
     periods, terms = extract_periods(terms, date_context)
     # A unit that is no grouping is a period: "for the month".
     unit_periods, terms = extract_periods(resolve_dimension_words(terms), date_context)
     scope_checks.reject_unparsed_dates(terms)
+    if Concept.PREVIOUS in concepts:
+        inherited_period = previous.period if previous else None
+        periods = resolve_previous_period(periods, inherited_period, context.today)
     period, baseline = select_periods(
         periods or unit_periods, terms, context.today, context.first_activity_day
     )

@@ -93,6 +93,20 @@ def match_day_of_week(terms: list[Term], context: DateContext) -> PeriodMatch | 
         ):
             earliest_day = get_calendar_period(today, CalendarUnit.WEEK, int(offset)).first_day
         case [
+            Term(Concept.DAY_NAME) as day,
+            Term(Concept.NUMBER, count),
+            Term(Concept.UNIT, "week"),
+            Term(Concept.AGO),
+            *rest,
+        ] | [
+            Term(Concept.DAY_NAME) as day,
+            Term(Concept.AGO),
+            Term(Concept.NUMBER, count),
+            Term(Concept.UNIT, "week"),
+            *rest,
+        ]:
+            earliest_day = get_calendar_period(today, CalendarUnit.WEEK, -int(count)).first_day
+        case [
             Term(Concept.OFFSET, "-1") | Term(Concept.TRAILING),
             Term(Concept.DAY_NAME | Concept.WEEKEND) as day,
             *rest,

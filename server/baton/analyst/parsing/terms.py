@@ -52,10 +52,11 @@ class Concept(StrEnum):
     # "Bring" or "generate": revenue in a question about money.
     YIELD = auto()
 
-    # Tenses.
+    # Tense and voice.
     PAST = auto()
     PRESENT = auto()
     FUTURE = auto()
+    PASSIVE = auto()
 
     # Dimensions: a grouping without a value ("by channel"), a filter with one ("on Instagram").
     CAMPAIGN = auto()
@@ -110,6 +111,8 @@ class Concept(StrEnum):
     PERIOD = auto()
     # "The month before", relative to another period.
     PRECEDING = auto()
+    # Marks the offset of "the previous month", which can be relative to another period.
+    PREVIOUS = auto()
     # "Left" or "the rest of": the part of a period that has not elapsed.
     REMAINING = auto()
     # "The same period" of an earlier week, month or year.
