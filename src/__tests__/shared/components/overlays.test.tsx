@@ -7,6 +7,7 @@ import {
   OptionSheet,
   TextButton,
   TOAST_DURATIONS_MS,
+  useNestedConfirmation,
   useToast,
 } from '@shared/components';
 
@@ -29,6 +30,27 @@ function AppearanceSheet({onSelect = jest.fn(), onHidden = jest.fn()}) {
       onClose={() => setIsVisible(false)}
       onHidden={onHidden}
     />
+  );
+}
+
+function EditorSheet({hasUnsavedInput = false, onHidden = jest.fn()}) {
+  const [isVisible, setIsVisible] = useState(true);
+  const closeSheet = () => setIsVisible(false);
+  const {requestConfirmation, dialogProps} = useNestedConfirmation(closeSheet);
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title="Edit client"
+      onClose={hasUnsavedInput ? requestConfirmation : closeSheet}
+      onHidden={() => onHidden('sheet')}>
+      <TextButton label="Reset" onPress={requestConfirmation} />
+      <ConfirmationDialog
+        {...dialogProps}
+        title="Discard changes?"
+        confirmLabel="Discard"
+        onHidden={() => onHidden('dialog')}
+      />
+    </BottomSheet>
   );
 }
 
@@ -83,25 +105,51 @@ describe('when another screen opens', () => {
     ).toBeNull();
   });
 
-  it('closes only the top one of two nested overlays', async () => {
-    const onClose = jest.fn();
-    const onCancel = jest.fn();
+  it('dismisses a nested dialog and then its sheet', async () => {
+    const onHidden = jest.fn();
     const {navigation} = await renderWithProviders(
-      <BottomSheet isVisible title="Edit client" onClose={onClose}>
-        <ConfirmationDialog
-          isVisible
-          title="Discard changes?"
-          confirmLabel="Discard"
-          onConfirm={jest.fn()}
-          onCancel={onCancel}
-        />
-      </BottomSheet>,
+      <EditorSheet onHidden={onHidden} />,
+    );
+    fireEvent.press(screen.getByRole('button', {name: 'Reset'}));
+
+    act(() => navigation.navigate('Settings'));
+
+    expect(onHidden.mock.calls).toEqual([['dialog'], ['sheet']]);
+  });
+
+  it('leaves nested overlays closed after going back', async () => {
+    const {navigation} = await renderWithProviders(<EditorSheet />);
+    fireEvent.press(screen.getByRole('button', {name: 'Reset'}));
+
+    act(() => navigation.navigate('Settings'));
+    act(() => navigation.goBack());
+
+    expect(screen.queryByText('Edit client')).toBeNull();
+  });
+
+  it('hides a sheet that has unsaved input', async () => {
+    const {navigation} = await renderWithProviders(
+      <EditorSheet hasUnsavedInput />,
     );
 
     act(() => navigation.navigate('Settings'));
 
-    expect(onCancel).toHaveBeenCalledTimes(1);
-    expect(onClose).not.toHaveBeenCalled();
+    expect(
+      screen.queryByText(/Edit client|Discard changes/, {
+        includeHiddenElements: true,
+      }),
+    ).toBeNull();
+  });
+
+  it('asks about the unsaved input after going back', async () => {
+    const {navigation} = await renderWithProviders(
+      <EditorSheet hasUnsavedInput />,
+    );
+
+    act(() => navigation.navigate('Settings'));
+    act(() => navigation.goBack());
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 });
 
