@@ -4,6 +4,7 @@ import {getButton} from './support/controls';
 import {getDeliveredTexts, MARINA, sendText} from './support/conversations';
 import {expect, test} from './support/fixtures';
 import {CLIENT_MESSAGE, escalateConversation} from './support/notifications';
+import {buildWhatsAppWebhook} from './support/whatsAppWebhook';
 
 test('acceptance 3: taking over and replying delivers the text and ends the wait', async ({
   page,
@@ -76,25 +77,33 @@ test('a new client message moves its row to the top of the open list', async ({
     .toEqual(topRowBox);
 });
 
-test.describe('a thread of 70 messages', () => {
+test.describe('a thread of 120 messages', () => {
   test.beforeEach(async ({page, business, signIn}) => {
     const startTime = new Date();
-    let conversationId = '';
-    for (let number = 1; number <= 70; number++) {
-      const conversation = await business.receiveWhatsAppMessage({
-        ...MARINA,
-        text: `Message ${number}.${'\nAnother line'.repeat(number % 3)}`,
-        sentAt: subSeconds(startTime, 70 - number),
-      });
-      conversationId = conversation.id;
+    const buildMessage = (number: number) => ({
+      ...MARINA,
+      text: `Message ${number}.${'\nAnother line'.repeat(number % 3)}`,
+      sentAt: subSeconds(startTime, 120 - number),
+      fields: {id: `wamid.${business.businessId}.${number}`},
+    });
+    const {id: conversationId} = await business.receiveWhatsAppMessage(
+      buildMessage(1),
+    );
+    for (let number = 2; number <= 120; number++) {
+      await business.postWebhook(
+        buildWhatsAppWebhook(
+          business.channelAccountIds.whatsapp,
+          buildMessage(number),
+        ),
+      );
     }
     await expect
       .poll(() => business.ownerApi.get(`/conversations/${conversationId}`))
-      .toMatchObject({unreadCount: 70});
+      .toMatchObject({unreadCount: 120});
     await signIn(business.staff);
     await page.goto(`/conversations/${conversationId}`);
     await expect(
-      page.getByTestId('thread').getByText('Message 70.'),
+      page.getByTestId('thread').getByText('Message 120.'),
     ).toBeInViewport();
   });
 
@@ -102,7 +111,7 @@ test.describe('a thread of 70 messages', () => {
     page,
   }) => {
     const thread = page.getByTestId('thread');
-    const oldestMessage = thread.getByText('Message 21.');
+    const oldestMessage = thread.getByText('Message 71.');
     const pendingRoute = new Promise<Route>(resolve =>
       page.route(/\/messages\?cursor=/, resolve),
     );
@@ -120,7 +129,7 @@ test.describe('a thread of 70 messages', () => {
 
     await route.continue();
 
-    await expect(thread.getByText('Message 20.')).toBeInViewport();
+    await expect(thread.getByText('Message 70.')).toBeInViewport();
     expect(await oldestMessage.boundingBox()).toEqual(boxBefore);
   });
 
@@ -138,8 +147,27 @@ test.describe('a thread of 70 messages', () => {
     await page.setViewportSize({width: 390, height: 500});
 
     await expect(
-      page.getByTestId('thread').getByText('Message 70.'),
+      page.getByTestId('thread').getByText('Message 120.'),
     ).toBeInViewport({ratio: 1});
+  });
+
+  test('scrolls from a quote to its original, two pages earlier', async ({
+    page,
+    business,
+  }) => {
+    await business.receiveWhatsAppMessage({
+      ...MARINA,
+      text: 'About this one',
+      fields: {context: {id: `wamid.${business.businessId}.12`}},
+    });
+
+    await getButton(page, 'Reply to Client: Message 12.').click();
+
+    await expect(getButton(page, 'Jump to latest')).toBeVisible();
+    await expect(page.getByTestId('highlighted-message')).toBeHidden();
+    for (const adjacentText of ['Message 11.', 'Message 13.']) {
+      await expect(page.getByText(adjacentText)).toBeInViewport({ratio: 1});
+    }
   });
 
   test('jumps to the latest message', async ({page}) => {
@@ -148,7 +176,7 @@ test.describe('a thread of 70 messages', () => {
 
     await getButton(page, 'Jump to latest').click();
 
-    await expect(thread.getByText('Message 70.')).toBeInViewport({ratio: 1});
+    await expect(thread.getByText('Message 120.')).toBeInViewport({ratio: 1});
   });
 });
 

@@ -178,4 +178,8 @@ test('quoted replies and stories', async ({
   await page.getByText('Still waiting').click();
   await expect(page.getByText(strings.media.states.expired)).toBeAttached();
   await capture('media-replies');
+
+  await page.getByRole('button', {name: /: How much is it\?$/}).click();
+  await expect(page.getByTestId('highlighted-message')).toBeInViewport();
+  await capture('media-quoted-message', {isAnimated: true});
 });

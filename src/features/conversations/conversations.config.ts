@@ -8,6 +8,22 @@ export const CONVERSATION_FILTERS = [
 
 export const SEND_QUEUE = {maxAttemptCount: 3, retryDelayMs: 2_000};
 
+export const THREAD_PREFETCH = {
+  waitingCount: 10,
+  assignedCount: 5,
+  recentCount: 10,
+  /** Threads kept after leaving those groups, because an active conversation soon returns. */
+  retainedCount: 5,
+  initialDelayMs: 3_000,
+  intervalMs: 10_000,
+  /** The shortest time between two requests for one thread. */
+  minRefetchIntervalMs: 60_000,
+  listMaxAgeSeconds: 5 * 60,
+  threadMaxAgeSeconds: 30 * 60,
+};
+
+export const QUOTE_NAVIGATION = {maxPageCount: 4, highlightDurationMs: 2_500};
+
 /** The time left to reply is shown during the last part of the reply window. */
 export const REPLY_WINDOW_WARNING_MINUTES = 120;
 

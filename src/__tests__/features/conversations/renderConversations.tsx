@@ -71,6 +71,13 @@ export function buildStoredMessage({body}: RecordedRequest): Message {
   });
 }
 
+/** Serves `history`, oldest first, in pages. */
+export function createHistoryApi(history: Message[]): FakeApi {
+  return new FakeApi().respond(GET_MESSAGES, ({query}) =>
+    buildMessagePage(history, query.cursor),
+  );
+}
+
 export function createThreadApi({
   api = new FakeApi(),
   conversation,

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import type {NewMessage} from '@core/api/generatedApi';
+import type {Message, NewMessage} from '@core/api/generatedApi';
 import {endSession} from '@core/session';
 import {selectUnsentMessageCount} from '@features/conversations';
 import {draftChanged} from '@features/conversations/services/draftsSlice';
@@ -85,11 +85,15 @@ describe('offline', () => {
   });
 
   it('does not retry a message that reaches the server after the reply window', async () => {
-    const api = new FakeApi().respond(POST_MESSAGE, request => ({
-      ...buildStoredMessage(request),
-      deliveryState: 'failed',
-      failureReason: 'reply_window_closed',
-    }));
+    const api = new FakeApi().respond(POST_MESSAGE, request => {
+      const message: Message = {
+        ...buildStoredMessage(request),
+        deliveryState: 'failed',
+        failureReason: 'reply_window_closed',
+      };
+      api.respond(GET_MESSAGES, buildMessagePage([message]));
+      return message;
+    });
     await renderComposer(api);
 
     await sendText('Hello');
@@ -192,6 +196,8 @@ describe('a lost response', () => {
   it('is settled by the socket event', async () => {
     const {api, realtime} = await renderComposer(createFailingApi());
     await sendText('Até amanhã!');
+    // A successful refetch would also settle the message.
+    api.reject(GET_MESSAGES, 400, 'bad_request');
 
     realtime.emit(
       'message.created',

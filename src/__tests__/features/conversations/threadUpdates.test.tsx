@@ -1,5 +1,4 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import type {Message} from '@core/api/generatedApi';
 import {conversationsApi} from '@features/conversations/services/conversationsApi';
 import type {AppStore} from '@shared/types';
 import {advanceTime, FakeApi, setAppState} from '../../support';
@@ -15,6 +14,7 @@ import {recordRenderedTexts} from '../../support/recordRenderedTexts';
 import {
   ASSIGNED_TO_COLLEAGUE,
   ASSIGNED_TO_USER,
+  createHistoryApi,
   GET_MESSAGES,
   pressTopButton,
   renderConversationScreen,
@@ -22,12 +22,6 @@ import {
 } from './renderConversations';
 
 const POST_READ = 'POST /conversations/{id}/read';
-
-function createHistoryApi(history: Message[]) {
-  return new FakeApi().respond(GET_MESSAGES, ({query}) =>
-    buildMessagePage(history, query.cursor),
-  );
-}
 
 function getLoadedMessages(store: AppStore) {
   const selectThread = conversationsApi.endpoints.getThread.select(
@@ -51,6 +45,28 @@ describe('paging', () => {
     await scrollToTop();
 
     expect(getLoadedMessages(store)).toEqual(buildMessageRange(21, 120));
+  });
+
+  it('renders the whole older page once, so that the list measures it', async () => {
+    await renderConversationScreen({
+      api: createHistoryApi(buildMessageRange(1, 120)),
+    });
+
+    const renderedTexts = await recordRenderedTexts(scrollToTop);
+
+    expect(renderedTexts).toEqual(
+      expect.arrayContaining(buildMessageRange(21, 70).map(({text}) => text)),
+    );
+  });
+
+  it('unmounts most rows of the older page after measuring them', async () => {
+    await renderConversationScreen({
+      api: createHistoryApi(buildMessageRange(1, 120)),
+    });
+
+    await scrollToTop();
+
+    expect(screen.getAllByText(/^Message \d+$/).length).toBeLessThan(40);
   });
 
   it('loads a failed page on Retry', async () => {
@@ -144,6 +160,71 @@ it('keeps a message that arrives before the first response', async () => {
   await advanceTime(1000);
 
   expect(screen.getByText('Hello?')).toBeOnTheScreen();
+});
+
+describe('a refetch', () => {
+  function buildHistoryWithFailure(messageCount: number, failedIndex: number) {
+    const history = buildMessageRange(1, messageCount);
+    Object.assign(history[failedIndex], {
+      sender: 'staff',
+      deliveryState: 'failed',
+    });
+    return history;
+  }
+
+  it.each([0, 1, 2])(
+    'removes the failed message at index %i of 3 after a missed deletion',
+    async failedIndex => {
+      const history = buildHistoryWithFailure(3, failedIndex);
+      await renderConversationScreen({api: createHistoryApi(history)});
+      expect(screen.getByText(/Not sent/)).toBeOnTheScreen();
+
+      history.splice(failedIndex, 1);
+      await advanceTime(30_000);
+
+      expect(screen.queryByText(/Not sent/)).toBeNull();
+    },
+  );
+
+  it('removes a deleted message from an older page', async () => {
+    const history = buildHistoryWithFailure(100, 10);
+    const {store} = await renderConversationScreen({
+      api: createHistoryApi(history),
+    });
+    await scrollToTop();
+
+    history.splice(10, 1);
+    await advanceTime(30_000);
+
+    expect(getLoadedMessages(store)).toEqual(history);
+  });
+
+  it('keeps a failed message of an older page that still exists', async () => {
+    const history = buildHistoryWithFailure(100, 10);
+    const {store} = await renderConversationScreen({
+      api: createHistoryApi(history),
+    });
+    await scrollToTop();
+
+    await advanceTime(30_000);
+
+    expect(getLoadedMessages(store)).toEqual(history);
+  });
+
+  it('keeps a message that arrives before its response', async () => {
+    const messages = buildMessageRange(1, 2);
+    const {api, realtime} = await renderConversationScreen({messages});
+    api.respond(GET_MESSAGES, async () => {
+      await new Promise<void>(resolve => setTimeout(resolve, 1000));
+      return buildMessagePage(messages);
+    });
+    await advanceTime(30_000);
+
+    realtime.emit('message.created', buildMessageRange(3, 3)[0]);
+    await advanceTime(1000);
+
+    expect(screen.getByText('Message 3')).toBeOnTheScreen();
+  });
 });
 
 describe('the unread count', () => {

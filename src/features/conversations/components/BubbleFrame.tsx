@@ -6,9 +6,11 @@ import {ThemedText} from '@shared/components';
 import {RADII, SPACING_SCALE} from '@shared/constants';
 import {createStylesHook, useTheme} from '@shared/theme';
 import {BUBBLE_COLORS} from '../conversations.config';
+import {RowHighlight} from './RowHighlight';
 
 interface BubbleFrameProps {
   sender: MessageSender;
+  isHighlighted?: boolean;
   reaction?: string | null;
   /** Shown under the bubble. */
   footer?: ReactNode;
@@ -18,6 +20,7 @@ interface BubbleFrameProps {
 /** The position, shape and color of a stored or queued message. */
 export function BubbleFrame({
   sender,
+  isHighlighted = false,
   reaction,
   footer,
   children,
@@ -29,10 +32,12 @@ export function BubbleFrame({
 
   return (
     <View
+      testID={isHighlighted ? 'highlighted-message' : undefined}
       style={[
         styles.row,
         isIncoming ? styles.incomingRow : styles.outgoingRow,
       ]}>
+      {isHighlighted && <RowHighlight />}
       <View
         style={[
           styles.bubble,

@@ -10,15 +10,20 @@ import {MessageQuote} from './MessageQuote';
 
 interface MessageBubbleProps {
   message: Message;
+  isHighlighted: boolean;
+  isQuoteLoading: boolean;
+  onQuotePress: (messageId: string) => void;
 }
 
-export const MessageBubble = memo(({message}: MessageBubbleProps) => {
+export const MessageBubble = memo((props: MessageBubbleProps) => {
+  const {message, isHighlighted, isQuoteLoading, onQuotePress} = props;
   const {sender, deliveryState, media, quotedMessage, storyUrl} = message;
   const surface = sender === 'staff' ? 'primary' : 'neutral';
 
   return (
     <BubbleFrame
       sender={sender}
+      isHighlighted={isHighlighted}
       reaction={message.reaction}
       // The list recycles rows. The key keeps one message's request state from another.
       footer={
@@ -28,7 +33,12 @@ export const MessageBubble = memo(({message}: MessageBubbleProps) => {
       }>
       <MessageAuthor message={message} />
       {quotedMessage && message.deletedAt === null && (
-        <MessageQuote message={quotedMessage} surface={surface} />
+        <MessageQuote
+          message={quotedMessage}
+          surface={surface}
+          isLoading={isQuoteLoading}
+          onPress={() => onQuotePress(quotedMessage.id)}
+        />
       )}
       {storyUrl ? (
         <StoryLink

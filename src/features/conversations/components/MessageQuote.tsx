@@ -1,19 +1,27 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import type {QuotedMessage} from '@core/api/generatedApi';
 import {SURFACE_COLORS, type Surface} from '@features/media';
-import {MaterialIcon, ThemedText} from '@shared/components';
-import {RADII, SPACING_SCALE} from '@shared/constants';
+import {FeedbackPressable, MaterialIcon, ThemedText} from '@shared/components';
+import {CONTROL_SIZES, RADII, SPACING_SCALE} from '@shared/constants';
 import {useTheme} from '@shared/theme';
 import {summarizeMessage} from '../services/messageSummary';
 
 interface MessageQuoteProps {
   message: QuotedMessage;
   surface: Surface;
+  /** The pages up to the original are loading. */
+  isLoading: boolean;
+  onPress: () => void;
 }
 
 /** An excerpt of the message that a reply answers. */
-export function MessageQuote({message, surface}: MessageQuoteProps) {
+export function MessageQuote({
+  message,
+  surface,
+  isLoading,
+  onPress,
+}: MessageQuoteProps) {
   const {t} = useTranslation('conversations');
   const {colors} = useTheme();
   const {accent, fill, secondaryText} = SURFACE_COLORS[surface];
@@ -23,12 +31,14 @@ export function MessageQuote({message, surface}: MessageQuoteProps) {
     : t(`quote.senders.${message.sender}`);
 
   return (
-    <View
-      accessible
+    <FeedbackPressable
       aria-label={t('quote.label', {author, text})}
-      style={[styles.quote, {backgroundColor: colors[fill]}]}>
+      accessibilityHint={t('quote.hint')}
+      aria-busy={isLoading}
+      style={[styles.quote, {backgroundColor: colors[fill]}]}
+      onPress={onPress}>
       <View style={[styles.bar, {backgroundColor: colors[accent]}]} />
-      <View style={styles.content}>
+      <View style={[styles.content, isLoading && styles.loadingContent]}>
         <ThemedText variant="tag" color={accent}>
           {author}
         </ThemedText>
@@ -43,12 +53,19 @@ export function MessageQuote({message, surface}: MessageQuoteProps) {
           </ThemedText>
         </View>
       </View>
-    </View>
+      {isLoading && (
+        <ActivityIndicator
+          color={colors[accent]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </FeedbackPressable>
   );
 }
 
 const styles = StyleSheet.create({
   quote: {
+    minHeight: CONTROL_SIZES.touchTarget,
     flexDirection: 'row',
     marginHorizontal: -SPACING_SCALE.xs,
     marginBottom: SPACING_SCALE.xs,
@@ -61,6 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING_SCALE.sm,
     paddingVertical: 6,
   },
+  loadingContent: {opacity: 0.3},
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.xs},
   text: {flexShrink: 1},
 });

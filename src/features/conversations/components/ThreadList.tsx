@@ -7,7 +7,10 @@ import {useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CONTROL_SIZES, SPACING_SCALE} from '@shared/constants';
 import {useReducedMotion} from '@shared/theme';
+import {useDrawDistance} from '../hooks/useDrawDistance';
+import {useQuoteNavigation} from '../hooks/useQuoteNavigation';
 import {useScrollPosition} from '../hooks/useScrollPosition';
+import type {MessageLoadResult} from '../hooks/useThread';
 import type {ThreadItem} from '../services/threadItems';
 import {DaySeparator} from './DaySeparator';
 import {EventRow} from './EventRow';
@@ -19,23 +22,15 @@ interface ThreadListProps {
   items: ThreadItem[];
   /** The list scrolls to its end when the user queues a message. */
   lastQueuedKey?: string;
+  /** Loads the pages up to the original of a quote. */
+  loadMessage: (messageId: string) => Promise<MessageLoadResult>;
   onStartReached: () => void;
   /** Shown above the oldest row. */
   children: ReactNode;
 }
 
-function renderItem({item}: ListRenderItemInfo<ThreadItem>) {
-  switch (item.type) {
-    case 'day':
-      return <DaySeparator date={item.date} />;
-    case 'event':
-      return <EventRow event={item.event} />;
-    case 'message':
-      return <MessageBubble message={item.message} />;
-    case 'queued':
-      return <QueuedMessageBubble message={item.message} />;
-  }
-}
+/** Releases the rows that `useDrawDistance` mounts for one layout. */
+const MAX_RECYCLED_ROW_COUNT = 20;
 
 function getItemKey(item: ThreadItem): string {
   return item.key;
@@ -48,6 +43,7 @@ function getItemType(item: ThreadItem): string {
 export function ThreadList({
   items,
   lastQueuedKey,
+  loadMessage,
   onStartReached,
   children,
 }: ThreadListProps) {
@@ -55,6 +51,21 @@ export function ThreadList({
   const isAnimated = !useReducedMotion();
   const {isPinnedToEnd, isAwayFromEnd, newMessageCount, handleScroll} =
     useScrollPosition(items);
+  const {drawDistance, handleLayoutCommit} = useDrawDistance(listRef, items);
+  const {highlightedMessageId, loadingMessageId, showMessage} =
+    useQuoteNavigation({
+      items,
+      loadMessage,
+      scrollToIndex: index => {
+        // Measuring rows on the way changes the content size, which would scroll back to the end.
+        isPinnedToEnd.current = false;
+        listRef.current?.scrollToIndex({
+          index,
+          viewPosition: 0.5,
+          animated: false,
+        });
+      },
+    });
 
   useEffect(() => {
     if (lastQueuedKey) {
@@ -79,6 +90,29 @@ export function ThreadList({
     }
   };
 
+  const renderItem = ({item}: ListRenderItemInfo<ThreadItem>) => {
+    switch (item.type) {
+      case 'day':
+        return <DaySeparator date={item.date} />;
+      case 'event':
+        return <EventRow event={item.event} />;
+      case 'message':
+        return (
+          <MessageBubble
+            message={item.message}
+            isHighlighted={item.message.id === highlightedMessageId}
+            isQuoteLoading={
+              item.message.quotedMessage !== null &&
+              item.message.quotedMessage.id === loadingMessageId
+            }
+            onQuotePress={showMessage}
+          />
+        );
+      case 'queued':
+        return <QueuedMessageBubble message={item.message} />;
+    }
+  };
+
   return (
     <View style={styles.container} onLayout={handleLayout}>
       <FlashList
@@ -95,7 +129,10 @@ export function ThreadList({
           autoscrollToBottomThreshold: 0.2,
           animateAutoScrollToBottom: false,
         }}
+        drawDistance={drawDistance}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
         keyboardShouldPersistTaps="handled"
+        onCommitLayoutEffect={handleLayoutCommit}
         onContentSizeChange={handleContentSizeChange}
         onScroll={handleScroll}
         onStartReached={onStartReached}

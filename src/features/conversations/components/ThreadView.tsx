@@ -23,6 +23,7 @@ export const ThreadView = memo(({conversationId}: ThreadViewProps) => {
       <ThreadList
         items={thread.items}
         lastQueuedKey={thread.lastQueuedKey}
+        loadMessage={thread.loadMessage}
         onStartReached={thread.loadOlderPage}>
         {/* Queued messages are listed even if the history has not loaded. */}
         {!thread.isLoaded && (

@@ -1,15 +1,19 @@
 import {useEffect, useMemo} from 'react';
+import type {MessagePage} from '@core/api/generatedApi';
 import {
   useAppDispatch,
   useAppSelector,
   useBusiness,
   useLiveQueryOptions,
 } from '@shared/hooks';
+import {QUOTE_NAVIGATION} from '../conversations.config';
 import {updateThread} from '../services/cacheUpdates';
-import {conversationsApi} from '../services/conversationsApi';
+import {conversationsApi, fetchMessagePage} from '../services/conversationsApi';
 import {selectQueuedMessages} from '../services/sendQueueSlice';
 import {dropOlderPages, prependPage} from '../services/thread';
 import {buildThreadItems} from '../services/threadItems';
+
+export type MessageLoadResult = 'loaded' | 'requestFailed' | 'tooOld';
 
 export function useThread(conversationId: string) {
   const dispatch = useAppDispatch();
@@ -29,11 +33,28 @@ export function useThread(conversationId: string) {
     [thread, queuedMessages, timezone],
   );
 
+  const isPrefetched = thread?.isPrefetched;
+  useEffect(() => {
+    if (isPrefetched) {
+      dispatch(
+        updateThread(conversationId, cached => ({
+          ...cached,
+          isPrefetched: false,
+        })),
+      );
+    }
+  }, [dispatch, conversationId, isPrefetched]);
+
   // A closed thread keeps only its latest page, which bounds the offline cache.
   useEffect(
     () => () => dispatch(updateThread(conversationId, dropOlderPages)),
     [dispatch, conversationId],
   );
+
+  const cachePage = (cursor: string, page: MessagePage) =>
+    dispatch(
+      updateThread(conversationId, cached => prependPage(cached, cursor, page)),
+    );
 
   const loadOlderPage = async () => {
     const cursor = thread?.nextCursor;
@@ -42,12 +63,29 @@ export function useThread(conversationId: string) {
     }
     const {data: page} = await fetchPage({conversationId, cursor});
     if (page) {
-      dispatch(
-        updateThread(conversationId, cached =>
-          prependPage(cached, cursor, page),
-        ),
-      );
+      cachePage(cursor, page);
     }
+  };
+
+  /** Loads older pages until one contains `messageId`. */
+  const loadMessage = async (messageId: string): Promise<MessageLoadResult> => {
+    let cursor = thread?.nextCursor;
+    for (
+      let pageCount = 0;
+      cursor && pageCount < QUOTE_NAVIGATION.maxPageCount;
+      pageCount++
+    ) {
+      const page = await fetchMessagePage(dispatch, conversationId, cursor);
+      if (!page) {
+        return 'requestFailed';
+      }
+      cachePage(cursor, page);
+      if (page.items.some(({id}) => id === messageId)) {
+        return 'loaded';
+      }
+      cursor = page.nextCursor;
+    }
+    return 'tooOld';
   };
 
   return {
@@ -58,6 +96,7 @@ export function useThread(conversationId: string) {
     hasOlderPage: Boolean(thread?.nextCursor),
     hasOlderPageFailed: pageRequest.isError,
     loadOlderPage,
+    loadMessage,
     lastQueuedKey: queuedMessages.at(-1)?.idempotencyKey,
   };
 }

@@ -1,10 +1,54 @@
 import {current} from '@reduxjs/toolkit';
-import {generatedApi, type ConversationPage} from '@core/api/generatedApi';
+import {
+  generatedApi,
+  type ConversationPage,
+  type Message,
+  type MessagePage,
+} from '@core/api/generatedApi';
 import type {AppDependencies} from '@core/dependencies';
 import {collectEvents} from '@core/realtime';
+import type {AppDispatch} from '@shared/types';
 import {applyConversation, type ConversationListArgs} from './conversationList';
 import {isOutdated} from './instants';
-import {createThread, mergeLatestPage, type Thread} from './thread';
+import {
+  createThread,
+  isInLoadedRange,
+  mergeLatestPage,
+  prependPage,
+  removeOmittedMessages,
+  type Thread,
+} from './thread';
+
+/** Resolves with undefined if the request fails. */
+export async function fetchMessagePage(
+  dispatch: AppDispatch,
+  conversationId: string,
+  cursor: string,
+): Promise<MessagePage | undefined> {
+  const {data, isError} = await dispatch(
+    generatedApi.endpoints.listMessages.initiate(
+      {conversationId, cursor},
+      {forceRefetch: true, subscribe: false},
+    ),
+  );
+  return isError ? undefined : data;
+}
+
+/** Extends `thread` with older pages until its range includes `message` or a request fails. */
+async function fetchPagesUntil(
+  dispatch: AppDispatch,
+  thread: Thread,
+  message: Message,
+): Promise<Thread> {
+  const cursor = thread.nextCursor;
+  if (cursor === null || isInLoadedRange(thread, message)) {
+    return thread;
+  }
+  const page = await fetchMessagePage(dispatch, message.conversationId, cursor);
+  return page
+    ? fetchPagesUntil(dispatch, prependPage(thread, cursor, page), message)
+    : thread;
+}
 
 /** Adds the two paged caches, which the code generator cannot express. */
 export const conversationsApi = generatedApi
@@ -56,6 +100,26 @@ export const conversationsApi = generatedApi
         }),
         transformResponse: createThread,
         merge: (cached, fetched) => mergeLatestPage(current(cached), fetched),
+        // The server deletes a failed message's row, so only its absence reveals a missed event.
+        async onQueryStarted(
+          _conversationId,
+          {dispatch, getCacheEntry, queryFulfilled, updateCachedData},
+        ) {
+          const previousMessages = getCacheEntry().data?.messages;
+          const response = await queryFulfilled.catch(() => undefined);
+          if (!previousMessages || !response) {
+            return;
+          }
+          const oldestFailure = getCacheEntry().data?.messages.find(
+            ({deliveryState}) => deliveryState === 'failed',
+          );
+          const fetched = oldestFailure
+            ? await fetchPagesUntil(dispatch, response.data, oldestFailure)
+            : response.data;
+          updateCachedData(thread =>
+            removeOmittedMessages(current(thread), previousMessages, fetched),
+          );
+        },
       }),
     }),
   });

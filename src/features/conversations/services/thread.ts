@@ -20,6 +20,8 @@ export interface Thread {
   nextCursor: string | null;
   /** The bounds of the last fetched first page. Events after it may have been missed. */
   latestPage: {oldest?: SortKey; newest?: SortKey; nextCursor: string | null};
+  /** True until the user opens a thread that was prefetched. */
+  isPrefetched?: boolean;
 }
 
 function compareMessages(first: SortKey, second: SortKey): number {
@@ -97,9 +99,9 @@ export function dropOlderPages(thread: Thread): Thread {
  */
 export function mergeLatestPage(cached: Thread, fetched: Thread): Thread {
   const merged = {
+    ...cached,
     messages: mergeMessages(cached.messages, fetched.messages),
     events: mergeEvents(cached.events, fetched.events),
-    nextCursor: cached.nextCursor,
     latestPage: fetched.latestPage,
   };
   const {newest} = cached.latestPage;
@@ -125,17 +127,43 @@ export function prependPage(
   };
 }
 
-/** Ignores a `message` of a page that is not loaded. */
-export function applyMessage(thread: Thread, message: Message): Thread {
+/** False if `message` belongs to a page that `thread` has not loaded. */
+export function isInLoadedRange(thread: Thread, message: Message): boolean {
   const oldest = thread.messages.at(0);
-  if (
-    thread.nextCursor !== null &&
-    oldest &&
-    compareMessages(message, oldest) < 0
-  ) {
+  return (
+    thread.nextCursor === null ||
+    !oldest ||
+    compareMessages(message, oldest) >= 0
+  );
+}
+
+export function applyMessage(thread: Thread, message: Message): Thread {
+  return isInLoadedRange(thread, message)
+    ? {...thread, messages: mergeMessages(thread.messages, [message])}
+    : thread;
+}
+
+/**
+ * Removes the messages that the server omitted from `fetched`. Only `previousMessages`, which
+ * were cached before the request, qualify: the response may predate any other message.
+ */
+export function removeOmittedMessages(
+  thread: Thread,
+  previousMessages: Message[],
+  fetched: Thread,
+): Thread {
+  const fetchedIds = new Set(fetched.messages.map(({id}) => id));
+  const omittedMessages = previousMessages.filter(
+    message => isInLoadedRange(fetched, message) && !fetchedIds.has(message.id),
+  );
+  if (omittedMessages.length === 0) {
     return thread;
   }
-  return {...thread, messages: mergeMessages(thread.messages, [message])};
+  return {
+    ...thread,
+    // The comparison is by identity, so a message that changed during the request stays.
+    messages: thread.messages.filter(item => !omittedMessages.includes(item)),
+  };
 }
 
 export function removeMessage(thread: Thread, messageId: string): Thread {
