@@ -1,6 +1,10 @@
 import {useAccountSync, useRealtimeConnection} from '@features/auth';
 import {useCalendarSync} from '@features/calendar';
-import {useConversationSync, useSendQueue} from '@features/conversations';
+import {
+  useConversationSync,
+  useSendQueue,
+  useThreadPrefetch,
+} from '@features/conversations';
 import {useNotifications} from '@features/notifications';
 import {useWidgetSync} from '@features/widget';
 
@@ -11,6 +15,7 @@ export function SessionEffects() {
   useCalendarSync();
   useConversationSync();
   useSendQueue();
+  useThreadPrefetch();
   useNotifications();
   useWidgetSync();
 

@@ -20,6 +20,18 @@ function isSearch({originalArgs}: CacheEntry): boolean {
   return typeof originalArgs?.search === 'string' && originalArgs.search !== '';
 }
 
+/** Data that no screen has shown yet has `isPrefetched: true`. Its feature bounds the entry count. */
+function isPrefetched({data}: CacheEntry): boolean {
+  return (data as {isPrefetched?: boolean}).isPrefetched === true;
+}
+
+function compareByPriority(first: CacheEntry, second: CacheEntry): number {
+  return (
+    Number(isPrefetched(first)) - Number(isPrefetched(second)) ||
+    (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0)
+  );
+}
+
 function isInfiniteData(data: unknown): data is InfiniteData<unknown, unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
@@ -44,21 +56,24 @@ function toFulfilledEntry(entry: CacheEntry): CacheEntry {
   };
 }
 
-/** Returns the most recently fetched entries that fit `OFFLINE_CACHE`, without searches. */
+/**
+ * Returns the most recently fetched entries that fit `OFFLINE_CACHE`, without searches.
+ * Prefetched entries use only the remaining characters, so they evict no other entry.
+ */
 export function selectOfflineEntries(entries: CacheEntries): CacheEntries {
-  const newestFirst = Object.entries(entries)
+  const sortedEntries = Object.entries(entries)
     .filter(([, entry]) => entry.data && !isSearch(entry))
-    .sort(
-      ([, a], [, b]) =>
-        (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
-    );
+    .sort(([, first], [, second]) => compareByPriority(first, second));
 
   const selectedEntries: CacheEntries = {};
   const entryCounts = new Map<string, number>();
   let remainingCharacterCount = OFFLINE_CACHE.maxCharacterCount;
-  for (const [cacheKey, entry] of newestFirst) {
+  for (const [cacheKey, entry] of sortedEntries) {
     const entryCount = entryCounts.get(entry.endpointName) ?? 0;
-    if (entryCount === OFFLINE_CACHE.maxEntriesPerEndpoint) {
+    if (
+      entryCount >= OFFLINE_CACHE.maxEntriesPerEndpoint &&
+      !isPrefetched(entry)
+    ) {
       continue;
     }
     const fulfilledEntry = toFulfilledEntry(entry);

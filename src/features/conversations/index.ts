@@ -1,6 +1,7 @@
 export {useConversationSync} from './hooks/useConversationSync';
 export {useEscalationReason} from './hooks/useEscalationReason';
 export {useSendQueue} from './hooks/useSendQueue';
+export {useThreadPrefetch} from './hooks/useThreadPrefetch';
 export {useWaitingCount} from './hooks/useWaitingCount';
 export {AttachmentPreviewScreen} from './screens/AttachmentPreviewScreen';
 export {ConversationListScreen} from './screens/ConversationListScreen';

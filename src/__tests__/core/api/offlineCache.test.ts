@@ -77,3 +77,31 @@ it('drops older entries that exceed the size limit', () => {
 
   expect(Object.keys(selectOfflineEntries(entries))).toEqual(['newer']);
 });
+
+it('stores a prefetched entry in addition to those of a full endpoint', () => {
+  const entries = Object.fromEntries(
+    Array.from({length: OFFLINE_CACHE.maxEntriesPerEndpoint}, (_, index) => [
+      `item-${index}`,
+      buildEntry(),
+    ]),
+  );
+  entries.prefetched = buildEntry({
+    data: {isPrefetched: true},
+    fulfilledTimeStamp: 2,
+  });
+
+  expect(selectOfflineEntries(entries)).toEqual(entries);
+});
+
+it('drops a prefetched entry before an older one at the size limit', () => {
+  const text = 'x'.repeat(OFFLINE_CACHE.maxCharacterCount * 0.6);
+  const entries = {
+    opened: buildEntry({data: {text}, fulfilledTimeStamp: 1}),
+    prefetched: buildEntry({
+      data: {text, isPrefetched: true},
+      fulfilledTimeStamp: 2,
+    }),
+  };
+
+  expect(Object.keys(selectOfflineEntries(entries))).toEqual(['opened']);
+});
