@@ -64,6 +64,9 @@ class Period:
     def start_after(self, local_time: datetime) -> "Period":
         return replace(self, first_day=local_time.date(), after_time=local_time.time())
 
+    def end_at(self, local_time: datetime) -> "Period":
+        return replace(self, last_day=local_time.date(), cutoff_time=local_time.time())
+
     def to_interval(self, timezone: ZoneInfo) -> Interval:
         start = get_day_start(self.first_day, timezone)
         if self.after_time is not None:

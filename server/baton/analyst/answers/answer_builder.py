@@ -64,6 +64,9 @@ def _list_caveats(
     ]
     if query.period.after_time is not None:
         caveats.append(formatter.format_text("after_time", time=f"{query.period.after_time:%H:%M}"))
+    if query.period.cutoff_time is not None:
+        time = f"{query.period.cutoff_time:%H:%M}"
+        caveats.append(formatter.format_text("cutoff_time", time=time))
     if SPEND_METRICS & set(query.metrics):
         last_spend_day = get_last_spend_day(formatter.business)
         if last_spend_day and last_spend_day < query.period.last_day:

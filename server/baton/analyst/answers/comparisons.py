@@ -11,7 +11,7 @@ def get_baseline_period(query: MetricQuery, formatter: AnswerFormatter) -> Perio
     previous = get_previous_period(query.period)
     if query.comparison_period and query.comparison_period != previous:
         return query.comparison_period
-    if query.metrics == (Metric.SCHEDULED_BOOKING_COUNT,):
+    if query.metrics == (Metric.SCHEDULED_BOOKING_COUNT,) and query.period.cutoff_time is None:
         # The rest of the period is already scheduled, so it is not partial.
         return previous
     return get_comparison_period(query.period, formatter.local_now)

@@ -38,7 +38,8 @@ def is_follow_up(concepts: set[Concept], names_metric: bool) -> bool:
 def get_inherited_period(previous: MetricQuery) -> Period:
     """Return the period that `previous` named: the whole week for "left this week"."""
     period = previous.period
-    if period.after_time is not None and period.unit is not None:
+    is_partial = period.after_time is not None or period.cutoff_time is not None
+    if is_partial and period.unit is not None:
         return get_calendar_period(period.first_day, period.unit)
     return replace(period, after_time=None)
 
@@ -47,9 +48,14 @@ def inherits_remaining_limit(
     previous: MetricQuery | None, concepts: set[Concept], names_metric: bool
 ) -> bool:
     """A follow-up that names its own metric and period no longer asks what is left."""
-    if previous is None or previous.period.after_time is None:
+    if previous is None or previous.period.after_time is None or Concept.TO_DATE in concepts:
         return False
     return not (names_metric and concepts & {Concept.UNIT, Concept.MONTH_NAME})
+
+
+def inherits_elapsed_limit(previous: MetricQuery | None, names_metric: bool) -> bool:
+    """Return whether a follow-up of "appointments so far" also ends at the current time."""
+    return previous is not None and previous.period.cutoff_time is not None and not names_metric
 
 
 def inherit_dimensions(query: MetricQuery, previous: MetricQuery) -> MetricQuery:

@@ -9,12 +9,18 @@ from baton.analyst.parsing.dimension_words import resolve_dimension_words
 from baton.analyst.parsing.follow_ups import (
     get_inherited_period,
     inherit_dimensions,
+    inherits_elapsed_limit,
     inherits_remaining_limit,
     is_follow_up,
 )
 from baton.analyst.parsing.metric_rules import MetricSelection, select_metrics
 from baton.analyst.parsing.names import resolve_names
 from baton.analyst.parsing.omitted_units import restore_omitted_unit
+from baton.analyst.parsing.partial_periods import (
+    exclude_future_bookings,
+    exclude_started_bookings,
+    resolve_additional,
+)
 from baton.analyst.parsing.period_parser import extract_periods
 from baton.analyst.parsing.period_selection import (
     DEFAULT_DAY_COUNT,
@@ -22,7 +28,6 @@ from baton.analyst.parsing.period_selection import (
     resolve_previous_period,
     select_periods,
 )
-from baton.analyst.parsing.remaining_bookings import exclude_started_bookings, resolve_additional
 from baton.analyst.parsing.target_dates import allows_future_dates, mark_target_dates
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.analyst.parsing.translation import Translation
@@ -90,8 +95,10 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
         query = inherit_dimensions(query, previous)
     scope_checks.reject_ranking_without_groups(terms, query)
     query = _fit_period(query, concepts, context.today)
-    is_inherited = inherits_remaining_limit(previous, concepts, names_metric)
-    query = exclude_started_bookings(query, terms, context.local_now, is_inherited=is_inherited)
+    is_remaining = inherits_remaining_limit(previous, concepts, names_metric)
+    query = exclude_started_bookings(query, terms, context.local_now, is_inherited=is_remaining)
+    is_elapsed = inherits_elapsed_limit(previous, names_metric)
+    query = exclude_future_bookings(query, concepts, context.local_now, is_inherited=is_elapsed)
     return _fit_dimensions(query)
 
 

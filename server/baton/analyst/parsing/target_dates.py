@@ -1,6 +1,7 @@
 """Recognizes the "for" of "booked for Friday", which dates the appointment, not its booking."""
 
 from datetime import date
+from itertools import pairwise
 
 from baton.analyst.parsing.date_expressions import FUTURE_MONTH_COUNT
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
@@ -13,6 +14,8 @@ DAY_NUMBERS = {Concept.NUMBER, Concept.ORDINAL, Concept.NUMERIC_DATE}
 
 def mark_target_dates(terms: list[Term], today: date) -> list[Term]:
     concepts = get_concepts(terms)
+    if _asks_professional_schedule(terms):
+        return [*terms, Term(Concept.FOR_DATE)]
     for index, term in enumerate(terms):
         # The "pra" of "aumentaram de ontem pra hoje" joins two compared periods.
         follows_period = index > 0 and terms[index - 1].concept in PERIOD_ENDINGS
@@ -37,6 +40,13 @@ def allows_future_dates(metrics: tuple[Metric, ...], concepts: set[Concept]) -> 
     has_active_verb = bool(concepts & BOOKING_VERBS) and Concept.PASSIVE not in concepts
     is_booked_for_date = Concept.FOR_DATE in concepts and has_active_verb
     return Concept.PAST not in concepts or is_booked_for_date or names_target_month
+
+
+def _asks_professional_schedule(terms: list[Term]) -> bool:
+    """Detect "what does Paula have booked on Friday", which needs no "for"."""
+    concepts = [term.concept for term in terms if term.concept is not Concept.PRESENT]
+    is_present_tense = Concept.PRESENT in get_concepts(terms) and Concept.PAST not in concepts
+    return is_present_tense and (Concept.PROFESSIONAL, Concept.BOOK) in pairwise(concepts)
 
 
 def _is_target_date(terms: list[Term], today: date, *, has_verb: bool) -> bool:

@@ -119,7 +119,7 @@ class Concept(StrEnum):
     SAME = auto()
     SINCE = auto()
     TO = auto()
-    # "Until now": the end of a range after a past date, and otherwise without effect.
+    # "So far" or "until now": the part of a period that has elapsed.
     TO_DATE = auto()
     TRAILING = auto()
     UNIT = auto()

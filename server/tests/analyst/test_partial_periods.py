@@ -124,3 +124,50 @@ def test_follow_up_asks_what_is_left_of_the_previous_period(owner_client, follow
     ask_analyst(owner_client, "appointments this week")
 
     assert get_figures(ask_analyst(owner_client, follow_up)) == [("Still to come", 3)]
+
+
+@pytest.mark.parametrize(
+    ("question", "expected"),
+    [
+        ("appointments so far today", ("Today", 2)),
+        ("appointments so far this month", ("This month", 3)),
+        ("appointments MTD", ("This month", 3)),
+        ("quantas consultas essa semana até agora", ("Esta semana", 3)),
+        ("citas en lo que va de la semana", ("Esta semana", 3)),
+    ],
+)
+def test_elapsed_count_has_only_bookings_that_started_before_now(owner_client, question, expected):
+    assert get_figures(ask_analyst(owner_client, question)) == [expected]
+
+
+def test_elapsed_answer_names_the_cutoff_time(owner_client):
+    response = ask_analyst(owner_client, "appointments so far this week")
+
+    assert response.json["answer"].endswith("I counted up to 08:00 today.")
+
+
+def test_booked_so_far_counts_the_whole_period(owner_client):
+    response = ask_analyst(owner_client, "how many are booked for this week so far")
+
+    assert get_figures(response) == [("This week", 7)]
+
+
+def test_elapsed_count_is_compared_with_the_same_part_of_the_baseline(owner_client, business):
+    professional = ProfessionalFactory(business=business)
+    for day_offset in (-8, -6):
+        start = parse_local_time("10:00", TODAY + timedelta(days=day_offset))
+        BookingFactory(professional=professional, start=start)
+
+    response = ask_analyst(owner_client, "appointments so far this week vs last week")
+
+    assert get_figures(response) == [("This week", 3), ("Last week", 1)]
+
+
+@pytest.mark.parametrize(
+    ("follow_up", "expected"),
+    [("and Paula?", ("Today", 2)), ("how many are left?", ("Still to come", 2))],
+)
+def test_follow_up_of_an_elapsed_count(owner_client, follow_up, expected):
+    ask_analyst(owner_client, "appointments so far today")
+
+    assert get_figures(ask_analyst(owner_client, follow_up)) == [expected]

@@ -1,4 +1,4 @@
-"""Limits "appointments left today" to the bookings that have not started."""
+"""Splits a period at the current time, for "appointments left" and "appointments so far"."""
 
 from dataclasses import replace
 from datetime import datetime
@@ -8,6 +8,8 @@ from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestion
 from baton.metrics.types import Metric
 
 COMPARISON_CUES = {Concept.COMPARE, Concept.PAST, Concept.WHICH}
+# With these, "so far" dates the act of booking: "booked for this week so far".
+WHOLE_PERIOD_CUES = {Concept.FOR_DATE, Concept.SCHEDULED, Concept.REMAINING, Concept.UPCOMING}
 
 
 def resolve_additional(terms: list[Term]) -> list[Term]:
@@ -42,3 +44,20 @@ def exclude_started_bookings(
         # Nothing is left of an earlier period.
         raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
     return replace(query, period=query.period.start_after(local_now))
+
+
+def exclude_future_bookings(
+    query: MetricQuery, concepts: set[Concept], local_now: datetime, *, is_inherited: bool
+) -> MetricQuery:
+    """End the period of "appointments so far this month" at `local_now`."""
+    period, today = query.period, local_now.date()
+    is_applicable = (
+        query.metrics == (Metric.SCHEDULED_BOOKING_COUNT,)
+        and period.first_day <= today <= period.last_day
+        and not concepts & WHOLE_PERIOD_CUES
+    )
+    if not (is_applicable and (Concept.TO_DATE in concepts or is_inherited)):
+        return query
+    # A range of dates consists of whole days.
+    elapsed_period = period.end_at(local_now) if period.unit else period.truncate_to(today)
+    return replace(query, period=elapsed_period)
