@@ -17,7 +17,10 @@ const PHOTO_OPTIONS = {
   maxHeight: 2048,
 } as const;
 
-/** At "high" quality, a recording exceeds the upload limit within seconds. */
+/**
+ * Android records "medium" at low quality. Its only other setting, "high", exceeds the upload
+ * limit within seconds, and the picker can neither cap the file size nor compress the result.
+ */
 const VIDEO_OPTIONS = {videoQuality: 'medium', durationLimit: 60} as const;
 
 function launchPicker(source: PickerSource): Promise<ImagePickerResponse> {

@@ -68,6 +68,16 @@ it.each([
   );
 });
 
+it('limits the quality and duration of a camera video', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({didCancel: true});
+
+  await new NativeMediaPicker().pickMedia('cameraVideo');
+
+  expect(launchCamera).toHaveBeenLastCalledWith(
+    expect.objectContaining({videoQuality: 'medium', durationLimit: 60}),
+  );
+});
+
 it('returns null when the user cancels', async () => {
   expect(await pickFromLibrary({didCancel: true})).toBeNull();
 });
