@@ -1,5 +1,5 @@
 import {useAccountSync, useRealtimeConnection} from '@features/auth';
-import {useCalendarSync} from '@features/calendar';
+import {useCalendarPrefetch, useCalendarSync} from '@features/calendar';
 import {
   useConversationSync,
   useSendQueue,
@@ -13,6 +13,7 @@ export function SessionEffects() {
   useRealtimeConnection();
   useAccountSync();
   useCalendarSync();
+  useCalendarPrefetch();
   useConversationSync();
   useSendQueue();
   useThreadPrefetch();

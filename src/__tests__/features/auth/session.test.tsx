@@ -60,7 +60,8 @@ describe('at launch', () => {
   it('shows Sign in when the tokens cannot be read', async () => {
     const app = await renderApp({api: createInboxApi()});
     await screen.findByText('Waiting for team');
-    await advanceTime(100);
+    // The prefetch requests must finish first, or one of them would receive the rejection.
+    await advanceTime(5_000);
     jest
       .spyOn(app.dependencies.tokenStore, 'getTokens')
       .mockRejectedValueOnce(new Error('Decryption failed'));

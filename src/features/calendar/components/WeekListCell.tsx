@@ -6,7 +6,7 @@ import {CONTROL_SIZES, RADII, SPACING_SCALE} from '@shared/constants';
 import {useFormatters} from '@shared/hooks';
 import {createStylesHook} from '@shared/theme';
 
-import {GRID_LAYOUT} from '../calendar.config';
+import {BLOCK_HIT_SLOP, GRID_LAYOUT} from '../calendar.config';
 import {useCalendarActions} from '../hooks/useCalendarActions';
 import {getWorkSpans} from '../services/columnLayout';
 import type {Column} from '../services/columnLayout';
@@ -56,6 +56,7 @@ export function WeekListCell({column}: WeekListCellProps) {
             date: formatDate(date),
             professional: professional.name,
           })}
+          hitSlop={BLOCK_HIT_SLOP}
           style={[styles.freeArea, isDayOff && styles.dayOff]}
           onPress={() => startBooking({date, professionalId: professional.id})}>
           {!isDayOff && (

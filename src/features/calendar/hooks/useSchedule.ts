@@ -15,7 +15,7 @@ import {
   listCancelledBookings,
 } from '../services/entries';
 import type {CalendarEntry} from '../services/entries';
-import {getLoadedDates} from '../services/periods';
+import {getLoadedDates, getLoadedRange} from '../services/periods';
 import type {CalendarSelection} from './useCalendarSelection';
 
 /** The content of a CalendarSelection. */
@@ -34,15 +34,11 @@ export function useSchedule({view, date, professionalId}: CalendarSelection) {
   const navigation = useNavigation();
   const {timezone} = useBusiness();
   const queryOptions = useLiveQueryOptions();
-  const loadedDates = useMemo(() => getLoadedDates(view, date), [view, date]);
   const {
     currentData: calendar,
     error: calendarError,
     refetch: refetchCalendar,
-  } = useGetCalendarQuery(
-    {from: loadedDates[0], to: loadedDates[loadedDates.length - 1]},
-    queryOptions,
-  );
+  } = useGetCalendarQuery(getLoadedRange(view, date), queryOptions);
   const {
     data: professionalList,
     error: professionalsError,
@@ -59,7 +55,7 @@ export function useSchedule({view, date, professionalId}: CalendarSelection) {
     const isSelected = (id: string) =>
       professionalId === null || id === professionalId;
     const allProfessionals = professionalList?.items ?? [];
-    const dates = view === 'day' ? [date] : loadedDates;
+    const dates = view === 'day' ? [date] : getLoadedDates(view, date);
     const allEntries = calendar ? buildEntries(calendar, dates, timezone) : [];
     const selectedEntries = allEntries.filter(entry =>
       isSelected(entry.professionalId),
@@ -76,15 +72,7 @@ export function useSchedule({view, date, professionalId}: CalendarSelection) {
       activeProfessionals: allProfessionals.filter(({active}) => active),
       isLoaded: Boolean(calendar && professionalList),
     };
-  }, [
-    calendar,
-    date,
-    loadedDates,
-    professionalId,
-    professionalList,
-    timezone,
-    view,
-  ]);
+  }, [calendar, date, professionalId, professionalList, timezone, view]);
 
   const refetch = () =>
     Promise.all([refetchCalendar(), refetchProfessionals()]);

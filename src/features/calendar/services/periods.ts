@@ -13,6 +13,8 @@ import {
 } from 'date-fns';
 import {daysInWeek} from 'date-fns/constants';
 
+import type {GetCalendarApiArg} from '@core/api/generatedApi';
+
 export const CALENDAR_VIEWS = ['day', 'week', 'month'] as const;
 
 export type CalendarView = (typeof CALENDAR_VIEWS)[number];
@@ -56,6 +58,15 @@ export function getLoadedDates(view: CalendarView, date: string): string[] {
   return view === 'month'
     ? listWholeWeeks(startOfMonth(day), endOfMonth(day))
     : listWholeWeeks(day, day);
+}
+
+/** The argument, and so the cache key, of the `getCalendar` query that `view` needs. */
+export function getLoadedRange(
+  view: CalendarView,
+  date: string,
+): GetCalendarApiArg {
+  const dates = getLoadedDates(view, date);
+  return {from: dates[0], to: dates[dates.length - 1]};
 }
 
 export function splitIntoWeeks(dates: string[]): string[][] {
