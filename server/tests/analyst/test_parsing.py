@@ -48,6 +48,7 @@ def test_similar_real_word_is_not_corrected():
         ("visits per patient", RefusalReason.INDIVIDUAL),
         ("bookings made today for tomorrow", RefusalReason.TOO_COMPLEX),
         ("cancel all appointments tomorrow", RefusalReason.ACTION),
+        ("hi, kindly cancel all appointments today", RefusalReason.ACTION),
         ("why did leads drop?", RefusalReason.ADVICE),
         ("which patients cancelled?", RefusalReason.INDIVIDUAL),
         ("leads from Curitiba", RefusalReason.NOT_UNDERSTOOD),
@@ -57,6 +58,7 @@ def test_similar_real_word_is_not_corrected():
         ("and last month?", RefusalReason.NO_METRIC),
         ("no-shows for Rocha", RefusalReason.AMBIGUOUS_NAME),
         ("leads on 30 February", RefusalReason.INVALID_PERIOD),
+        ("bookings since the bot started", RefusalReason.INVALID_PERIOD),
         ("leads tomorrow", RefusalReason.FUTURE_PERIOD),
         ("leads by channel by day", RefusalReason.TOO_COMPLEX),
         ("ad spend by professional", RefusalReason.UNSUPPORTED_DIMENSION),
@@ -121,6 +123,12 @@ def test_week_of_leads_ends_today():
 
 def test_week_of_appointments_ends_on_sunday():
     assert parse_text("appointments this week").period.last_day == date(2027, 2, 14)
+
+
+def test_follow_up_on_appointments_inherits_the_whole_week():
+    context = replace(CONTEXT, previous_query=parse_text("leads this week"))
+
+    assert parse_text("and appointments?", context).period.last_day == date(2027, 2, 14)
 
 
 @settings(max_examples=500)

@@ -28,6 +28,7 @@ def match_date_expression(terms: list[Term], context: DateContext) -> PeriodMatc
     """Match the expression that starts `terms`. Raises `ValueError` for a nonexistent date."""
     return (
         _match_part_of_period(terms, context)
+        or _match_first_or_last_days(terms, context)
         or _match_weekday_with_date(terms, context)
         or _match_explicit_day(terms, context)
         or match_day_of_week(terms, context)
@@ -79,15 +80,16 @@ def _match_year_of(
 
 def _match_weekday_with_date(terms: list[Term], context: DateContext) -> PeriodMatch | None:
     """Match "Monday 15" and "next Monday, 15 March", whose weekday and date must agree."""
+    direction = 0
     if terms and terms[0].concept is Concept.OFFSET:
-        terms = terms[1:]
+        direction, terms = int(terms[0].value), terms[1:]
     match terms:
         case [
             Term(Concept.DAY_NAME, weekday),
             Term(Concept.NUMBER | Concept.DAY_NUMBER | Concept.ORDINAL, number),
             *rest,
         ] if not get_concepts(rest[:1]) & NUMBER_COMPLEMENTS:
-            day = _find_nearest_day(int(weekday), int(number), context.today)
+            day = _find_nearest_day(int(weekday), int(number), context.today, direction)
             return Period(day, day, CalendarUnit.DAY), rest
         case [Term(Concept.DAY_NAME, weekday), *rest]:
             date_match = _match_explicit_day(rest, context)
@@ -97,8 +99,11 @@ def _match_weekday_with_date(terms: list[Term], context: DateContext) -> PeriodM
     return None
 
 
-def _find_nearest_day(weekday: int, day_number: int, today: date) -> date:
-    for offset in sorted(range(-MAX_DAY_DISTANCE, MAX_DAY_DISTANCE + 1), key=abs):
+def _find_nearest_day(weekday: int, day_number: int, today: date, direction: int) -> date:
+    """Search after `today` if `direction` is positive, before it if negative, or else both."""
+    min_offset = 0 if direction > 0 else -MAX_DAY_DISTANCE
+    max_offset = 0 if direction < 0 else MAX_DAY_DISTANCE
+    for offset in sorted(range(min_offset, max_offset + 1), key=abs):
         day = today + timedelta(days=offset)
         if (day.isoweekday(), day.day) == (weekday, day_number):
             return day
@@ -190,6 +195,23 @@ def _match_part_of_period(terms: list[Term], context: DateContext) -> PeriodMatc
             if rest == following and day > context.today and not context.allows_future:
                 day -= relativedelta(years=1)
             return get_calendar_period(day, CalendarUnit(unit)), rest
+    return None
+
+
+def _match_first_or_last_days(terms: list[Term], context: DateContext) -> PeriodMatch | None:
+    """Match "the first 10 days of January" and "the last 2 weeks of December"."""
+    match terms:
+        case [
+            Term(Concept.ORDINAL, "1") | Term(Concept.OFFSET, "-1") | Term(Concept.TRAILING),
+            Term(Concept.NUMBER, count),
+            Term(Concept.UNIT, "day" | "week" as unit),
+            *rest,
+        ] if whole := _match_month_or_year(rest, context):
+            period, rest = whole
+            day_count = int(count) * (7 if unit == "week" else 1)
+            if terms[0].concept is Concept.ORDINAL:
+                period = period.truncate_to(period.first_day + timedelta(days=day_count - 1))
+            return get_trailing_period(period.last_day, day_count), rest
     return None
 
 

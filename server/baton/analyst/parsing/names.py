@@ -37,14 +37,22 @@ def build_name_index(entities: Sequence[NamedEntity], vocabulary: Vocabulary) ->
     """Index each name, and each part of a name that has a word outside the vocabulary."""
     index: NameIndex = defaultdict(list)
     for entity in entities:
-        words = tuple(token.word for token in tokenize_text(entity.name))[:MAX_NAME_WORD_COUNT]
-        parts = {words[start:end] for end in range(len(words) + 1) for start in range(end)}
-        for part in parts:
-            is_title_and_name = entity.concept is Concept.PROFESSIONAL and part == words[:2]
+        # "Check-up" is also typed as "checkup".
+        spellings = [_split_name(entity.name), _split_name(entity.name.replace("-", ""))]
+        for part in {part for words in spellings for part in _list_parts(words)}:
+            is_title_and_name = entity.concept is Concept.PROFESSIONAL and part == spellings[0][:2]
             is_distinctive = any(_is_distinctive(word, vocabulary) for word in part)
-            if part == words or is_title_and_name or is_distinctive:
-                index[part].append(NameMatch(entity, is_full_name=part == words))
+            if part in spellings or is_title_and_name or is_distinctive:
+                index[part].append(NameMatch(entity, is_full_name=part in spellings))
     return dict(index)
+
+
+def _split_name(name: str) -> Phrase:
+    return tuple(token.word for token in tokenize_text(name))[:MAX_NAME_WORD_COUNT]
+
+
+def _list_parts(words: Phrase) -> list[Phrase]:
+    return [words[start:end] for end in range(len(words) + 1) for start in range(end)]
 
 
 def _is_distinctive(word: str, vocabulary: Vocabulary) -> bool:

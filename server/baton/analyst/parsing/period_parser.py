@@ -58,9 +58,13 @@ def _normalize_date_terms(terms: list[Term]) -> list[Term]:
                 *rest,
             ]:
                 terms = [replace(offset, concept=Concept.OFFSET), noun, *rest]
-            # "dia 15" is "the 15th", but "por dia" is a grouping.
-            case [Term(Concept.PER) as per, Term(Concept.UNIT) as unit, *rest]:
-                normalized_terms += [per, unit]
+            # "dia 15" is "the 15th", but "por dia" is a grouping and "today at 3" is not the 3rd.
+            case [
+                Term(Concept.PER | Concept.OFFSET) as modifier,
+                Term(Concept.UNIT) as unit,
+                *rest,
+            ]:
+                normalized_terms += [modifier, unit]
                 terms = rest
             case [
                 Term(Concept.UNIT, "day"),
@@ -108,11 +112,19 @@ def _match_period(
 
 
 def _match_range_to_date(terms: list[Term], context: DateContext) -> PeriodMatch | None:
-    """Match "Monday until now"."""
-    if Concept.TO_DATE not in get_concepts(terms):
+    """Match "Monday until now", but not "booked for Monday so far"."""
+    concepts = get_concepts(terms)
+    if Concept.TO_DATE not in concepts:
         return None
     match match_date_expression(terms, replace(context, allows_future=False)):
         case (start, [Term(Concept.TO_DATE), *rest]) if start.last_day < context.today:
+            date_match = match_date_expression(terms, context)
+            can_be_future = date_match is not None and date_match[0] != start
+            if can_be_future and Concept.FOR_DATE in concepts:
+                return None
+            # "Appointments in March so far" can mean since last March, or in the coming one.
+            if can_be_future and terms[0].concept is Concept.MONTH_NAME:
+                raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
             return Period(start.first_day, context.today), rest
     return None
 

@@ -5,11 +5,13 @@ from datetime import date
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts
 from baton.analyst.types import RefusalReason, UnanswerableQuestionError
 from baton.metrics.periods import (
+    ONE_DAY,
     CalendarUnit,
     Period,
     add_units,
     get_calendar_period,
     get_previous_period,
+    get_trailing_period,
 )
 
 DEFAULT_DAY_COUNT = 30
@@ -30,6 +32,9 @@ def select_periods(
             return Period(today, add_units(today, CalendarUnit.DAY, DEFAULT_DAY_COUNT - 1)), None
         case []:
             return None, None
+        # In "this January vs last January", both were read as the same month.
+        case [_] if len(periods) > 1 and Concept.THAN in concepts:
+            raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
         case [period] if period.last_day < today and _is_comparison_baseline(terms):
             return None, period
         case [period] if Concept.SAME in concepts:
@@ -44,23 +49,45 @@ def select_periods(
     raise UnanswerableQuestionError(RefusalReason.TOO_COMPLEX)
 
 
-def resolve_previous_period(
+def merge_unit_periods(periods: list[Period], unit_periods: list[Period]) -> list[Period]:
+    """Combine the dated `periods` with the `unit_periods` of bare units, such as "the week"."""
+    match periods, unit_periods:
+        case [], _:
+            return unit_periods
+        # "The week of 15 February".
+        case [Period(unit=CalendarUnit.DAY) as day], [Period(unit=CalendarUnit.WEEK)]:
+            return [get_calendar_period(day.first_day, CalendarUnit.WEEK)]
+    return periods
+
+
+def resolve_relative_period(
     periods: list[Period], inherited_period: Period | None, today: date
 ) -> list[Period]:
-    """Move "the previous month", which ends `periods`, to before the month that was last named.
+    """Count "the previous month" or "the month after" from the month that was last named.
 
-    That is December in "December vs the previous month", or `inherited_period` in a follow-up.
+    The relative period ends `periods`. Its reference is December in "December vs the previous
+    month", or `inherited_period` in a follow-up.
     """
     match [inherited_period, *periods]:
-        case [*_, Period(unit=CalendarUnit() as unit) as reference, period] if (
-            period == get_calendar_period(today, unit, offset=-1)
-        ):
-            return [*periods[:-1], get_previous_period(reference)]
+        # "And the previous Monday?"
+        case [*_, Period(day_count=1) as reference, Period(unit=None, day_count=1) as period]:
+            direction = 1 if period.first_day > today else -1
+            day = reference.first_day + direction * ONE_DAY
+            while day.weekday() != period.first_day.weekday():
+                day += direction * ONE_DAY
+            return [*periods[:-1], Period(day, day)]
+        case [*_, Period(unit=CalendarUnit() as unit) as reference, period]:
+            for offset in (-1, 1):
+                if period == get_calendar_period(today, unit, offset):
+                    return [*periods[:-1], get_calendar_period(reference.first_day, unit, offset)]
         # "The last 7 days vs the previous week".
-        case [*_, Period(unit=None) as reference, Period() as period] if (
+        case [*_, Period(unit=None) as reference, Period(unit=CalendarUnit()) as period] if (
             period.day_count == reference.day_count
         ):
-            return [*periods[:-1], get_previous_period(reference)]
+            if period.first_day < today:
+                return [*periods[:-1], get_previous_period(reference)]
+            last_day = add_units(reference.last_day, CalendarUnit.DAY, period.day_count)
+            return [*periods[:-1], get_trailing_period(last_day, period.day_count)]
     return periods
 
 

@@ -2,11 +2,13 @@
 
 from dataclasses import dataclass, replace
 from datetime import date, datetime
+from itertools import pairwise
 
 from baton.analyst.parsing import dimension_parser, scope_checks
 from baton.analyst.parsing.date_context import DateContext, DateOrder
 from baton.analyst.parsing.dimension_words import resolve_dimension_words
 from baton.analyst.parsing.follow_ups import (
+    get_inherited_metrics,
     get_inherited_period,
     inherit_dimensions,
     inherits_elapsed_limit,
@@ -25,7 +27,8 @@ from baton.analyst.parsing.period_parser import extract_periods
 from baton.analyst.parsing.period_selection import (
     DEFAULT_DAY_COUNT,
     get_current_counterpart,
-    resolve_previous_period,
+    merge_unit_periods,
+    resolve_relative_period,
     select_periods,
 )
 from baton.analyst.parsing.target_dates import allows_future_dates, mark_target_dates
@@ -43,7 +46,7 @@ from baton.metrics.periods import (
 from baton.metrics.types import Dimension, Metric
 
 # These apply to the whole question, and would interrupt a date expression.
-DATE_MODIFIERS = {Concept.PAST, Concept.PRESENT, Concept.FUTURE, Concept.PREVIOUS}
+DATE_MODIFIERS = {Concept.PAST, Concept.PRESENT, Concept.FUTURE, Concept.RELATIVE}
 SCHEDULED_METRICS = (Metric.SCHEDULED_BOOKING_COUNT,)
 # A question about these in the future is about scheduled bookings.
 BOOKING_METRICS = {Metric.CREATED_BOOKING_COUNT, Metric.ATTENDED_BOOKING_COUNT, *SCHEDULED_METRICS}
@@ -84,22 +87,29 @@ def parse_question(translation: Translation, context: QuestionContext) -> Metric
     if selection is None and concepts & SUBJECTS - _get_filter_subjects(previous):
         raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
     if selection is None:
-        selection = MetricSelection(previous.metrics if previous else ())
+        selection = MetricSelection(get_inherited_metrics(previous, concepts) if previous else ())
     scope_checks.reject_revenue_questions(concepts, selection.metrics)
     scope_checks.reject_unrecorded_counts(terms, selection.metrics)
 
     query = _build_query(terms, selection, context, previous)
+    if not query.metrics and _implies_appointments(query, terms, context.today):
+        query = replace(query, metrics=SCHEDULED_METRICS)
     if not query.metrics:
         query = _apply_default_metrics(query, concepts)
     if previous is not None:
-        query = inherit_dimensions(query, previous)
+        query = inherit_dimensions(query, previous, concepts)
     scope_checks.reject_ranking_without_groups(terms, query)
+    scope_checks.reject_mismatched_units(terms, query.period)
     query = _fit_period(query, concepts, context.today)
     is_remaining = inherits_remaining_limit(previous, concepts, names_metric)
     query = exclude_started_bookings(query, terms, context.local_now, is_inherited=is_remaining)
     is_elapsed = inherits_elapsed_limit(previous, names_metric)
     query = exclude_future_bookings(query, concepts, context.local_now, is_inherited=is_elapsed)
-    return _fit_dimensions(query)
+    query = _fit_dimensions(query)
+    # A follow-up that changes nothing was not understood: "and them?".
+    if query == previous:
+        raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+    return query
 
 
 def _resolve_terms(translation: Translation, context: QuestionContext) -> list[Term]:
@@ -134,12 +144,11 @@ def _build_query(
     # A unit that is no grouping is a period: "for the month".
     unit_periods, terms = extract_periods(resolve_dimension_words(terms), date_context)
     scope_checks.reject_unparsed_dates(terms)
-    if Concept.PREVIOUS in concepts:
+    if Concept.RELATIVE in concepts:
         inherited_period = previous.period if previous else None
-        periods = resolve_previous_period(periods, inherited_period, context.today)
-    period, baseline = select_periods(
-        periods or unit_periods, terms, context.today, context.first_activity_day
-    )
+        periods = resolve_relative_period(periods, inherited_period, context.today)
+    periods = merge_unit_periods(periods, unit_periods)
+    period, baseline = select_periods(periods, terms, context.today, context.first_activity_day)
 
     filters = dimension_parser.parse_filters(terms, metrics)
     is_habitual = Concept.AVERAGE in concepts or (period is None and Concept.PAST not in concepts)
@@ -170,6 +179,17 @@ def _get_implied_period(
     if Concept.PRECEDING in concepts and Concept.THAN not in concepts:
         return get_previous_period(previous.period)
     return get_inherited_period(previous)
+
+
+def _implies_appointments(query: MetricQuery, terms: list[Term], today: date) -> bool:
+    """Detect "how many have we got tomorrow?" and "how many does Paula have today?"."""
+    # `TO` is also the article of "a Paula".
+    name_concepts = {Concept.TO, Concept.PROFESSIONAL}
+    concepts = [term.concept for term in terms if term.concept not in name_concepts]
+    omits_noun = (Concept.HOW_MANY, Concept.PRESENT) in pairwise(concepts) and not query.group_by
+    return omits_noun and (
+        Dimension.PROFESSIONAL in query.filters or query.period.first_day > today
+    )
 
 
 def _apply_default_metrics(query: MetricQuery, concepts: set[Concept]) -> MetricQuery:

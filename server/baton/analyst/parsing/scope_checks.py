@@ -1,10 +1,11 @@
 """Rejects a question when any part of it would otherwise be ignored."""
 
-from itertools import pairwise
+from itertools import pairwise, zip_longest
 
 from baton.analyst.parsing.terms import SUBJECTS, Concept, Term, get_concepts, quote_terms
-from baton.analyst.types import MetricQuery, RefusalReason, UnanswerableQuestionError
+from baton.analyst.types import MetricQuery, Ranking, RefusalReason, UnanswerableQuestionError
 from baton.metrics.definitions import METRIC_DEFINITIONS, SPEND_METRICS
+from baton.metrics.periods import Period
 from baton.metrics.types import Metric, MetricUnit
 
 # Subjects that also occur in questions about anything else.
@@ -42,6 +43,8 @@ DATE_CONCEPTS = {
     Concept.ORDINAL,
     Concept.TRAILING,
 }
+# Before one of these, "desde" is "from" instead of "since".
+ORIGIN_CONCEPTS = {Concept.AD, Concept.CAMPAIGN, Concept.CHANNEL, Concept.SOURCE, Concept.WHICH}
 
 
 def reject_unsupported_topics(terms: list[Term]) -> None:
@@ -72,7 +75,9 @@ def reject_revenue_questions(concepts: set[Concept], metrics: tuple[Metric, ...]
     """Ad spend is the only money that is recorded."""
     names_spend = bool(concepts & {Concept.SPEND, Concept.COST})
     asks_amount = bool(concepts & {Concept.MONEY, Concept.HOW_MUCH})
-    asks_income = asks_amount and Concept.YIELD in concepts
+    # "How much came in from the ads?"
+    names_inflow = Concept.ARRIVE in concepts and metrics == (Metric.AD_SPEND,)
+    asks_income = asks_amount and (Concept.YIELD in concepts or names_inflow)
     asks_value = Concept.MONEY in concepts and SPEND_METRICS.isdisjoint(metrics)
     asks_price = {Concept.COST, Concept.SERVICE} <= concepts
     if asks_price or (not names_spend and (asks_income or asks_value)):
@@ -107,16 +112,37 @@ def reject_unrecorded_counts(terms: list[Term], metrics: tuple[Metric, ...]) -> 
 
 
 def reject_ranking_without_groups(terms: list[Term], query: MetricQuery) -> None:
-    """A total does not answer "what do clients ask most?"."""
+    """A total answers neither "what do clients ask most?" nor "todos menos a Paula"."""
     is_comparison = query.comparison_period or Concept.COMPARE in get_concepts(terms)
     ranks_nothing = query.ranking and not query.group_by and len(query.metrics) == 1
-    if ranks_nothing and not is_comparison and terms[0].concept is Concept.WHICH:
+    if is_comparison or not ranks_nothing:
+        return
+    if terms[0].concept is Concept.WHICH:
         raise UnanswerableQuestionError(RefusalReason.NO_METRIC)
+    for term, following in pairwise(term for term in terms if term.concept is not Concept.TO):
+        is_filter = following.concept in BUSINESS_CONCEPTS and following.value
+        if (term.concept, term.value) == (Concept.RANK, Ranking.LOWEST) and is_filter:
+            raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, term.text)
+
+
+def reject_mismatched_units(terms: list[Term], period: Period) -> None:
+    """Reject "the week before" if `period` is a month, whose predecessor is not a week."""
+    for term in terms:
+        if (
+            term.concept is Concept.PRECEDING
+            and period.unit
+            and term.value not in {"", period.unit}
+        ):
+            raise UnanswerableQuestionError(RefusalReason.NOT_UNDERSTOOD, term.text)
 
 
 def reject_unparsed_dates(terms: list[Term]) -> None:
-    for term, following in pairwise(terms):
-        if (term.concept, following.concept) == (Concept.BEFORE_OR_AFTER, Concept.PERIOD):
+    concepts = [term.concept for term in terms]
+    for concept, following in zip_longest(concepts, concepts[1:]):
+        if concept is Concept.BEFORE_OR_AFTER and following in {Concept.PERIOD, None}:
+            raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
+        # "Since the bot started" has no date.
+        if concept is Concept.SINCE and following not in ORIGIN_CONCEPTS:
             raise UnanswerableQuestionError(RefusalReason.INVALID_PERIOD)
     # A leftover "this" (offset 0) is a demonstrative or, without its accent, the verb "está".
     meaningful_terms = [term for term in terms if term.value != "0"]

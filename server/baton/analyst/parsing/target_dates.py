@@ -28,6 +28,11 @@ def mark_target_dates(terms: list[Term], today: date) -> list[Term]:
 
 def allows_future_dates(metrics: tuple[Metric, ...], concepts: set[Concept]) -> bool:
     """Return whether "Friday" and "March" are the coming ones."""
+    is_past_tense = Concept.PAST in concepts
+    if not metrics:
+        # "How is Friday looking?" and "how many has Bia got on Friday?".
+        is_outlook = Concept.OUTLOOK in concepts or {Concept.HOW_MANY, Concept.PRESENT} <= concepts
+        return is_outlook and not is_past_tense
     names_target_month = {Concept.FOR_DATE, Concept.MONTH_NAME} <= concepts
     if metrics != (Metric.SCHEDULED_BOOKING_COUNT,):
         # "Cancellations for March", asked in February, is not about last year.
@@ -39,7 +44,7 @@ def allows_future_dates(metrics: tuple[Metric, ...], concepts: set[Concept]) -> 
     # for Friday" dates the appointment.
     has_active_verb = bool(concepts & BOOKING_VERBS) and Concept.PASSIVE not in concepts
     is_booked_for_date = Concept.FOR_DATE in concepts and has_active_verb
-    return Concept.PAST not in concepts or is_booked_for_date or names_target_month
+    return not is_past_tense or is_booked_for_date or names_target_month
 
 
 def _asks_professional_schedule(terms: list[Term]) -> bool:

@@ -42,6 +42,8 @@ class Concept(StrEnum):
     HANDLE = auto()
     MONEY = auto()
     NEED = auto()
+    # "How is Friday looking?" is about the coming Friday.
+    OUTLOOK = auto()
     PERSON = auto()
     POPULAR = auto()
     RATE = auto()
@@ -76,6 +78,8 @@ class Concept(StrEnum):
     AND = auto()
     AVERAGE = auto()
     COMPARE = auto()
+    # "And how many didn't?": the opposite of the previous question's metric.
+    COMPLEMENT = auto()
     FOLLOW_UP = auto()
     FOR = auto()
     HOW_MANY = auto()
@@ -84,6 +88,8 @@ class Concept(StrEnum):
     RANK = auto()
     # Introduces the baseline of a comparison.
     THAN = auto()
+    # "And overall?" drops the previous question's filters and grouping.
+    UNFILTERED = auto()
     WHEN = auto()
     WHERE = auto()
     WHICH = auto()
@@ -109,10 +115,10 @@ class Concept(StrEnum):
     ORDINAL = auto()
     # The position of a date range that `period_parser` has extracted.
     PERIOD = auto()
-    # "The month before", relative to another period.
+    # "The month before", relative to another period. A value names the unit.
     PRECEDING = auto()
-    # Marks the offset of "the previous month", which can be relative to another period.
-    PREVIOUS = auto()
+    # Marks the offset of "the previous month" or "the day after" as relative to another period.
+    RELATIVE = auto()
     # "Left" or "the rest of": the part of a period that has not elapsed.
     REMAINING = auto()
     # "The same period" of an earlier week, month or year.

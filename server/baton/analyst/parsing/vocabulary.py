@@ -57,7 +57,8 @@ def load_vocabulary(language: Language) -> Vocabulary:
                 terms_by_phrase.setdefault(phrase, terms)
 
     words = dict.fromkeys(word for phrase in sorted(terms_by_phrase, key=len) for word in phrase)
-    word_priorities = {word: index for index, word in enumerate(words)}
+    exempt_words = document["typo_exemptions"].split()
+    word_priorities = {word: index for index, word in enumerate([*words, *exempt_words])}
     return Vocabulary(language, terms_by_phrase, word_priorities, document["singular_suffixes"])
 
 
