@@ -3,12 +3,12 @@
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
 from flask import current_app, request
-from flask.json.provider import DefaultJSONProvider
 from flask.typing import ResponseReturnValue
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import ServiceUnavailable
 
 from baton.core.errors import ApiError
+from baton.core.json_provider import JsonProvider
 from baton.core.schemas import ErrorBody
 
 ERROR_CODES_BY_STATUS = {
@@ -23,18 +23,6 @@ ERROR_CODES_BY_STATUS = {
     500: "internal_error",
     503: "service_unavailable",
 }
-
-
-class JsonProvider(DefaultJSONProvider):
-    sort_keys = False
-
-    def loads(self, s: str | bytes, **kwargs: object) -> object:
-        try:
-            # A request whose fields are all optional may omit its body.
-            return super().loads(s or "{}", **kwargs)
-        except RecursionError as error:
-            # Flask answers a ValueError with 400.
-            raise ValueError("JSON nesting exceeds the recursion limit") from error
 
 
 def handle_api_error(error: ApiError) -> ResponseReturnValue:

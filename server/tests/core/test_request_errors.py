@@ -50,3 +50,10 @@ def test_page_answers_503_in_html_without_database(anonymous_client):
         response = anonymous_client.get("/account/password?token=unknown")
 
     assert (response.status_code, response.mimetype) == (503, "text/html")
+
+
+@pytest.mark.parametrize(("depth", "expected_status_code"), [(512, 422), (513, 400)])
+def test_nesting_limit_is_512_levels(anonymous_client, depth, expected_status_code):
+    response = anonymous_client.post(LOGIN_PATH, data='{"a":' * depth + "1" + "}" * depth)
+
+    assert response.status_code == expected_status_code
