@@ -212,12 +212,22 @@ def _apply_default_metrics(query: MetricQuery, concepts: set[Concept]) -> Metric
 def _fit_period(query: MetricQuery, concepts: set[Concept], today: date) -> MetricQuery:
     """Only scheduled bookings exist in the future; every other metric ends today."""
     if query.period.first_day > today or Concept.FUTURE in concepts:
-        if not (query.is_summary or set(query.metrics) <= BOOKING_METRICS):
+        is_about_bookings = query.is_summary or set(query.metrics) <= BOOKING_METRICS
+        if not is_about_bookings or _asks_about_past(query, concepts):
             raise UnanswerableQuestionError(RefusalReason.FUTURE_PERIOD)
         return replace(query, metrics=SCHEDULED_METRICS, is_summary=False)
     if query.metrics == SCHEDULED_METRICS:
         return query
     return replace(query, period=query.period.truncate_to(today))
+
+
+def _asks_about_past(query: MetricQuery, concepts: set[Concept]) -> bool:
+    # In "how many did we book for Friday", only the act of booking is in the past.
+    if concepts & {Concept.FOR_DATE, Concept.FUTURE, Concept.EXPECT}:
+        return False
+    # Verbs of attendance carry no tense, and "this weekend" can also be the previous one.
+    is_attendance = query.metrics == (Metric.ATTENDED_BOOKING_COUNT,)
+    return Concept.PAST in concepts or (is_attendance and Concept.WEEKEND in concepts)
 
 
 def _fit_dimensions(query: MetricQuery) -> MetricQuery:
