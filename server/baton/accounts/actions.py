@@ -1,5 +1,6 @@
 from sqlalchemy import ColumnElement, delete, select
 
+from baton.accounts.errors import InvalidCredentialsError
 from baton.accounts.models import SocketConnection, User, UserSession, normalize_email
 from baton.accounts.passwords import verify_password
 from baton.accounts.queries import find_user_by_email
@@ -11,12 +12,18 @@ from baton.core.realtime import close_socket
 
 
 def authenticate_user(email: str, password: str, remote_address: str) -> User:
-    return verify_password(
+    user = verify_password(
         find_user_by_email(email),
         password,
         account_key=f"user:{normalize_email(email)}",
         remote_address=remote_address,
     )
+    # A reset may have replaced the password during its check. A later one waits for this row lock,
+    # and then revokes the session or authorization code that the caller creates.
+    statement = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+    if db.session.scalar(statement.with_for_update(read=True)) is None:
+        raise InvalidCredentialsError
+    return user
 
 
 def create_session(user: User) -> TokenPair:

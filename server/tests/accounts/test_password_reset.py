@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 from sqlalchemy import select
+from werkzeug.security import check_password_hash
 
+from baton.accounts import passwords
 from baton.accounts.models import PasswordLink
 from baton.accounts.texts import TEXTS
 from baton.core.database import db
@@ -100,6 +102,18 @@ def test_reset_revokes_all_sessions(anonymous_client, reset_link, staff_client, 
 
     assert staff_client.get("/api/v1/me").status_code == 401
     assert not staff_socket.is_connected()
+
+
+def test_reset_during_password_check_rejects_sign_in(app, reset_link, staff, monkeypatch):
+    def reset_then_check_password(password_hash, password):
+        submit_form(app.test_client(), reset_link, **NEW_PASSWORD_FIELDS)
+        return check_password_hash(password_hash, password)
+
+    monkeypatch.setattr(passwords, "check_password_hash", reset_then_check_password)
+
+    response = request_sign_in(app.test_client(), staff.email, PASSWORD)
+
+    assert response.status_code == 401
 
 
 def test_link_cannot_be_used_twice(anonymous_client, reset_link):
