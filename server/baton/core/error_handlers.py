@@ -1,5 +1,6 @@
 """Gives our errors and the framework's errors one response body."""
 
+import structlog
 from apiflask import APIFlask, HTTPError
 from apiflask.types import ResponseReturnValueType
 from flask import current_app, request
@@ -24,6 +25,8 @@ ERROR_CODES_BY_STATUS = {
     503: "service_unavailable",
 }
 
+logger = structlog.get_logger(__name__)
+
 
 def handle_api_error(error: ApiError) -> ResponseReturnValue:
     body = ErrorBody(code=error.code, message=error.message, details=error.details)
@@ -40,7 +43,11 @@ def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
 
 
 def handle_database_error(error: OperationalError) -> ResponseReturnValue:
-    current_app.logger.error("database_unavailable", exc_info=error)
+    """Respond with 503 to a refused or lost connection. Another error, as a deadlock, is a 500."""
+    is_connection_error = error.statement is None or error.connection_invalidated
+    if not is_connection_error:
+        raise error
+    logger.error("database_unavailable", cause=type(error.orig).__name__)
     # The route's handler of HTTP errors responds with JSON or with an HTML page.
     return current_app.handle_http_exception(ServiceUnavailable())
 

@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import text
 
+from baton.core.database import db
 from tests.support.database_outage import refuse_database_connections
 
 LOGIN_PATH = "/api/v1/auth/login"
@@ -50,6 +52,25 @@ def test_page_answers_503_in_html_without_database(anonymous_client):
         response = anonymous_client.get("/account/password?token=unknown")
 
     assert (response.status_code, response.mimetype) == (503, "text/html")
+
+
+@pytest.mark.parametrize(
+    ("statement", "expected_status_code"),
+    [
+        ("SELECT pg_terminate_backend(pg_backend_pid())", 503),
+        ("DO $$ BEGIN RAISE deadlock_detected; END $$", 500),
+    ],
+)
+def test_failed_statement_answers_503_only_if_connection_is_lost(
+    app, anonymous_client, monkeypatch, statement, expected_status_code
+):
+    monkeypatch.setitem(
+        app.view_functions, "health.get_health", lambda: db.session.execute(text(statement))
+    )
+
+    response = anonymous_client.get("/health")
+
+    assert response.status_code == expected_status_code
 
 
 @pytest.mark.parametrize(("depth", "expected_status_code"), [(512, 422), (513, 400)])

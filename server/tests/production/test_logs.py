@@ -7,6 +7,7 @@ from flask import Flask, request
 
 from baton.production.logs import configure_logging
 from baton.production.request_logs import register_request_logs
+from tests.support.database_outage import refuse_database_connections
 
 REQUEST_ID = "proxy-request-1"
 
@@ -99,3 +100,10 @@ def test_sensitive_text_is_redacted(capture_logs, cause, expected_cause):
     [record] = capture_logs(lambda: structlog.get_logger("test").warning("failed", cause=cause))
 
     assert record["cause"] == expected_cause
+
+
+def test_database_outage_has_its_own_event_name(capture_logs, staff_client):
+    with refuse_database_connections():
+        [record] = capture_logs(staff_client.get, "/api/v1/me")
+
+    assert record["event"] == "database_unavailable"
