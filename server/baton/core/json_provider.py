@@ -29,9 +29,10 @@ class JsonProvider(DefaultJSONProvider):
 
 def measure_nesting_depth(value: object) -> int:
     depth = 0
-    values = [value]
-    while values := [child for parent in values for child in list_children(parent)]:
+    children = list_children(value)
+    while children:
         depth += 1
+        children = [grandchild for child in children for grandchild in list_children(child)]
     return depth
 
 
