@@ -7,7 +7,6 @@ from werkzeug.middleware.dispatcher import DispatcherMiddleware
 
 from baton.app import create_app
 from baton.core.settings import Settings
-from baton.core.timeouts import REDIS_TIMEOUT_OPTIONS
 from baton.gateways import Gateways
 from baton.gateways.agent import HttpAgentGateway
 from baton.gateways.graph_api import HttpGraphApi
@@ -43,7 +42,7 @@ def mount_fake_graph_api(app: APIFlask, settings: Settings) -> None:
 def create_development_app() -> APIFlask:
     settings = build_development_settings()
     gateways = Gateways(
-        socket_manager=RedisManager(settings.redis_url, redis_options=REDIS_TIMEOUT_OPTIONS),
+        socket_manager=RedisManager(settings.redis_url),
         agent=HttpAgentGateway(),
         graph_api=HttpGraphApi(
             f"{settings.public_url}{GRAPH_API_PATH}/{API_VERSION}", [settings.public_url]

@@ -10,7 +10,7 @@ from celery.exceptions import OperationalError
 from flask import Flask, current_app
 
 from baton.core.clock import get_current_time
-from baton.core.timeouts import REDIS_TIMEOUT_OPTIONS
+from baton.core.timeouts import BROKER_TIMEOUT_SECONDS
 from baton.core.transactions import commit_transaction, run_after_commit
 
 DEFAULT_QUEUE = "default"
@@ -23,7 +23,6 @@ QUEUES_BY_TASK_PATTERN = {
 # With Redis as the broker, the lower number is consumed first.
 NORMAL_PRIORITY = 0
 LOW_PRIORITY = 9
-BROKER_POOL_TIMEOUT_SECONDS = 3
 BROKER_RETRY_DELAY = timedelta(seconds=5)
 
 
@@ -31,6 +30,7 @@ class TaskPublisher:
     """A circuit breaker: after a broker error, it discards tasks for `BROKER_RETRY_DELAY`.
 
     Otherwise each task would wait for its own timeout, and webhooks would queue up behind them.
+    Periodic tasks enqueue the rows of the discarded tasks again.
     """
 
     def __init__(self, celery_app: Celery) -> None:
@@ -67,9 +67,10 @@ def create_celery_app(app: Flask, redis_url: str) -> Celery:
         task_routes=QUEUES_BY_TASK_PATTERN,
         # A request must not wait for an unavailable broker: its pending rows are re-enqueued.
         task_publish_retry=False,
-        broker_pool_acquire_timeout=BROKER_POOL_TIMEOUT_SECONDS,
+        broker_pool_acquire_timeout=BROKER_TIMEOUT_SECONDS,
         broker_transport_options={
-            **REDIS_TIMEOUT_OPTIONS,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
             "max_retries": 0,
             # With it, a worker that holds a prefetched or delayed task exits when it loses Redis.
             "ack_emulation": False,

@@ -1,6 +1,9 @@
 """Connection options that bound the wait for a Redis or PostgreSQL server that does not respond."""
 
-# Short, because a request publishes its tasks and socket events before it responds.
+# Longer than a latency spike, because one timeout opens the circuit breaker of `TaskPublisher`.
+BROKER_TIMEOUT_SECONDS = 4
+
+# Short, because a request attempts to publish each of its socket events twice before it responds.
 REDIS_TIMEOUT_SECONDS = 1
 REDIS_TIMEOUT_OPTIONS = {
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,

@@ -23,6 +23,13 @@ def test_connection_to_unresponsive_broker_times_out(app, unresponsive_redis_url
         connection.ensure_connection(max_retries=0)
 
 
+def test_broker_response_after_more_than_one_second_does_not_time_out(app):
+    with get_celery_app(app).connection_for_write() as connection:
+        response = connection.default_channel.client.blpop(["empty-list"], timeout=1.2)
+
+    assert response is None
+
+
 @pytest.mark.usefixtures("failing_send_task")
 def test_webhook_is_stored_and_acknowledged_without_broker(webhooks):
     response = post_webhook(webhooks.build_whatsapp(messages=[build_whatsapp_message()]))
