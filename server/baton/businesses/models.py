@@ -29,7 +29,9 @@ class Business(Entity):
     agent_signing_secret: Mapped[str | None] = mapped_column(EncryptedText, deferred=True)
 
     channel_links: Mapped[list["ChannelLink"]] = relationship(
-        back_populates="business", order_by="ChannelLink.created_at", passive_deletes=True
+        back_populates="business",
+        order_by="(ChannelLink.created_at, ChannelLink.channel, ChannelLink.account_id)",
+        passive_deletes=True,
     )
 
     @property

@@ -65,4 +65,4 @@ def find_unconfirmed_message(conversation: Conversation, echo: Echo) -> Message 
         Message.kind == echo.parts[0].kind,
         Message.text == echo.parts[0].text,
     )
-    return db.session.scalar(statement.order_by(Message.sent_at).limit(1))
+    return db.session.scalar(statement.order_by(Message.sent_at, Message.sequence_number).limit(1))

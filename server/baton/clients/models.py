@@ -37,7 +37,9 @@ class Client(BusinessEntity):
 
     business: Mapped[Business] = relationship()
     identities: Mapped[list["ClientIdentity"]] = relationship(
-        back_populates="client", order_by="ClientIdentity.created_at", passive_deletes="all"
+        back_populates="client",
+        order_by="(ClientIdentity.created_at, ClientIdentity.channel, ClientIdentity.external_id)",
+        passive_deletes="all",
     )
 
     @property
