@@ -176,6 +176,13 @@ def _match_part_of_period(terms: list[Term], context: DateContext) -> PeriodMatc
         ]:
             whole = _match_month_or_year(rest, context)
             return whole and (get_trailing_period(whole[0].last_day, 7), whole[1])
+        case [
+            Term(Concept.OFFSET, "-1") | Term(Concept.TRAILING),
+            Term(Concept.UNIT, "month" | "quarter" | "semester" as unit),
+            Term(Concept.YEAR, number),
+            *rest,
+        ]:
+            return get_calendar_period(date(int(number), 12, 31), CalendarUnit(unit)), rest
         case [Term(Concept.HALF, half), *rest]:
             month, rest = _match_whole_period(rest, CalendarUnit.MONTH, context)
             if half == "1":
