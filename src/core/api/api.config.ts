@@ -4,6 +4,9 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export const LIVE_REFETCH_INTERVAL_MS = 30_000;
 export const OFFLINE_RETRY_INTERVAL_MS = 5_000;
 
+/** The shortest time from a query's last request, failed or not, to its next prefetch. */
+export const MIN_PREFETCH_INTERVAL_MS = 60_000;
+
 /** Closed screens stay cached so that they can be reopened offline. */
 export const UNUSED_DATA_LIFETIME_SECONDS = 24 * 60 * 60;
 
@@ -15,4 +18,6 @@ export const OFFLINE_CACHE = {
   maxPagesPerEntry: 2,
   /** Android cannot read a stored value larger than 2 MB. */
   maxCharacterCount: 1_500_000,
+  /** Stored first, because the first screen after an offline launch needs them. */
+  launchEndpoints: ['getAccount', 'getToday'],
 };

@@ -20,13 +20,18 @@ function isSearch({originalArgs}: CacheEntry): boolean {
   return typeof originalArgs?.search === 'string' && originalArgs.search !== '';
 }
 
-/** Data that no screen has shown yet has `isPrefetched: true`. Its feature bounds the entry count. */
+function isRequiredAtLaunch({endpointName}: CacheEntry): boolean {
+  return OFFLINE_CACHE.launchEndpoints.includes(endpointName);
+}
+
+/** A feature sets `isPrefetched` on data that must evict no other entry, and bounds its entry count. */
 function isPrefetched({data}: CacheEntry): boolean {
   return (data as {isPrefetched?: boolean}).isPrefetched === true;
 }
 
 function compareByPriority(first: CacheEntry, second: CacheEntry): number {
   return (
+    Number(isRequiredAtLaunch(second)) - Number(isRequiredAtLaunch(first)) ||
     Number(isPrefetched(first)) - Number(isPrefetched(second)) ||
     (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0)
   );

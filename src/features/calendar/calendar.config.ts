@@ -33,10 +33,8 @@ export const NARROW_COLUMN_MAX_FONT_SCALE = 1.15;
 export const TIME_BLOCK_LIMITS = {noteLength: 500, dayCount: 366} as const;
 
 export const CALENDAR_PREFETCH = {
-  /** Lets the first screen render and start its requests. */
   initialDelayMs: 1_000,
-  /** Also the delay before a failed prefetch is repeated. */
-  checkIntervalMs: 60_000,
+  intervalMs: 60_000,
   /** Bounds how long a lost socket event leaves a prefetched week out of date. */
   maxAgeMs: 15 * 60_000,
 } as const;

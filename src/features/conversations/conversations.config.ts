@@ -16,10 +16,8 @@ export const THREAD_PREFETCH = {
   retainedCount: 5,
   initialDelayMs: 3_000,
   intervalMs: 10_000,
-  /** The shortest time between two requests for one thread. */
-  minRefetchIntervalMs: 60_000,
-  listMaxAgeSeconds: 5 * 60,
-  threadMaxAgeSeconds: 30 * 60,
+  listMaxAgeMs: 5 * 60_000,
+  threadMaxAgeMs: 30 * 60_000,
 };
 
 export const QUOTE_NAVIGATION = {maxPageCount: 4, highlightDurationMs: 2_500};

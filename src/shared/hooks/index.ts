@@ -16,4 +16,5 @@ export {REFETCH_OPTIONS, useLiveQueryOptions} from './useLiveQueryOptions';
 export {useNow} from './useNow';
 export {useOfflineStatus} from './useOfflineStatus';
 export {useOpenUrl} from './useOpenUrl';
+export {usePeriodicPrefetch} from './usePeriodicPrefetch';
 export {usePullToRefresh} from './usePullToRefresh';

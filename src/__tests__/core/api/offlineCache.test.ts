@@ -105,3 +105,16 @@ it('drops a prefetched entry before an older one at the size limit', () => {
 
   expect(Object.keys(selectOfflineEntries(entries))).toEqual(['opened']);
 });
+
+it.each(['getAccount', 'getToday'])(
+  'drops a newer entry before %s at the size limit',
+  endpointName => {
+    const data = 'x'.repeat(OFFLINE_CACHE.maxCharacterCount * 0.6);
+    const entries = {
+      older: buildEntry({endpointName, data, fulfilledTimeStamp: 1}),
+      newer: buildEntry({data, fulfilledTimeStamp: 2}),
+    };
+
+    expect(Object.keys(selectOfflineEntries(entries))).toEqual(['older']);
+  },
+);

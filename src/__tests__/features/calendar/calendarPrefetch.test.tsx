@@ -3,7 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {OFFLINE_CACHE} from '@core/api/api.config';
 import {CALENDAR_PREFETCH} from '@features/calendar/calendar.config';
 
-import {advanceTime, setAppState} from '../../support';
+import {advanceTime, openLink, setAppState} from '../../support';
 import type {FakeApi} from '../../support';
 import {createInboxApi} from '../../support/createInboxApi';
 import {
@@ -11,10 +11,15 @@ import {
   buildInstant,
   buildProfessional,
 } from '../../support/fixtures/calendar';
+import {
+  buildMessagePage,
+  buildMessageRange,
+} from '../../support/fixtures/conversation';
 import {renderApp} from '../../support/renderApp';
+import {GET_MESSAGES} from '../conversations/renderConversations';
 import {pressLabel, swipeCalendar} from './renderCalendar';
 
-const {initialDelayMs, checkIntervalMs, maxAgeMs} = CALENDAR_PREFETCH;
+const {initialDelayMs, intervalMs, maxAgeMs} = CALENDAR_PREFETCH;
 
 /** Gives consecutive responses different timestamps under the fake clock. */
 const LATENCY_MS = 10;
@@ -99,15 +104,15 @@ it("waits for the first screen's request", async () => {
 it('does not request fresh weeks again', async () => {
   const {api} = await renderApp({api: createCalendarApi()});
 
-  await advanceTime(2 * checkIntervalMs);
+  await advanceTime(2 * intervalMs);
 
-  expect(getRequestedMondays(api)).toEqual([NEXT_MONDAY, CURRENT_MONDAY]);
+  expect(getRequestedMondays(api)).toEqual([CURRENT_MONDAY, NEXT_MONDAY]);
 });
 
 it('requests the weeks again after their maximum age', async () => {
   const {api} = await renderApp({api: createCalendarApi()});
 
-  await advanceTime(maxAgeMs + 2 * checkIntervalMs);
+  await advanceTime(maxAgeMs + 2 * intervalMs);
 
   expect(getRequestedMondays(api)).toHaveLength(4);
 });
@@ -116,13 +121,12 @@ it("requests the new next week at the business's midnight on Sunday", async () =
   jest.setSystemTime(new Date(buildInstant('23:59', '2027-01-10')));
   const {api} = await renderApp({api: createCalendarApi()});
 
-  await advanceTime(checkIntervalMs + PREFETCH_DURATION_MS);
+  await advanceTime(2 * intervalMs);
 
   expect(getRequestedMondays(api)).toEqual([
-    NEXT_MONDAY,
     CURRENT_MONDAY,
-    '2027-01-18',
     NEXT_MONDAY,
+    '2027-01-18',
   ]);
 });
 
@@ -134,16 +138,48 @@ it('prefetches after the network returns', async () => {
   await advanceTime(initialDelayMs);
 
   await setNetworkConnected(true);
-  await advanceTime(checkIntervalMs + PREFETCH_DURATION_MS);
+  await advanceTime(intervalMs + PREFETCH_DURATION_MS);
 
-  expect(getRequestedMondays(api)).toEqual([NEXT_MONDAY, CURRENT_MONDAY]);
+  expect(getRequestedMondays(api)).toEqual([CURRENT_MONDAY, NEXT_MONDAY]);
 });
 
 it('requests nothing in the background', async () => {
   const {api} = await renderApp({api: createCalendarApi()});
 
   await setAppState('background');
-  await advanceTime(checkIntervalMs + PREFETCH_DURATION_MS);
+  await advanceTime(intervalMs + PREFETCH_DURATION_MS);
 
   expect(getRequestedMondays(api)).toEqual([]);
+});
+
+it('requests nothing after the session ends during a prefetch', async () => {
+  const api = createCalendarApi().reject(
+    'GET /professionals',
+    403,
+    'business_not_set_up',
+  );
+  await renderApp({api});
+
+  await advanceTime(initialDelayMs + PREFETCH_DURATION_MS);
+
+  expect(getRequestedMondays(api)).toEqual([]);
+});
+
+it('stores an opened thread in preference to the next week', async () => {
+  const padding = 'x'.repeat(OFFLINE_CACHE.maxCharacterCount * 0.4);
+  const messages = buildMessageRange(1, 3);
+  messages[1].idempotencyKey = padding;
+  const api = createCalendarApi({service: padding}).respond(
+    GET_MESSAGES,
+    buildMessagePage(messages),
+  );
+  const {restartApp} = await renderApp({api});
+  await openLink('baton://conversations/conversation-marina');
+  await advanceTime(initialDelayMs + PREFETCH_DURATION_MS);
+
+  api.isReachable = false;
+  await restartApp();
+  await openLink('baton://conversations/conversation-marina');
+
+  expect(await screen.findByText('Message 3')).toBeOnTheScreen();
 });

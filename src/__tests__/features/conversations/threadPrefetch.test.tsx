@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {MIN_PREFETCH_INTERVAL_MS} from '@core/api/api.config';
 import type {Conversation, ConversationFilter} from '@core/api/generatedApi';
 import {THREAD_PREFETCH} from '@features/conversations/conversations.config';
 import {matchesFilter} from '@features/conversations/services/conversationList';
@@ -19,8 +20,7 @@ import {
   GET_MESSAGES,
 } from './renderConversations';
 
-const {initialDelayMs, intervalMs, minRefetchIntervalMs, recentCount} =
-  THREAD_PREFETCH;
+const {initialDelayMs, intervalMs, recentCount} = THREAD_PREFETCH;
 
 function buildFirstMessage(conversationId: string) {
   return buildMessage({conversationId, text: `Message in ${conversationId}`});
@@ -192,19 +192,19 @@ it('sends no request in the background', async () => {
 
 it('does not refetch a current thread on reconnect, foreground or poll', async () => {
   const {api, realtime} = await renderPrefetchedApp();
-  await advanceTime(minRefetchIntervalMs);
+  await advanceTime(MIN_PREFETCH_INTERVAL_MS);
 
   realtime.simulateReconnect();
   await setAppState('background');
   await setAppState('active');
-  await advanceTime(minRefetchIntervalMs);
+  await advanceTime(MIN_PREFETCH_INTERVAL_MS);
 
   expect(api.getRequests(GET_MESSAGES)).toHaveLength(1);
 });
 
 it('refetches a thread that lacks the last message of its list row', async () => {
   const {api, realtime} = await renderPrefetchedApp();
-  await advanceTime(minRefetchIntervalMs);
+  await advanceTime(MIN_PREFETCH_INTERVAL_MS);
 
   realtime.emit(
     'conversation.updated',
@@ -218,6 +218,38 @@ it('refetches a thread that lacks the last message of its list row', async () =>
   expect(api.getRequests(GET_MESSAGES)).toHaveLength(2);
 });
 
+it('refetches a thread after a socket message, which may follow a missed one', async () => {
+  const {api, realtime} = await renderPrefetchedApp();
+  await advanceTime(MIN_PREFETCH_INTERVAL_MS);
+  const lastMessage = buildMessage({
+    id: 'message-3',
+    conversationId: 'recent-0',
+    sentAt: getInstant(0),
+  });
+
+  realtime.emit('message.created', lastMessage);
+  realtime.emit(
+    'conversation.updated',
+    buildConversation({id: 'recent-0', lastMessage}),
+  );
+  await advanceTime(intervalMs);
+
+  expect(api.getRequests(GET_MESSAGES)).toHaveLength(2);
+});
+
+it('does not repeat a failed list request within a minute', async () => {
+  const {api} = await renderApp({api: createApi([])});
+  api.reject('GET /conversations', 400, 'bad_request');
+
+  await advanceTime(MIN_PREFETCH_INTERVAL_MS);
+
+  expect(
+    api
+      .getRequests('GET /conversations')
+      .filter(({query}) => query.filter === 'human'),
+  ).toHaveLength(1);
+});
+
 it('repeats a failed request once a minute', async () => {
   const api = createApi(buildRecentConversations(1)).reject(
     GET_MESSAGES,
@@ -226,7 +258,7 @@ it('repeats a failed request once a minute', async () => {
   );
   await renderApp({api});
 
-  await advanceTime(initialDelayMs + minRefetchIntervalMs + intervalMs);
+  await advanceTime(initialDelayMs + MIN_PREFETCH_INTERVAL_MS + intervalMs);
 
   expect(api.getRequests(GET_MESSAGES)).toHaveLength(2);
 });

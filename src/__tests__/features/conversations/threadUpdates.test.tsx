@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import type {Message} from '@core/api/generatedApi';
 import {conversationsApi} from '@features/conversations/services/conversationsApi';
 import type {AppStore} from '@shared/types';
 import {advanceTime, FakeApi, setAppState} from '../../support';
@@ -14,11 +15,14 @@ import {recordRenderedTexts} from '../../support/recordRenderedTexts';
 import {
   ASSIGNED_TO_COLLEAGUE,
   ASSIGNED_TO_USER,
+  buildStoredMessage,
   createHistoryApi,
   GET_MESSAGES,
+  POST_MESSAGE,
   pressTopButton,
   renderConversationScreen,
   scrollList,
+  sendText,
 } from './renderConversations';
 
 const POST_READ = 'POST /conversations/{id}/read';
@@ -163,6 +167,16 @@ it('keeps a message that arrives before the first response', async () => {
 });
 
 describe('a refetch', () => {
+  const LATENCY_MS = 1000;
+
+  async function startSlowRefetch(api: FakeApi, messages: Message[]) {
+    api.respond(GET_MESSAGES, async () => {
+      await new Promise<void>(resolve => setTimeout(resolve, LATENCY_MS));
+      return buildMessagePage(messages);
+    });
+    await advanceTime(30_000);
+  }
+
   function buildHistoryWithFailure(messageCount: number, failedIndex: number) {
     const history = buildMessageRange(1, messageCount);
     Object.assign(history[failedIndex], {
@@ -214,16 +228,27 @@ describe('a refetch', () => {
   it('keeps a message that arrives before its response', async () => {
     const messages = buildMessageRange(1, 2);
     const {api, realtime} = await renderConversationScreen({messages});
-    api.respond(GET_MESSAGES, async () => {
-      await new Promise<void>(resolve => setTimeout(resolve, 1000));
-      return buildMessagePage(messages);
-    });
-    await advanceTime(30_000);
+    await startSlowRefetch(api, messages);
 
     realtime.emit('message.created', buildMessageRange(3, 3)[0]);
-    await advanceTime(1000);
+    await advanceTime(LATENCY_MS);
 
     expect(screen.getByText('Message 3')).toBeOnTheScreen();
+  });
+
+  it('keeps a message that the user sends before its response', async () => {
+    const messages = buildMessageRange(1, 2);
+    const {api} = await renderConversationScreen({
+      api: new FakeApi().respond(POST_MESSAGE, buildStoredMessage),
+      conversation: ASSIGNED_TO_USER,
+      messages,
+    });
+    await startSlowRefetch(api, messages);
+
+    await sendText('Hello');
+    await advanceTime(LATENCY_MS);
+
+    expect(screen.getByLabelText('Sent')).toBeOnTheScreen();
   });
 });
 

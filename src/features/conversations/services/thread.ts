@@ -137,6 +137,13 @@ export function isInLoadedRange(thread: Thread, message: Message): boolean {
   );
 }
 
+/** False if the message is missing or only a socket event added it: earlier ones may have been missed. */
+export function hasFetchedMessage(thread: Thread, messageId: string): boolean {
+  const {newest} = thread.latestPage;
+  const message = thread.messages.find(({id}) => id === messageId);
+  return Boolean(message && newest && compareMessages(message, newest) <= 0);
+}
+
 export function applyMessage(thread: Thread, message: Message): Thread {
   return isInLoadedRange(thread, message)
     ? {...thread, messages: mergeMessages(thread.messages, [message])}

@@ -1,14 +1,14 @@
 /** Caches the threads that the user is most likely to need offline. Socket events then update them. */
 
 import type {Conversation, ConversationFilter} from '@core/api/generatedApi';
-import {selectIsSignedIn} from '@core/session';
+import {isPrefetchDue} from '@core/api/isPrefetchDue';
 import type {AppThunk, RootState} from '@shared/types';
 import {THREAD_PREFETCH} from '../conversations.config';
 import {updateThread} from './cacheUpdates';
 import {getListedConversations} from './conversationList';
 import {conversationsApi} from './conversationsApi';
 import {compareInstants} from './instants';
-import {dropOlderPages} from './thread';
+import {dropOlderPages, hasFetchedMessage} from './thread';
 
 const {endpoints, util} = conversationsApi;
 
@@ -52,36 +52,40 @@ function selectConversationsToPrefetch(
   return [...conversationsById.values()];
 }
 
+function prefetchList(filter: ConversationFilter): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const args = {filter, search: ''};
+    const entry = endpoints.getConversationList.select(args)(getState());
+    if (isPrefetchDue(entry, THREAD_PREFETCH.listMaxAgeMs)) {
+      await dispatch(util.prefetch('getConversationList', args, {force: true}));
+    }
+  };
+}
+
 function prefetchThread({
   id,
   lastMessage,
 }: Conversation): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const selectEntry = endpoints.getThread.select(id);
-    const {data: cached, startedTimeStamp = 0} = selectEntry(getState());
-    // `ifOlderThan` ignores failed requests, so it would repeat them on every run.
-    if (Date.now() - startedTimeStamp < THREAD_PREFETCH.minRefetchIntervalMs) {
+    const entry = endpoints.getThread.select(id)(getState());
+    const cached = entry.data;
+    const isOutdated =
+      cached && lastMessage && !hasFetchedMessage(cached, lastMessage.id);
+    const maxAgeMs = isOutdated ? 0 : THREAD_PREFETCH.threadMaxAgeMs;
+    if (!isPrefetchDue(entry, maxAgeMs)) {
       return;
     }
 
-    const isOutdated =
-      lastMessage !== null &&
-      !cached?.messages.some(message => message.id === lastMessage.id);
-    await dispatch(
-      util.prefetch(
-        'getThread',
-        id,
-        isOutdated
-          ? {force: true}
-          : {ifOlderThan: THREAD_PREFETCH.threadMaxAgeSeconds},
-      ),
-    );
-
-    const fetched = selectEntry(getState()).data;
-    if (!cached) {
+    await dispatch(util.prefetch('getThread', id, {force: true}));
+    if (cached) {
+      // An open thread keeps its older pages.
+      dispatch(
+        updateThread(id, thread =>
+          thread.isPrefetched ? dropOlderPages(thread) : thread,
+        ),
+      );
+    } else {
       dispatch(updateThread(id, thread => ({...thread, isPrefetched: true})));
-    } else if (fetched !== cached && fetched?.isPrefetched) {
-      dispatch(updateThread(id, dropOlderPages));
     }
   };
 }
@@ -107,27 +111,15 @@ function removeSurplusThreads(conversations: Conversation[]): AppThunk {
 /** Sends one request at a time, and none for data that is current. */
 export function prefetchThreads(
   userId: string,
-  signal: AbortSignal,
+  isCancelled: () => boolean,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    // A session ends before React unmounts the caller and aborts `signal`.
-    const isCancelled = () => signal.aborted || !selectIsSignedIn(getState());
-
-    // The requests of the visible screen have priority.
-    await Promise.all(dispatch(util.getRunningQueriesThunk()));
-
     // The tab bar's badge keeps the `waiting` list cached.
     for (const filter of ['all', 'human'] as const) {
       if (isCancelled()) {
         return;
       }
-      await dispatch(
-        util.prefetch(
-          'getConversationList',
-          {filter, search: ''},
-          {ifOlderThan: THREAD_PREFETCH.listMaxAgeSeconds},
-        ),
-      );
+      await dispatch(prefetchList(filter));
     }
 
     const conversations = selectConversationsToPrefetch(getState(), userId);
