@@ -8,6 +8,7 @@ import {createStylesHook, useTheme} from '@shared/theme';
 import {FieldFrame} from './FieldFrame';
 import type {FieldProps} from './FieldFrame';
 import {PickerBox} from './PickerBox';
+import {usePickerModal} from './usePickerModal';
 
 const PLACEHOLDER_VALUE = '';
 
@@ -29,6 +30,7 @@ export function SelectField<Value extends string>({
   ...fieldProps
 }: SelectFieldProps<Value>) {
   const pickerStyles = usePickerStyles();
+  const pickerModalProps = usePickerModal();
   const {scheme} = useTheme();
   const {t} = useTranslation('components');
   const selectedOption = options.find(option => option.value === value);
@@ -59,6 +61,7 @@ export function SelectField<Value extends string>({
         {/* The platform's picker is a transparent touch target over the box. */}
         <View style={StyleSheet.absoluteFill}>
           <PickerSelect
+            {...pickerModalProps}
             items={options.map(option => ({...option, key: option.value}))}
             value={selectedOption?.value ?? PLACEHOLDER_VALUE}
             placeholder={

@@ -26,6 +26,7 @@ export * from './ListRow';
 export * from './MaterialIcon';
 export * from './OfflineBanner';
 export * from './OptionSheet';
+export * from './OverlayBoundary';
 export * from './PageLoader';
 export * from './PillButton';
 export * from './RequestNotice';

@@ -21,7 +21,7 @@ export interface ModalPresentationProps {
   onHidden?: () => void;
 }
 
-/** Connects an overlay to the one that it is nested in. */
+/** Connects an overlay to the one that it is nested in, or to an `OverlayBoundary`. */
 export const ParentOverlayContext = createContext({
   isOpen: true,
   setIsCovered: (_isCovered: boolean) => {},

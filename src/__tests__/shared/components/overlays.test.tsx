@@ -5,7 +5,9 @@ import {
   BottomSheet,
   ConfirmationDialog,
   OptionSheet,
+  OverlayBoundary,
   TextButton,
+  ThemedText,
   TOAST_DURATIONS_MS,
   useNestedConfirmation,
   useToast,
@@ -150,6 +152,50 @@ describe('when another screen opens', () => {
     act(() => navigation.goBack());
 
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('when the id of an OverlayBoundary changes', () => {
+  function LinkedScreen({onHidden = jest.fn()}) {
+    const [id, setId] = useState('first');
+    return (
+      <>
+        <TextButton label="Open link" onPress={() => setId('second')} />
+        <OverlayBoundary id={id}>
+          {shownId =>
+            shownId === 'first' ? (
+              <EditorSheet onHidden={onHidden} />
+            ) : (
+              <ThemedText>{shownId}</ThemedText>
+            )
+          }
+        </OverlayBoundary>
+      </>
+    );
+  }
+
+  function openLinkOverNestedOverlays() {
+    fireEvent.press(screen.getByRole('button', {name: 'Reset'}));
+    fireEvent.press(
+      screen.getByText('Open link', {includeHiddenElements: true}),
+    );
+  }
+
+  it('dismisses a nested dialog and then its sheet', async () => {
+    const onHidden = jest.fn();
+    await renderWithProviders(<LinkedScreen onHidden={onHidden} />);
+
+    openLinkOverNestedOverlays();
+
+    expect(onHidden.mock.calls).toEqual([['dialog'], ['sheet']]);
+  });
+
+  it('shows the content of the new id', async () => {
+    await renderWithProviders(<LinkedScreen />);
+
+    openLinkOverNestedOverlays();
+
+    expect(screen.getByText('second')).toBeOnTheScreen();
   });
 });
 

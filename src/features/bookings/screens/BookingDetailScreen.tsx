@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {ScreenContainer, StackHeader} from '@shared/components';
-import type {StackScreenProps} from '@shared/types';
+import {
+  OverlayBoundary,
+  ScreenContainer,
+  StackHeader,
+} from '@shared/components';
+import type {StackRouteParams, StackScreenProps} from '@shared/types';
 
 import {BookingDetailView} from '../components/BookingDetailView';
 import {BookingPlaceholder} from '../components/BookingPlaceholder';
@@ -10,8 +14,20 @@ import {useBookingDetail} from '../hooks/useBookingDetail';
 export function BookingDetailScreen({
   route,
 }: StackScreenProps<'BookingDetail'>) {
+  return (
+    <OverlayBoundary id={route.params.bookingId}>
+      {bookingId => (
+        <BookingDetailContent {...route.params} bookingId={bookingId} />
+      )}
+    </OverlayBoundary>
+  );
+}
+
+function BookingDetailContent({
+  bookingId,
+  isNoticeExpanded = false,
+}: StackRouteParams['BookingDetail']) {
   const {t} = useTranslation('bookings');
-  const {bookingId, isNoticeExpanded = false} = route.params;
   const {booking, error, refetch} = useBookingDetail(bookingId);
   const header = <StackHeader title={t('detail.title')} />;
 
@@ -24,8 +40,6 @@ export function BookingDetailScreen({
   }
   return (
     <BookingDetailView
-      // A link can replace the booking, and an open sheet must not act on the new one.
-      key={bookingId}
       header={header}
       booking={booking}
       isNoticeInitiallyExpanded={isNoticeExpanded}

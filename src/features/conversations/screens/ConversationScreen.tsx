@@ -2,11 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {PlaybackProvider} from '@features/media';
 import {
   ErrorPlaceholder,
+  OverlayBoundary,
   ScreenContainer,
   StackHeader,
 } from '@shared/components';
 import {useCurrentUser, useErrorMessage} from '@shared/hooks';
-import type {StackScreenProps} from '@shared/types';
+import type {StackRouteParams, StackScreenProps} from '@shared/types';
 import {ConversationFooter} from '../components/ConversationFooter';
 import {ConversationHeader} from '../components/ConversationHeader';
 import {ReturnToAgentBar} from '../components/ReturnToAgentBar';
@@ -16,7 +17,18 @@ import {useMarkAsRead} from '../hooks/useMarkAsRead';
 import {getResponder} from '../services/conversationState';
 
 export function ConversationScreen({route}: StackScreenProps<'Conversation'>) {
-  const {conversationId} = route.params;
+  return (
+    <OverlayBoundary id={route.params.conversationId}>
+      {conversationId => (
+        <ConversationContent conversationId={conversationId} />
+      )}
+    </OverlayBoundary>
+  );
+}
+
+function ConversationContent({
+  conversationId,
+}: StackRouteParams['Conversation']) {
   const {t} = useTranslation('conversations');
   const getErrorMessage = useErrorMessage();
   const user = useCurrentUser();
@@ -40,8 +52,7 @@ export function ConversationScreen({route}: StackScreenProps<'Conversation'>) {
     ? getResponder(conversation, user.id)
     : 'agent';
   return (
-    // A link to another conversation changes the params of this route. The key resets its state.
-    <PlaybackProvider key={conversationId}>
+    <PlaybackProvider>
       <ScreenContainer
         header={
           conversation ? (
