@@ -13,22 +13,33 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: MaterialIconName;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({label, tone = 'neutral', icon, style}: TagProps) {
+export function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  isIconOnly = false,
+  style,
+}: TagProps) {
   const {tones} = useTheme();
   return (
     <View
+      aria-label={isIconOnly ? label : undefined}
       style={[styles.tag, {backgroundColor: tones[tone].background}, style]}>
       {icon && <MaterialIcon name={icon} size={12} tone={tone} />}
-      <ThemedText
-        variant="tag"
-        tone={tone}
-        numberOfLines={1}
-        style={styles.label}>
-        {label}
-      </ThemedText>
+      {!isIconOnly && (
+        <ThemedText
+          variant="tag"
+          tone={tone}
+          numberOfLines={1}
+          style={styles.label}>
+          {label}
+        </ThemedText>
+      )}
     </View>
   );
 }

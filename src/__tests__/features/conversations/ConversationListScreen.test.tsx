@@ -1,5 +1,5 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {RefreshControl} from 'react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {Dimensions, RefreshControl} from 'react-native';
 import type {Conversation} from '@core/api/generatedApi';
 import {draftChanged} from '@features/conversations/services/draftsSlice';
 import {advanceTime, FakeApi, setAppState} from '../../support';
@@ -258,5 +258,20 @@ describe('live updates', () => {
     expect(renderedTexts.filter(text => text.startsWith('Client'))).toEqual([
       'Client 5',
     ]);
+  });
+});
+
+describe('on a narrow screen', () => {
+  const window = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({window: {...window, width: 320}}));
+  afterAll(() => Dimensions.set({window}));
+
+  it("leaves the handler tag's label to screen readers", async () => {
+    await renderConversationList(
+      createListApi([buildConversation(ASSIGNED_TO_COLLEAGUE)]),
+    );
+
+    expect(getMarinaRow()).not.toHaveTextContent(/Human/);
+    expect(within(getMarinaRow()).getByLabelText('Human')).toBeOnTheScreen();
   });
 });

@@ -51,7 +51,7 @@ export const ConversationRow = memo(
             <ThemedText variant="title" numberOfLines={1} style={styles.name}>
               {client.name}
             </ThemedText>
-            <HandlerTag conversation={conversation} />
+            <HandlerTag conversation={conversation} isIconOnly={isNarrow} />
             {!isNarrow && attentionTag}
             <ThemedText
               tabular
