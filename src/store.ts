@@ -10,7 +10,11 @@ import {connectivitySlice} from '@core/connectivity/connectivitySlice';
 import type {AppDependencies} from '@core/dependencies';
 import {sessionEnded, sessionSlice} from '@core/session';
 import type {KeyValueStorage} from '@core/storage/KeyValueStorage';
-import {draftsSlice, sendQueueSlice} from '@features/conversations';
+import {
+  draftsSlice,
+  promptDraftsSlice,
+  sendQueueSlice,
+} from '@features/conversations';
 import {uploadProgressSlice, voiceDraftsSlice} from '@features/media';
 import {displaySettingsSlice} from '@features/settings';
 import {visitSlice} from '@features/today';
@@ -21,6 +25,7 @@ function createRootReducer(storage: KeyValueStorage) {
     connectivity: connectivitySlice.reducer,
     displaySettings: displaySettingsSlice.reducer,
     drafts: draftsSlice.reducer,
+    promptDrafts: promptDraftsSlice.reducer,
     sendQueue: sendQueueSlice.reducer,
     session: sessionSlice.reducer,
     uploadProgress: uploadProgressSlice.reducer,

@@ -7,6 +7,7 @@ export {AttachmentPreviewScreen} from './screens/AttachmentPreviewScreen';
 export {ConversationListScreen} from './screens/ConversationListScreen';
 export {ConversationScreen} from './screens/ConversationScreen';
 export {draftsSlice} from './services/draftsSlice';
+export {promptDraftsSlice} from './services/promptDraftsSlice';
 export {
   messageQueued,
   selectQueuedFileNames,

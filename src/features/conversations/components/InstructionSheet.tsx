@@ -14,6 +14,7 @@ export function InstructionSheet({
   return (
     <TextPromptSheet
       {...sheetProps}
+      conversationId={conversationId}
       prompt="instruction"
       maxLength={MAX_INSTRUCTION_LENGTH}
       isSubmitting={isSubmitting}

@@ -33,6 +33,7 @@ export function NoteSheet({
   return (
     <TextPromptSheet
       {...sheetProps}
+      conversationId={conversationId}
       prompt="note"
       maxLength={MAX_NOTE_LENGTH}
       isSubmitting={isLoading}

@@ -1,8 +1,20 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, PillButton, TextField} from '@shared/components';
-import {useIsOffline} from '@shared/hooks';
+import {StyleSheet, View} from 'react-native';
+import {
+  BottomSheet,
+  PillButton,
+  TextButton,
+  TextField,
+} from '@shared/components';
+import {SPACING_SCALE} from '@shared/constants';
+import {useAppDispatch, useAppSelector, useIsOffline} from '@shared/hooks';
 import type {ActionResult} from '../hooks/useHandover';
+import {
+  promptDraftChanged,
+  selectPromptDraft,
+  type TextPrompt,
+} from '../services/promptDraftsSlice';
 import {OfflineHint} from './OfflineHint';
 
 export interface ConversationOverlayProps {
@@ -11,19 +23,17 @@ export interface ConversationOverlayProps {
   onClose: () => void;
 }
 
-interface TextPromptSheetProps extends Omit<
-  ConversationOverlayProps,
-  'conversationId'
-> {
-  /** The group of translations that the sheet shows. */
-  prompt: 'note' | 'instruction';
+interface TextPromptSheetProps extends ConversationOverlayProps {
+  /** Selects the sheet's translations and its draft. */
+  prompt: TextPrompt;
   maxLength: number;
   isSubmitting: boolean;
   onSubmit: (text: string) => Promise<ActionResult>;
 }
 
-/** Keeps its text until a submission succeeds, also while it is closed. */
+/** Keeps a draft per conversation until it is submitted or discarded. Closing the sheet keeps it. */
 export function TextPromptSheet({
+  conversationId,
   prompt,
   maxLength,
   isVisible,
@@ -33,12 +43,20 @@ export function TextPromptSheet({
 }: TextPromptSheetProps) {
   const {t} = useTranslation('conversations');
   const isOffline = useIsOffline();
-  const [text, setText] = useState('');
+  const dispatch = useAppDispatch();
+  const text = useAppSelector(state =>
+    selectPromptDraft(state, prompt, conversationId),
+  );
   const [error, setError] = useState<string>();
 
   const handleChangeText = (newText: string) => {
-    setText(newText);
+    dispatch(promptDraftChanged({prompt, conversationId, text: newText}));
     setError(undefined);
+  };
+
+  const clearDraftAndClose = () => {
+    handleChangeText('');
+    onClose();
   };
 
   const handleSubmit = async () => {
@@ -49,8 +67,7 @@ export function TextPromptSheet({
     const {errorMessage} = await onSubmit(text.trim());
     setError(errorMessage);
     if (!errorMessage) {
-      setText('');
-      onClose();
+      clearDraftAndClose();
     }
   };
 
@@ -61,12 +78,22 @@ export function TextPromptSheet({
       footer={
         <>
           {isOffline && <OfflineHint />}
-          <PillButton
-            label={t(`${prompt}.submit`)}
-            disabled={isOffline}
-            isLoading={isSubmitting}
-            onPress={handleSubmit}
-          />
+          <View style={styles.actions}>
+            <TextButton
+              label={t(`${prompt}.discard`)}
+              color="textSecondary"
+              disabled={isSubmitting}
+              style={styles.discard}
+              onPress={clearDraftAndClose}
+            />
+            <PillButton
+              label={t(`${prompt}.submit`)}
+              disabled={isOffline}
+              isLoading={isSubmitting}
+              style={styles.submit}
+              onPress={handleSubmit}
+            />
+          </View>
         </>
       }
       onClose={onClose}>
@@ -84,3 +111,9 @@ export function TextPromptSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: SPACING_SCALE.sm},
+  discard: {paddingHorizontal: SPACING_SCALE.xs},
+  submit: {flex: 1},
+});

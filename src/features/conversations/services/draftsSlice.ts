@@ -1,9 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {userDataCleared} from '@core/session';
 
-/** The composer's text by conversation id. */
+/** Unsent text by conversation id. */
 export type Drafts = Partial<Record<string, string>>;
 
+/** The composer's drafts. */
 const initialState: Drafts = {};
 
 export const draftsSlice = createSlice({
