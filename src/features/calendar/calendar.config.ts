@@ -14,8 +14,8 @@ export const GRID_LAYOUT = {
 } as const;
 
 export const GRID_VIEWS = {
-  day: {hourHeight: 90, slotMinutes: 30},
-  week: {hourHeight: 60, slotMinutes: 60},
+  day: {hourHeight: 90, slotMinutes: 30, rightPadding: 5},
+  week: {hourHeight: 60, slotMinutes: 60, rightPadding: 0},
 } as const;
 
 /** A block's touch target spans its column, which can be as narrow as a touch target. */

@@ -61,6 +61,20 @@ describe('with working hours from 09:00 to 18:00', () => {
     expectScrollOffset(18 * hourHeight - VISIBLE_HEIGHT);
   });
 
+  it('opens on the last booking at 23:00 if the end of the day would hide it', async () => {
+    setLocalTime('23:00');
+    await renderCalendar({
+      bookings: [
+        buildBooking({id: 'first', start: buildInstant('10:00')}),
+        buildBooking({id: 'last', start: buildInstant('13:00')}),
+      ],
+    });
+
+    fireGridLayout();
+
+    expectScrollOffset(13 * HOUR_HEIGHT);
+  });
+
   it("keeps the user's position on another date at 23:00", async () => {
     setLocalTime('23:00');
     await renderCalendar();

@@ -96,7 +96,6 @@ export function BookingBlock({entry, width, height, style}: BookingBlockProps) {
       style={[
         styles.block,
         isNarrow && styles.narrowBlock,
-        !hasStatusLine && styles.shortBlock,
         {
           backgroundColor: tones[tone].background,
           borderColor: tones[tone].border,
@@ -160,7 +159,8 @@ const styles = StyleSheet.create({
   block: {
     gap: 1,
     overflow: 'hidden',
-    paddingHorizontal: 6,
+    paddingLeft: 6,
+    paddingRight: SPACING_SCALE.xs,
     paddingTop: SPACING_SCALE.xs,
     borderWidth: 1,
     borderRadius: RADII.block,
@@ -172,7 +172,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING_SCALE.xxs,
     borderWidth: 0,
   },
-  shortBlock: {justifyContent: 'center', gap: 0, paddingTop: 0},
   line: {flexDirection: 'row', alignItems: 'center', gap: 3},
   narrowLine: {gap: 1},
   text: {flexShrink: 1},

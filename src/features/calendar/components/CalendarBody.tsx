@@ -33,10 +33,13 @@ export function CalendarBody({
   today,
   onSwipe,
 }: CalendarBodyProps) {
-  const {t} = useTranslation('calendar');
+  const {t} = useTranslation(['calendar', 'components']);
+  const hasProfessionals = schedule.professionals.length > 0;
+  // The month grid draws its own placeholders under its dates.
+  const isMonthGridShown = layout === 'month' && hasProfessionals;
 
   const renderLayout = () => {
-    if (schedule.professionals.length === 0) {
+    if (!hasProfessionals) {
       return (
         <EmptyPlaceholder
           icon="account-multiple-outline"
@@ -83,11 +86,19 @@ export function CalendarBody({
         {renderLayout()}
       </View>
       {!schedule.isLoaded && (
-        <CalendarSkeleton
-          columnCount={
-            layout === 'day' ? DAY_SKELETON_COLUMN_COUNT : daysInWeek
-          }
-        />
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('components:loading')}
+          style={StyleSheet.absoluteFill}>
+          {!isMonthGridShown && (
+            <CalendarSkeleton
+              columnCount={
+                layout === 'day' ? DAY_SKELETON_COLUMN_COUNT : daysInWeek
+              }
+            />
+          )}
+        </View>
       )}
     </>
   );

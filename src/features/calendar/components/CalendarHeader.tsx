@@ -43,7 +43,13 @@ export function CalendarHeader({
 
   return (
     <TabHeader
-      leading={<TextButton label={t('today')} onPress={onTodayPress} />}
+      leading={
+        <TextButton
+          label={t('today')}
+          style={styles.today}
+          onPress={onTodayPress}
+        />
+      }
       titleContent={
         <PeriodNavigator
           view={selection.view}
@@ -97,6 +103,7 @@ export function CalendarHeader({
 }
 
 const styles = StyleSheet.create({
+  today: {alignItems: 'flex-start'},
   // The margin aligns the last icon, not its touch target, with the screen padding.
   actions: {flexDirection: 'row', marginRight: -10},
   filters: {flexDirection: 'row', alignItems: 'center', gap: SPACING_SCALE.sm},

@@ -1,5 +1,4 @@
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {ShimmerBlock} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
@@ -15,13 +14,8 @@ interface CalendarSkeletonProps {
 /** Covers the calendar, which stays mounted underneath and so keeps its scroll position. */
 export function CalendarSkeleton({columnCount}: CalendarSkeletonProps) {
   const styles = useStyles();
-  const {t} = useTranslation('components');
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('loading')}
-      style={[StyleSheet.absoluteFill, styles.skeleton]}>
+    <View style={styles.skeleton}>
       {Array.from({length: columnCount}, (_, columnIndex) => (
         <View key={columnIndex} style={styles.column}>
           {HEIGHT_FACTORS.slice(columnIndex % 3).map((factor, blockIndex) => (
@@ -37,6 +31,7 @@ export function CalendarSkeleton({columnCount}: CalendarSkeletonProps) {
 
 const useStyles = createStylesHook(({colors}) => ({
   skeleton: {
+    flex: 1,
     flexDirection: 'row',
     overflow: 'hidden',
     paddingHorizontal: SPACING_SCALE.sm,

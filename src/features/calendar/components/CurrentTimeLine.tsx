@@ -5,11 +5,13 @@ import {RADII} from '@shared/constants';
 import {useBusiness, useNow} from '@shared/hooks';
 import {createStylesHook} from '@shared/theme';
 
+import {GRID_LAYOUT} from '../calendar.config';
 import type {Column} from '../services/columnLayout';
 import type {TimeAxis} from '../services/timeAxis';
 import {formatMinuteOfDay, getWallClockTime} from '../services/wallClock';
 
 const DOT_SIZE = 8;
+const LINE_THICKNESS = 1.5;
 
 interface CurrentTimeLineProps {
   columns: Column[];
@@ -17,7 +19,7 @@ interface CurrentTimeLineProps {
   axis: TimeAxis;
 }
 
-/** Crosses the columns that show today, if there are any. */
+/** Crosses today's columns. Render it before them: the line passes under their blocks, and the dot stays on top. */
 export function CurrentTimeLine({
   columns,
   columnWidth,
@@ -30,38 +32,41 @@ export function CurrentTimeLine({
   if (todayColumns.length === 0) {
     return null;
   }
+  const top = axis[now.minute];
+  const left = columns.indexOf(todayColumns[0]) * columnWidth;
+  const width = todayColumns.length * columnWidth;
+  // The padding of a narrow block fits only half of the dot.
+  const dotLeft =
+    columnWidth < GRID_LAYOUT.regularColumnWidth ? left - DOT_SIZE / 2 : left;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('currentTime', {time: formatMinuteOfDay(now.minute)})}
-      style={[
-        styles.marker,
-        {
-          top: axis[now.minute],
-          left: columns.indexOf(todayColumns[0]) * columnWidth,
-          width: todayColumns.length * columnWidth,
-        },
-      ]}>
-      <View style={styles.dot} />
-      <View style={styles.line} />
-    </View>
+    <>
+      <View style={[styles.line, {top, left, width}]} />
+      <View
+        accessible
+        role="img"
+        aria-label={t('currentTime', {time: formatMinuteOfDay(now.minute)})}
+        style={[styles.dot, {top, left: dotLeft}]}
+      />
+    </>
   );
 }
 
 const useStyles = createStylesHook(({colors}) => ({
-  marker: {
+  line: {
     position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: -DOT_SIZE / 2,
+    height: LINE_THICKNESS,
+    marginTop: -LINE_THICKNESS / 2,
+    backgroundColor: colors.currentTime,
     pointerEvents: 'none',
   },
   dot: {
+    position: 'absolute',
+    zIndex: 1,
     width: DOT_SIZE,
     height: DOT_SIZE,
+    marginTop: -DOT_SIZE / 2,
     borderRadius: RADII.pill,
     backgroundColor: colors.currentTime,
+    pointerEvents: 'none',
   },
-  line: {flex: 1, height: 1.5, backgroundColor: colors.currentTime},
 }));

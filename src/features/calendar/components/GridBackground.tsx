@@ -10,16 +10,27 @@ import {HOUR_START_MINUTES} from '../services/wallClock';
 
 interface GridBackgroundProps {
   columns: Column[];
+  columnWidth: number;
   axis: TimeAxis;
 }
 
 /** The shading of hours off, the column separators and the hour lines. */
-export function GridBackground({columns, axis}: GridBackgroundProps) {
+export function GridBackground({
+  columns,
+  columnWidth,
+  axis,
+}: GridBackgroundProps) {
   const styles = useStyles();
   return (
     <View style={[StyleSheet.absoluteFill, styles.background]}>
       {columns.map((column, index) => (
-        <View key={index} style={styles.column}>
+        <View
+          key={index}
+          style={
+            index === columns.length - 1
+              ? styles.lastColumn
+              : {width: columnWidth}
+          }>
           {getOffHourSpans(column).map(span => (
             <View
               key={span.startMinute}
@@ -38,7 +49,8 @@ export function GridBackground({columns, axis}: GridBackgroundProps) {
 
 const useStyles = createStylesHook(({colors}) => ({
   background: {flexDirection: 'row'},
-  column: {flex: 1},
+  // Also fills the grid's right padding.
+  lastColumn: {flex: 1},
   offHours: {
     position: 'absolute',
     left: 0,

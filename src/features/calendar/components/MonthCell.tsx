@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {FeedbackPressable, MaterialIcon, ThemedText} from '@shared/components';
+import {
+  FeedbackPressable,
+  MaterialIcon,
+  ShimmerBlock,
+  ThemedText,
+} from '@shared/components';
 import type {MaterialIconName} from '@shared/components';
 import {BOOKING_STATUS_PRESENTATION, SPACING_SCALE} from '@shared/constants';
 import type {Tone} from '@shared/constants';
@@ -18,11 +23,14 @@ import {DayNumber} from './DayNumber';
 import type {DayEmphasis} from './DayNumber';
 
 const MAX_LABEL_COUNT = 2;
+const LABEL_HEIGHT = 16;
+const LABEL_RADIUS = 5;
 
 interface MonthCellProps {
   date: string;
   emphasis: DayEmphasis;
   entries: CalendarEntry[];
+  isLoading: boolean;
 }
 
 function isWholeDay({startMinute, endMinute}: CalendarEntry): boolean {
@@ -55,7 +63,6 @@ function EntryLabel({entry}: {entry: CalendarEntry}) {
 
   return (
     <View style={[styles.label, {backgroundColor: tones[tone].background}]}>
-      {icon && <MaterialIcon name={icon} size={9} tone={tone} />}
       <ThemedText
         variant="tag"
         tone={tone}
@@ -64,12 +71,20 @@ function EntryLabel({entry}: {entry: CalendarEntry}) {
         style={styles.labelText}>
         {text ?? t('timeBlock.blocked')}
       </ThemedText>
+      {icon && (
+        <MaterialIcon name={icon} size={9} tone={tone} style={styles.badge} />
+      )}
     </View>
   );
 }
 
 /** A press starts a booking, and a long press opens the Day view. */
-export function MonthCell({date, emphasis, entries}: MonthCellProps) {
+export function MonthCell({
+  date,
+  emphasis,
+  entries,
+  isLoading,
+}: MonthCellProps) {
   const {t} = useTranslation('calendar');
   const {formatDate} = useFormatters();
   const {startBooking, openDay} = useCalendarActions();
@@ -91,6 +106,14 @@ export function MonthCell({date, emphasis, entries}: MonthCellProps) {
       <View style={styles.day}>
         <DayNumber date={date} emphasis={emphasis} />
       </View>
+      {isLoading &&
+        Array.from({length: MAX_LABEL_COUNT}, (_, index) => (
+          <ShimmerBlock
+            key={index}
+            height={LABEL_HEIGHT}
+            borderRadius={LABEL_RADIUS}
+          />
+        ))}
       {labelledEntries.slice(0, MAX_LABEL_COUNT).map(entry => (
         <EntryLabel key={entry.id} entry={entry} />
       ))}
@@ -119,10 +142,11 @@ const styles = StyleSheet.create({
   label: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 1,
     paddingLeft: 3,
     paddingVertical: 1,
-    borderRadius: 5,
+    borderRadius: LABEL_RADIUS,
   },
+  // On the label's corner, the icon takes no width from the name.
+  badge: {position: 'absolute', top: -2.5, right: -1},
   labelText: {flex: 1, fontSize: 10, letterSpacing: -0.2},
 });

@@ -64,6 +64,7 @@ export function MonthGrid({
                   entries={schedule.entries.filter(
                     entry => entry.date === date,
                   )}
+                  isLoading={!schedule.isLoaded}
                 />
               ))}
             </View>

@@ -44,14 +44,14 @@ export function TimeGrid({
     [dates, entries, professionals],
   );
   const {availableWidth, scale} = useGridSize();
+  const {hourHeight, slotMinutes, rightPadding} = GRID_VIEWS[view];
   const minColumnWidth =
     view === 'day' ? GRID_LAYOUT.minProfessionalColumnWidth * scale : 0;
   const {columnWidth, isScrollable} = fitColumns(
     columns.length,
-    availableWidth,
+    availableWidth - rightPadding,
     minColumnWidth,
   );
-  const {hourHeight, slotMinutes} = GRID_VIEWS[view];
   const axis = useMemo(
     () => fitTimeAxis(columns, hourHeight, scale),
     [columns, hourHeight, scale],
@@ -72,8 +72,17 @@ export function TimeGrid({
     : columns.slice(0, Math.ceil(availableWidth / columnWidth));
 
   const grid = (
-    <View style={[styles.columns, {minWidth: columns.length * columnWidth}]}>
-      <GridBackground columns={columns} axis={axis} />
+    <View
+      style={[
+        styles.columns,
+        {minWidth: columns.length * columnWidth + rightPadding},
+      ]}>
+      <GridBackground columns={columns} columnWidth={columnWidth} axis={axis} />
+      <CurrentTimeLine
+        columns={columns}
+        columnWidth={columnWidth}
+        axis={axis}
+      />
       {/* Index keys reuse each column's native views when the date changes. */}
       {isLoaded &&
         mountedColumns.map((column, index) => (
@@ -86,11 +95,6 @@ export function TimeGrid({
             scale={scale}
           />
         ))}
-      <CurrentTimeLine
-        columns={columns}
-        columnWidth={columnWidth}
-        axis={axis}
-      />
     </View>
   );
 

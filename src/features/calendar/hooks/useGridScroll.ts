@@ -6,7 +6,11 @@ import type {ScrollView, ScrollViewProps} from 'react-native';
 import {FLOATING_BUTTON_CLEARANCE} from '@shared/components';
 import {useBusiness} from '@shared/hooks';
 
-import {getActiveSpan, getNearestActiveMinute} from '../services/activeHours';
+import {
+  getActiveSpan,
+  getLastBookingStart,
+  getNearestActiveMinute,
+} from '../services/activeHours';
 import type {Column} from '../services/columnLayout';
 import {
   convertMinuteToOffset,
@@ -61,14 +65,18 @@ export function useGridScroll({
       getMinuteAbove(minute, windowHeight * MAX_LEAD_FRACTION),
     );
 
-  /** Puts `endMinute` just above the floating button, but starts no earlier than the active hours. */
+  /**
+   * Puts `endMinute` just above the floating button, but starts no later than the last booking
+   * and no earlier than the active hours.
+   */
   const getTopMinuteEndingAt = (endMinute: number) => {
     const visibleHeight =
       (viewportHeight.current ?? windowHeight) - FLOATING_BUTTON_CLEARANCE;
-    return Math.max(
+    const topMinute = Math.min(
       getMinuteAbove(endMinute, visibleHeight),
-      getActiveSpan(columns).startMinute,
+      getLastBookingStart(columns, endMinute),
     );
+    return Math.max(topMinute, getActiveSpan(columns).startMinute);
   };
 
   const scrollToOpeningPosition = () => {

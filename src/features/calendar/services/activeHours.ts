@@ -19,11 +19,13 @@ function getEnclosingSpan(spans: MinuteSpan[]): MinuteSpan {
   };
 }
 
+function listBookingSpans(columns: Column[]): MinuteSpan[] {
+  return columns.flatMap(column => column.entries.filter(isBookingEntry));
+}
+
 function listActiveSpans(columns: Column[]): MinuteSpan[] {
   const workSpans = columns.flatMap(getWorkSpans);
-  const bookingSpans = columns.flatMap(column =>
-    column.entries.filter(isBookingEntry),
-  );
+  const bookingSpans = listBookingSpans(columns);
   if (workSpans.length > 0) {
     return [getEnclosingSpan(workSpans), ...bookingSpans];
   }
@@ -33,6 +35,14 @@ function listActiveSpans(columns: Column[]): MinuteSpan[] {
 /** The span from the first active minute of `columns` to the last. */
 export function getActiveSpan(columns: Column[]): MinuteSpan {
   return getEnclosingSpan(listActiveSpans(columns));
+}
+
+/** Returns the start of the last booking that starts before `minute`, or `minute` if there is none. */
+export function getLastBookingStart(columns: Column[], minute: number): number {
+  const startMinutes = listBookingSpans(columns)
+    .map(span => span.startMinute)
+    .filter(startMinute => startMinute < minute);
+  return startMinutes.length > 0 ? Math.max(...startMinutes) : minute;
 }
 
 /** Returns `minute` itself if it is within the active hours. */
