@@ -3,10 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {BatonLogo, ScreenContainer, ThemedText} from '@shared/components';
 import {SPACING_SCALE} from '@shared/constants';
+import {useIsNarrowScreen} from '@shared/hooks';
 import {SignInForm} from '../components/SignInForm';
 
 export function SignInScreen() {
   const {t} = useTranslation('auth');
+  const isNarrow = useIsNarrowScreen();
   const scrollView = useRef<ScrollView>(null);
   const formTop = useRef(0);
 
@@ -36,7 +38,7 @@ export function SignInScreen() {
         onLayout={handleLayout}>
         <View style={styles.topSpacer} />
         <BatonLogo />
-        <View style={styles.heading}>
+        <View style={[styles.heading, isNarrow && styles.narrowHeading]}>
           <ThemedText role="heading" variant="hero">
             {t('signIn.title')}
           </ThemedText>
@@ -71,6 +73,8 @@ const styles = StyleSheet.create({
     marginTop: SPACING_SCALE.xl,
     marginBottom: SPACING_SCALE.xxl,
   },
+  // Recovers the height of the subtitle's second line.
+  narrowHeading: {marginTop: SPACING_SCALE.md, marginBottom: SPACING_SCALE.lg},
   footer: {
     flexGrow: 1,
     justifyContent: 'flex-end',

@@ -11,7 +11,10 @@ import {
   ThemedText,
 } from '@shared/components';
 import {CONTROL_SIZES, SPACING_SCALE} from '@shared/constants';
-import {useFormatters, useIsNarrowScreen, useOpenUrl} from '@shared/hooks';
+import {useFormatters, useOpenUrl} from '@shared/hooks';
+
+const ACTION_HIT_SLOP =
+  (CONTROL_SIZES.touchTarget - CONTROL_SIZES.iconTile) / 2;
 
 type BookingClientRowProps = Pick<BookingDetail, 'client' | 'conversation'>;
 
@@ -24,7 +27,6 @@ export function BookingClientRow({
   const {formatPhone} = useFormatters();
   const openConversation = useOpenConversation();
   const openUrl = useOpenUrl();
-  const isNarrow = useIsNarrowScreen();
   const {id, name, phone} = client;
 
   return (
@@ -33,19 +35,20 @@ export function BookingClientRow({
         aria-label={t('detail.openClient', {name})}
         style={styles.client}
         onPress={() => navigation.navigate('Client', {clientId: id})}>
-        {!isNarrow && (
-          <Avatar
-            name={name}
-            channel={conversation?.channel}
-            size={CONTROL_SIZES.iconTile}
-          />
-        )}
+        <Avatar
+          name={name}
+          channel={conversation?.channel}
+          size={CONTROL_SIZES.iconTile}
+        />
         <View style={styles.texts}>
           <ThemedText weight="medium" numberOfLines={3}>
             {name}
           </ThemedText>
           {phone && (
-            <ThemedText variant="small" color="textSecondary">
+            <ThemedText
+              variant="small"
+              color="textSecondary"
+              style={styles.phone}>
               {formatPhone(phone)}
             </ThemedText>
           )}
@@ -57,6 +60,8 @@ export function BookingClientRow({
           icon="message-outline"
           iconSize={20}
           label={t('detail.message')}
+          hitSlop={ACTION_HIT_SLOP}
+          style={styles.action}
           onPress={() => openConversation(conversation.id)}
         />
       )}
@@ -66,6 +71,8 @@ export function BookingClientRow({
           icon="phone-outline"
           iconSize={20}
           label={t('detail.call')}
+          hitSlop={ACTION_HIT_SLOP}
+          style={styles.action}
           onPress={() => openUrl(`tel:${phone}`)}
         />
       )}
@@ -77,7 +84,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 2 * ACTION_HIT_SLOP,
     paddingHorizontal: SPACING_SCALE.lg,
   },
   client: {
@@ -88,4 +95,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING_SCALE.md,
   },
   texts: {flex: 1},
+  phone: {letterSpacing: -0.3},
+  action: {width: CONTROL_SIZES.iconTile, height: CONTROL_SIZES.iconTile},
 });

@@ -20,6 +20,8 @@ interface ActivityTileProps {
   tone: Tone;
   label: string;
   count: number;
+  /** The highest count in the row, which sets one font size for all its tiles. */
+  highestCount: number;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -29,6 +31,7 @@ export function ActivityTile({
   tone,
   label,
   count,
+  highestCount,
   isSelected,
   onPress,
 }: ActivityTileProps) {
@@ -44,7 +47,7 @@ export function ActivityTile({
       <View style={styles.figure}>
         <IconTile icon={icon} tone={tone} />
         <ThemedText
-          variant={count <= maxLargeCount ? 'figure' : 'title'}
+          variant={highestCount <= maxLargeCount ? 'figure' : 'title'}
           weight="bold"
           maxFontSizeMultiplier={FIXED_CONTAINER_MAX_FONT_SCALE}>
           {count}

@@ -54,6 +54,7 @@ export const SinceLastVisitSection = memo(
     const {formatRelativeDateTime} = useFormatters();
     const [selectedName, setSelectedName] = useState<string>();
     const categories = buildCategories(activity);
+    const highestCount = Math.max(...categories.map(({count}) => count));
     const selected = categories.find(({name, count}) =>
       selectedName ? name === selectedName : count > 0,
     );
@@ -69,6 +70,7 @@ export const SinceLastVisitSection = memo(
               icon={icon}
               tone={tone}
               count={count}
+              highestCount={highestCount}
               label={t(`sinceLastVisit.${name}.label`)}
               isSelected={name === selected?.name}
               onPress={() => setSelectedName(name)}
