@@ -115,7 +115,22 @@ a { color: var(--link); text-decoration: none; }
 .input[readonly] { border-color: var(--border); background: none; color: var(--text-secondary); }
 .input[aria-invalid] { border-color: var(--danger); }
 .field > .checkbox { display: flex; align-items: center; gap: 10px; color: var(--text); font-size: inherit; }
-.checkbox input { width: 20px; height: 20px; accent-color: var(--primary); }
+
+.checkbox input {
+  appearance: none;
+  flex: none;
+  width: 20px;
+  height: 20px;
+  border: 1px solid var(--text-secondary);
+  border-radius: 6px;
+  background: var(--input);
+}
+
+.checkbox input:checked { border-color: var(--primary); background: var(--primary) url("check.svg"); }
+
+@media (forced-colors: active) {
+  .checkbox input { appearance: auto; }
+}
 
 .button {
   display: inline-flex;
