@@ -36,11 +36,19 @@ test('demo conversations', async ({page, strings, signIn, capture}) => {
   await list.getByText('Marina Costa').click();
   await expect(page.getByTestId('thread')).toBeVisible();
   await capture('conversation-booking');
+});
 
-  await getButton(page, strings.components.back).click();
+test('loading conversation', async ({page, strings, signIn, capture}) => {
+  // Threads are prefetched after sign-in, so their requests must stay pending from the start.
   await page.route(/\/messages$/, () => {});
-  await list.getByText('Júlia Alves').click();
+  await signIn(accounts.owner);
+  await page
+    .getByRole('tab', {name: strings.common.tabs.Conversations})
+    .click();
+
+  await page.getByTestId('conversation-list').getByText('Marina Costa').click();
   await expect(page.getByTestId('handler-badge')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await capture('conversation-loading', {isAnimated: true});
 });
 
